@@ -1,0 +1,1 @@
+export const APPLICATIONS_ERROR_CODES = [] as const;

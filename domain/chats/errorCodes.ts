@@ -1,0 +1,1 @@
+export const CHATS_ERROR_CODES = [] as const;

@@ -1,0 +1,1 @@
+export const COMPANIES_ERROR_CODES = [] as const;

@@ -1,0 +1,1 @@
+export const EXAMS_ERROR_CODES = [] as const;

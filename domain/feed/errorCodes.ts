@@ -1,0 +1,1 @@
+export const FEED_ERROR_CODES = [] as const;

@@ -1,0 +1,1 @@
+export const JOBS_ERROR_CODES = [] as const;

@@ -1,0 +1,1 @@
+export const LEARNING_ERROR_CODES = [] as const;

@@ -1,0 +1,1 @@
+export const NETWORK_ERROR_CODES = [] as const;

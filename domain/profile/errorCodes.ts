@@ -1,0 +1,1 @@
+export const PROFILE_ERROR_CODES = [] as const;

@@ -1,0 +1,3 @@
+export const applications = {} as const;
+
+export const applicationsErrors = {} as const;

@@ -1,0 +1,3 @@
+export const companies = {} as const;
+
+export const companiesErrors = {} as const;

@@ -1,0 +1,3 @@
+export const exams = {} as const;
+
+export const examsErrors = {} as const;

@@ -1,0 +1,3 @@
+export const feed = {} as const;
+
+export const feedErrors = {} as const;

@@ -1,0 +1,3 @@
+export const jobs = {} as const;
+
+export const jobsErrors = {} as const;

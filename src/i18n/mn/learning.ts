@@ -1,0 +1,3 @@
+export const learning = {} as const;
+
+export const learningErrors = {} as const;

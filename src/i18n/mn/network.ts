@@ -1,0 +1,3 @@
+export const network = {} as const;
+
+export const networkErrors = {} as const;

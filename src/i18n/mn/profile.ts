@@ -1,0 +1,3 @@
+export const profile = {} as const;
+
+export const profileErrors = {} as const;
