@@ -4,10 +4,12 @@ import { createLineSchema } from '@garaa/domain/common/fields';
 export const voiceSchema = z.enum(['en-female', 'en-male', 'ja', 'ko']);
 export type Voice = z.infer<typeof voiceSchema>;
 
-export const audioLineSchema = z.object({
+export const audioLineSchema = z.strictObject({
   voice: voiceSchema,
   speaker: createLineSchema(1, 40).optional(),
   text: createLineSchema(1, 3000),
+  /** Required in a listening lesson, whose transcript shows it. */
+  translation: createLineSchema(1, 800).optional(),
   /** Spoken in place of `text`, for words that the engine mispronounces. */
   pronunciation: createLineSchema(1, 3000).optional(),
   /** The silence after the line. */
@@ -16,7 +18,7 @@ export const audioLineSchema = z.object({
 export type AudioLine = z.infer<typeof audioLineSchema>;
 
 /** The value of an `audio` key, anywhere in a lesson file. */
-export const audioScriptSchema = z.object({
+export const audioScriptSchema = z.strictObject({
   /** A file name in the course's audio directory. */
   file: z.string().regex(/^[a-z0-9-]+\.mp3$/),
   lines: z.array(audioLineSchema).min(1),
