@@ -1,3 +1,10 @@
 export const jobs = {} as const;
 
-export const jobsErrors = {} as const;
+export const jobsErrors = {
+  salary_not_a_number: 'Цалинг тоогоор бичнэ үү. Жишээ нь: 1,500,000 эсвэл 1.5 сая.',
+  salary_unknown_unit: 'Нэгжийг таньсангүй. Төгрөгөөр, эсвэл «мянга», «сая» гэж бичнэ үү.',
+  salary_ambiguous: 'Цэг, таслалын байрлал ойлгомжгүй байна. 1,500,000 эсвэл 1.5 сая гэж бичнэ үү.',
+  salary_is_range: 'Нэг талбарт нэг л дүн бичнэ үү.',
+  salary_too_low: 'Дүн 1,000₮-өөс бага байна. «мянга» эсвэл «сая» гэдгээ орхисон уу?',
+  salary_too_high: 'Дүн 100,000,000₮-өөс их байна. Тэгийн тоог шалгана уу.',
+} as const;
