@@ -1,0 +1,92 @@
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+const commonConfig = {
+  modulePathIgnorePatterns: ['<rootDir>/functions/dist/', '<rootDir>/.cache/'],
+};
+
+const nodeConfig = {
+  ...commonConfig,
+  testEnvironment: 'node',
+  transform: { '\\.tsx?$': '<rootDir>/test/setup/esbuildTransformer.js' },
+};
+
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo/(?!react-native-action-sheet)',
+  '@gorhom',
+  '@rnmapbox',
+  '@sentry/react-native',
+  '@shopify/flash-list',
+];
+
+const phoneConfig = {
+  ...commonConfig,
+  haste: iosPreset.haste,
+  moduleFileExtensions: [...iosPreset.moduleFileExtensions, 'cjs', 'node'],
+  moduleNameMapper: iosPreset.moduleNameMapper,
+  transform: iosPreset.transform,
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    ...iosPreset.transformIgnorePatterns.slice(1),
+  ],
+  resolver: '<rootDir>/test/setup/phoneResolver.js',
+  testEnvironment: 'node',
+  // `node` selects the Firebase builds that can reach the emulators from Jest.
+  testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
+  setupFiles: [
+    ...iosPreset.setupFiles,
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/setup/nativeMocks.ts',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/phone.ts'],
+};
+
+const emulatedConfig = {
+  globalSetup: '<rootDir>/test/setup/prepareEmulators.ts',
+  runner: '<rootDir>/test/setup/SerialRunner.js',
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...nodeConfig,
+      displayName: 'unit-node',
+      testMatch: ['<rootDir>/{domain,functions,scripts,bench,dev}/**/*.test.ts'],
+    },
+    {
+      ...phoneConfig,
+      displayName: 'unit-phone',
+      testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}', '<rootDir>/dev/**/*.test.tsx'],
+    },
+    {
+      ...nodeConfig,
+      ...emulatedConfig,
+      displayName: 'rules',
+      testMatch: ['<rootDir>/test/rules/**/*.test.ts'],
+    },
+    {
+      ...nodeConfig,
+      ...emulatedConfig,
+      displayName: 'functions',
+      testMatch: ['<rootDir>/test/functions/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup/backend.ts'],
+    },
+    {
+      ...phoneConfig,
+      ...emulatedConfig,
+      displayName: 'acceptance',
+      testMatch: ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}'],
+      setupFiles: [...phoneConfig.setupFiles, '<rootDir>/test/setup/restoreNodeGlobals.ts'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/setup/backend.ts',
+        ...phoneConfig.setupFilesAfterEnv,
+        '<rootDir>/test/setup/acceptance.ts',
+      ],
+    },
+  ],
+};
