@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
-export const MAX_AUDIO_BYTES = 10 * 1024 * 1024;
+// A clip is stored in one Firestore commit, which is limited to 10 MiB.
+export const MAX_AUDIO_BYTES = 9 * 1024 * 1024;
 export const MAX_PHOTO_EDGE_PX = 1600;
 export const THUMBNAIL_EDGE_PX = 480;
 

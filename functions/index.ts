@@ -1,0 +1,13 @@
+export { api } from './api';
+export { media } from './media/mediaEndpoint';
+export * from './applications';
+export * from './chats';
+export * from './companies';
+export * from './exams';
+export * from './feed';
+export * from './jobs';
+export * from './learning';
+export * from './moderation';
+export * from './network';
+export * from './profile';
+export * from './users';

@@ -1,0 +1,2 @@
+export { onAccountDeletionCreated } from './eraseAccount';
+export { onUserUpdated } from './onUserUpdated';

@@ -1,0 +1,24 @@
+// Joins the per-area fragments into firestore.rules and firestore.indexes.json.
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+
+const directory = new URL('./', import.meta.url);
+const readFragments = (suffix) =>
+  readdirSync(directory)
+    .filter((name) => name.endsWith(suffix))
+    .sort()
+    .map((name) => readFileSync(new URL(name, directory), 'utf8').trim());
+
+const body = readFragments('.rules')
+  .join('\n\n')
+  .replace(/^(?=.)/gm, '    ');
+writeFileSync(
+  new URL('../firestore.rules', directory),
+  `rules_version = '2';\n\nservice cloud.firestore {\n  match /databases/{database}/documents {\n${body}\n  }\n}\n`,
+);
+const fragments = readFragments('.indexes.json').map((text) => JSON.parse(text));
+const indexes = fragments.flatMap((fragment) => fragment.indexes ?? []);
+const fieldOverrides = fragments.flatMap((fragment) => fragment.fieldOverrides ?? []);
+writeFileSync(
+  new URL('../firestore.indexes.json', directory),
+  JSON.stringify({ indexes, fieldOverrides }, null, 2),
+);
