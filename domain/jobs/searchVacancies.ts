@@ -17,17 +17,13 @@ function intersectPostings(
   queryKeys: string[],
   level: MatchLevel,
 ): VacancySummary[] {
-  let matches: VacancySummary[] | null = null;
-  for (const key of queryKeys) {
-    const wordPostings = postings.filter(createWordMatcher(key, level));
-    const wordMatches = wordPostings.flatMap(({ vacancies }) => vacancies);
-    const previousMatches: Set<VacancySummary> | null = matches && new Set(matches);
-    matches = previousMatches
-      ? wordMatches.filter((vacancy) => previousMatches.has(vacancy))
-      : wordMatches;
-    if (matches.length === 0) break;
-  }
-  return matches ?? [];
+  const [key, ...otherKeys] = queryKeys;
+  if (key === undefined) return [];
+  const wordPostings = postings.filter(createWordMatcher(key, level));
+  const wordMatches = wordPostings.flatMap(({ vacancies }) => vacancies);
+  if (wordMatches.length === 0 || otherKeys.length === 0) return wordMatches;
+  const otherMatches = new Set(intersectPostings(postings, otherKeys, level));
+  return wordMatches.filter((vacancy) => otherMatches.has(vacancy));
 }
 
 /**
@@ -42,8 +38,7 @@ export function searchText(
 ): SearchResult {
   const order = sortVacancies(index, sort);
   const isOpen = (vacancy: VacancySummary): boolean => isVacancyOpen(vacancy, nowMs);
-  // Long words match the fewest vacancies, which keeps the intermediate sets small.
-  const queryKeys = foldQuery(query).sort((left, right) => right.length - left.length);
+  const queryKeys = foldQuery(query);
   if (queryKeys.length === 0) return { vacancies: order.filter(isOpen), matchLevel: 'exact' };
 
   const postings = Array.from(index.postings.values());

@@ -1,1 +1,1 @@
-export {};
+export { rebuildVacancyIndexHourly } from './rebuildVacancyIndex';
