@@ -1,20 +1,23 @@
 import type { z } from 'zod';
 
+/** The indexes of the keys that repeat an earlier key. */
+export function findDuplicateIndexes(keys: string[]): number[] {
+  return keys.flatMap((key, index) => (keys.indexOf(key) < index ? [index] : []));
+}
+
 /** Creates an array refinement that reports each item whose key repeats that of an earlier item. */
 export function createUniquenessCheck<Item>(
   getKey: (item: Item) => string,
 ): (items: Item[], context: z.RefinementCtx) => void {
   return (items, context) => {
     const keys = items.map(getKey);
-    keys.forEach((key, index) => {
-      if (keys.indexOf(key) < index) {
-        context.addIssue({
-          code: 'custom',
-          path: [index],
-          message: `Duplicate item: key=${JSON.stringify(key)}`,
-          params: { reason: 'duplicate_item' },
-        });
-      }
-    });
+    for (const index of findDuplicateIndexes(keys)) {
+      context.addIssue({
+        code: 'custom',
+        path: [index],
+        message: `Duplicate item: key=${JSON.stringify(keys[index])}`,
+        params: { reason: 'duplicate_item' },
+      });
+    }
   };
 }

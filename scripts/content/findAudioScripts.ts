@@ -1,20 +1,18 @@
 import { audioScriptSchema, type AudioScript } from './audioScript';
+import { isObject, parseSource, type KeyPath } from './parseSource';
 
 export interface AudioScriptMatch {
-  /** The keys that lead from the lesson's root to the script. */
-  path: string[];
+  path: KeyPath;
   script: AudioScript;
 }
 
-/** Collects the value of each `audio` key at any depth. Throws a ZodError for an invalid script. */
-export function findAudioScripts(value: unknown, parentPath: string[] = []): AudioScriptMatch[] {
-  if (typeof value !== 'object' || value === null) {
-    return [];
-  }
-  return Object.entries(value).flatMap(([key, child]) => {
+/** Parses the value of each `audio` key at any depth of `source`. */
+export function findAudioScripts(source: unknown, parentPath: KeyPath = []): AudioScriptMatch[] {
+  if (!isObject(source)) return [];
+  return Object.entries(source).flatMap(([key, child]) => {
     const path = [...parentPath, key];
-    return key === 'audio' && child
-      ? [{ path, script: audioScriptSchema.parse(child) }]
+    return key === 'audio'
+      ? [{ path, script: parseSource(audioScriptSchema, child, path) }]
       : findAudioScripts(child, path);
   });
 }
