@@ -3,6 +3,7 @@ import { EMULATOR_HOST, EMULATOR_PORTS, EMULATOR_PROJECT_ID, SMTP_URL } from './
 /** The variables that point firebase-admin and the rules test library at the emulators. */
 export const EMULATOR_ENVIRONMENT = {
   GCLOUD_PROJECT: EMULATOR_PROJECT_ID,
+  FIREBASE_CONFIG: JSON.stringify({ projectId: EMULATOR_PROJECT_ID }),
   FIREBASE_AUTH_EMULATOR_HOST: `${EMULATOR_HOST}:${EMULATOR_PORTS.auth}`,
   FIRESTORE_EMULATOR_HOST: `${EMULATOR_HOST}:${EMULATOR_PORTS.firestore}`,
   // Without it, firebase-admin looks for credentials on the cloud metadata server.
