@@ -1,1 +1,9 @@
-export const native = {} as const;
+export const native = {
+  notificationChannel: 'Мэдэгдэл',
+  datePicker: {
+    dateTitle: 'Огноо сонгох',
+    timeTitle: 'Цаг сонгох',
+    confirm: 'Сонгох',
+    cancel: 'Болих',
+  },
+} as const;

@@ -1,0 +1,11 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { Linking, Share } from 'react-native';
+import type { SystemActions } from '../types';
+
+export const systemActions: SystemActions = {
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+  openSettings: () => Linking.openSettings(),
+  hideSplashScreen: () => SplashScreen.hide(),
+};
