@@ -1,0 +1,100 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { sizes, spacing } from '../theme/metrics';
+import { CardSkeleton } from './CardSkeleton';
+import { Column } from './Column';
+import { FLOATING_BUTTON_SIZE } from './FloatingActionButton';
+import { GroupedRow } from './GroupedRow';
+import { NextPageStatus } from './NextPageStatus';
+import { QueryFallback } from './QueryFallback';
+import { getVisibleData, type PaginatedQueryState } from './queryState';
+import { RowSkeleton } from './RowSkeleton';
+import type { ScrollHandler } from './useHeaderCollapse';
+import { useRefreshControl } from './useRefreshControl';
+import { useTabBarInset } from './useTabBarInset';
+
+interface PaginatedListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+  query: PaginatedQueryState;
+  items: readonly Item[];
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  keyExtractor: (item: Item) => string;
+  getItemType?: (item: Item) => string;
+  empty: ReactNode;
+  skeleton?: ReactNode;
+  /** Scrolls with the list and stays visible in every state. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Draws the rows as one card with dividers instead of separate cards. */
+  isGrouped?: boolean;
+  hasFloatingButton?: boolean;
+  onScroll?: ScrollHandler;
+  testID?: string;
+}
+
+export function PaginatedList<Item>({
+  query,
+  items,
+  renderItem,
+  empty,
+  isGrouped,
+  skeleton = isGrouped ? <RowSkeleton /> : <CardSkeleton />,
+  header,
+  footer,
+  hasFloatingButton,
+  ...listProps
+}: PaginatedListProps<Item>): ReactElement {
+  const refreshControl = useRefreshControl(() => query.refetch());
+  const bottomInset =
+    useTabBarInset() + (hasFloatingButton ? FLOATING_BUTTON_SIZE + spacing.lg : 0);
+  const hasData = getVisibleData(query) !== undefined;
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && query.fetchStatus === 'idle' && !query.isFetchNextPageError)
+      query.fetchNextPage?.();
+  }
+
+  return (
+    <FlashList
+      {...listProps}
+      data={hasData ? items : []}
+      renderItem={({ item, index }) =>
+        isGrouped ? (
+          <GroupedRow isFirst={index === 0} isLast={index === items.length - 1}>
+            {renderItem(item, index)}
+          </GroupedRow>
+        ) : (
+          <Column style={index > 0 && { paddingTop: spacing.md }}>{renderItem(item, index)}</Column>
+        )
+      }
+      ListHeaderComponent={
+        header ? (
+          <Column gap="md" style={{ paddingBottom: spacing.md }}>
+            {header}
+          </Column>
+        ) : null
+      }
+      ListEmptyComponent={
+        <>{hasData ? empty : <QueryFallback query={query} skeleton={skeleton} />}</>
+      }
+      ListFooterComponent={
+        <Column gap="md" style={{ paddingTop: spacing.md }}>
+          <NextPageStatus query={query} />
+          {footer}
+        </Column>
+      }
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      refreshControl={refreshControl}
+      // New items arrive at the top, where anchoring would scroll them out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        paddingHorizontal: sizes.gutter,
+        paddingTop: spacing.md,
+        paddingBottom: bottomInset + spacing.xs,
+      }}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyles } from '../theme/createStyles';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export interface SelectOption<Value> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentedControlProps<Value> {
+  options: readonly SelectOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            accessibilityLabel={option.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <AppText
+                variant="label"
+                align="center"
+                color={isSelected ? 'primary' : 'secondary'}
+                maxFontSizeMultiplier={1.15}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows, sizes }) => ({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: 3,
+    borderRadius: radii.control + 2,
+    backgroundColor: colors.tint,
+  },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: 3 },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 3,
+    borderRadius: radii.control - 1,
+  },
+  selected: { backgroundColor: colors.card, boxShadow: shadows.card },
+}));

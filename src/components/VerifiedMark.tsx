@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+
+export function VerifiedMark({ size = 16 }: { size?: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="img" aria-label={t('common.verified')}>
+      <Icon name="check-decagram" size={size} color="primary" />
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `isEnabled`, the Android back button calls `onBack` instead of navigating. */
+export function useAndroidBack(isEnabled: boolean, onBack?: () => void): void {
+  const handleBack = useEffectEvent(() => {
+    onBack?.();
+    return true;
+  });
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
