@@ -1,9 +1,4 @@
 export const native = {
   notificationChannel: 'Мэдэгдэл',
-  datePicker: {
-    dateTitle: 'Огноо сонгох',
-    timeTitle: 'Цаг сонгох',
-    confirm: 'Сонгох',
-    cancel: 'Болих',
-  },
+  pickerTitle: { date: 'Огноо сонгох', time: 'Цаг сонгох' },
 } as const;

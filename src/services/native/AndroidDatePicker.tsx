@@ -15,8 +15,8 @@ export function AndroidDatePicker(props: DatePickerProps): null {
   const cancelDialog = useEffectEvent(() => onCancel());
   const getDialogOptions = useEffectEvent(() => ({
     ...toPickerDates(props),
-    positiveButton: { label: t('native.datePicker.confirm') },
-    negativeButton: { label: t('native.datePicker.cancel') },
+    positiveButton: { label: t('common.select') },
+    negativeButton: { label: t('common.cancel') },
   }));
 
   useEffect(() => {

@@ -35,8 +35,7 @@ test('selects a pressed pin', async () => {
 test('zooms into a cluster that separates at the maximum zoom', async () => {
   expect(await resolvePress(cluster, buildSource(16))).toEqual({
     kind: 'zoom',
-    centerCoordinate: [106.9, 47.9],
-    zoomLevel: 16,
+    camera: { centerCoordinate: [106.9, 47.9], zoomLevel: 16 },
   });
 });
 

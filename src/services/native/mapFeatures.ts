@@ -17,7 +17,7 @@ type ClusterSource = Pick<ShapeSource, 'getClusterExpansionZoom' | 'getClusterLe
 
 export type PressOutcome =
   | { kind: 'select'; pinIds: string[] }
-  | { kind: 'zoom'; centerCoordinate: number[]; zoomLevel: number };
+  | { kind: 'zoom'; camera: { centerCoordinate: number[]; zoomLevel: number } };
 
 export function toPoint({ lat, lng }: Coordinates): GeoJSON.Point {
   return { type: 'Point', coordinates: [lng, lat] };
@@ -44,7 +44,7 @@ export async function resolvePress(
 
   const zoomLevel = await source.getClusterExpansionZoom(feature);
   if (zoomLevel <= MAX_ZOOM) {
-    return { kind: 'zoom', centerCoordinate: cluster.geometry.coordinates, zoomLevel };
+    return { kind: 'zoom', camera: { centerCoordinate: cluster.geometry.coordinates, zoomLevel } };
   }
   const leaves = leavesSchema.parse(
     await source.getClusterLeaves(feature, cluster.properties.point_count, 0),
