@@ -1,0 +1,131 @@
+import { EVEN_DAYS, ODD_DAYS, WEEKEND, WORKWEEK, type Role } from './role';
+
+export const RETAIL_ROLES = {
+  cashier: {
+    title: 'Кассын ажилтан',
+    type: 'part_time',
+    salary: [7_500, 9_000, 'hour'],
+    weekdays: WEEKEND,
+    shifts: ['afternoon', 'evening'],
+    description:
+      'Төлбөр хүлээн авч, и-баримт олгон, ээлжийн төгсгөлд кассаа тулгана. Хичээлийн хуваарьт тань тааруулж ээлж гаргана.',
+    requirements: ['Тооцоонд нямбай', 'Харилцааны соёлтой'],
+  },
+  'sales-assistant': {
+    title: 'Худалдааны зөвлөх',
+    type: 'part_time',
+    salary: [8_000, 10_500, 'hour'],
+    weekdays: EVEN_DAYS,
+    shifts: ['afternoon', 'evening'],
+    description:
+      'Үйлчлүүлэгчид бараа сонгоход нь зөвлөж, танхимын өрөлтийг хариуцна. Борлуулалтын урамшуулалтай.',
+    requirements: ['Хүнтэй ярих дуртай', 'Шинэ зүйлд хурдан суралцдаг'],
+  },
+  stocker: {
+    title: 'Бараа өрөгч',
+    type: 'part_time',
+    salary: [8_500, 9_500, 'hour'],
+    weekdays: ODD_DAYS,
+    shifts: ['night'],
+    description: 'Ирсэн барааг хүлээн авч лангуунд өрөн, үнэ болон хадгалах хугацааг шалгана.',
+    requirements: ['18 нас хүрсэн', '15 кг хүртэл ачаа өргөх боломжтой'],
+  },
+  promoter: {
+    title: 'Сурталчилгааны ажилтан',
+    type: 'part_time',
+    salary: [65_000, 80_000, 'day'],
+    weekdays: WEEKEND,
+    shifts: ['afternoon'],
+    description:
+      'Амралтын өдрүүдэд шинэ бүтээгдэхүүн танилцуулж, хэрэглэгчдийн саналыг тэмдэглэнэ. Цалинг тухайн өдөрт нь олгоно.',
+    requirements: ['Нээлттэй, идэвхтэй', 'Цаг баримталдаг'],
+  },
+  courier: {
+    title: 'Хүргэлтийн ажилтан',
+    type: 'part_time',
+    salary: [10_000, 14_000, 'hour'],
+    weekdays: ODD_DAYS,
+    shifts: ['afternoon', 'evening'],
+    description:
+      'Ойр орчмын захиалгыг явган, дугуйгаар эсвэл өөрийн машинаар хүргэнэ. Хүргэлт бүрд нэмэгдэл олгоно.',
+    requirements: ['Ухаалаг утастай', 'Хотын хаяг, байршлыг сайн мэддэг'],
+  },
+  driver: {
+    title: 'Түгээлтийн жолооч',
+    type: 'full_time',
+    salary: [2_400_000, 2_900_000, 'month'],
+    weekdays: WORKWEEK,
+    shifts: ['morning', 'afternoon'],
+    description:
+      'Өдрийн маршрутын дагуу бараа түгээж, падаан хүлээлцэнэ. Шатахуун, утасны зардлыг байгууллага хариуцна.',
+    requirements: ['B, C ангиллын үнэмлэхтэй', '3-аас дээш жил жолоо барьсан'],
+  },
+  loader: {
+    title: 'Агуулахын туслах',
+    type: 'part_time',
+    salary: [80_000, 95_000, 'day'],
+    weekdays: WEEKEND,
+    shifts: ['morning', 'afternoon'],
+    description: 'Ачаа буулгаж, захиалгын дагуу бараа түүж бэлтгэнэ. Өдрийн хоолтой.',
+    requirements: ['Биеийн хүчний ажил хийх боломжтой', 'Аюулгүй ажиллагааны дүрэм баримталдаг'],
+  },
+  storekeeper: {
+    title: 'Нярав',
+    type: 'full_time',
+    salary: [2_100_000, 2_500_000, 'month'],
+    weekdays: WORKWEEK,
+    shifts: ['morning', 'afternoon'],
+    description: 'Бараа материалын орлого, зарлагыг бүртгэж, сар бүр тооллого хийнэ.',
+    requirements: ['Excel дээр ажилладаг', 'Эд хөрөнгө хариуцаж байсан туршлагатай'],
+  },
+  'logistics-intern': {
+    title: 'Тээвэр зуучийн дадлагажигч',
+    type: 'internship',
+    salary: [1_000_000, null, 'month'],
+    weekdays: WORKWEEK,
+    shifts: ['afternoon'],
+    description: 'Ачааны бичиг баримт бүрдүүлж, тээврийн явцыг хянан, захиалагчид мэдээлнэ.',
+    requirements: [
+      'Логистик эсвэл худалдааны чиглэлээр суралцдаг',
+      'Хятад эсвэл орос хэлтэй бол давуу тал болно',
+    ],
+  },
+  'sales-manager': {
+    title: 'Борлуулалтын менежер',
+    type: 'full_time',
+    salary: [2_800_000, 3_800_000, 'month'],
+    weekdays: WORKWEEK,
+    shifts: ['morning', 'afternoon'],
+    description:
+      'Байгууллагын шинэ харилцагч олж, үнийн санал, гэрээ бэлтгэн, сарын төлөвлөгөөг хариуцна.',
+    requirements: ['Борлуулалтад 2-оос дээш жил ажилласан', 'Хэлэлцээр хийх чадвартай'],
+  },
+  pharmacist: {
+    title: 'Эм зүйч',
+    type: 'full_time',
+    salary: [2_600_000, 3_200_000, 'month'],
+    weekdays: WORKWEEK,
+    shifts: ['afternoon', 'evening'],
+    description: 'Жорын дагуу эм олгож, хэрэглээний зөвлөгөө өгөн, эмийн нөөцийг хянана.',
+    requirements: ['Эм зүйчийн дипломтой', 'Эм барих зөвшөөрөлтэй'],
+  },
+  'nurse-intern': {
+    title: 'Сувилагчийн дадлагажигч',
+    type: 'internship',
+    salary: [900_000, 1_100_000, 'month'],
+    weekdays: EVEN_DAYS,
+    shifts: ['morning'],
+    description:
+      'Ахлах сувилагчийн удирдлага дор амин үзүүлэлт хэмжиж, эмчилгээний өрөөг бэлтгэнэ.',
+    requirements: ['Сувилахуйн 2-оос дээш курсийн оюутан', 'Халдвар хамгааллын мэдлэгтэй'],
+  },
+  guard: {
+    title: 'Хамгаалалтын ажилтан',
+    type: 'part_time',
+    salary: [90_000, null, 'day'],
+    weekdays: EVEN_DAYS,
+    shifts: ['night'],
+    description: 'Шөнийн ээлжид хяналтын камер харж, эргүүл хийн, орж гарсан хүмүүсийг бүртгэнэ.',
+    requirements: ['20 нас хүрсэн', 'Сонор сэрэмжтэй'],
+  },
+} satisfies Record<string, Role>;
