@@ -25,7 +25,7 @@ content:
         text: ユキさんは にほんごの せんせいですか。
         translation: Юки, та япон хэлний багш уу?
         pauseSeconds: 1
-        pronunciation: ユキさんは日本語の先生ですか。
+        pronunciation: ユキさんは日本語の先生ですか？
       - voice: ja
         speaker: Юки
         text: いいえ、せんせいじゃありません。がくせいです。
@@ -37,13 +37,13 @@ content:
         text: そうですか。とうきょうの ひとですか。
         translation: Тийм үү. Та Токиогийн хүн үү?
         pauseSeconds: 1
-        pronunciation: そうですか。東京の人ですか。
+        pronunciation: そうですか。東京の人ですか？
       - voice: ja
         speaker: Юки
         text: いいえ、おおさかです。バトさんも がくせいですか。
         translation: Үгүй, Осакагийнх. Бат, та бас оюутан уу?
         pauseSeconds: 1
-        pronunciation: いいえ、大阪です。バトさんも学生ですか。
+        pronunciation: いいえ、大阪です。バトさんも学生ですか？
       - voice: ja
         speaker: Бат
         text: はい、がくせいです。せんもんは コンピューターです。

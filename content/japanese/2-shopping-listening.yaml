@@ -20,7 +20,7 @@ content:
         text: すみません、その ケーキは いくらですか。
         translation: Уучлаарай, наад бялуу чинь ямар үнэтэй вэ?
         pauseSeconds: 1
-        pronunciation: すみません、そのケーキはいくらですか。
+        pronunciation: すみません、そのケーキはいくらですか？
       - voice: ja
         speaker: Худалдагч
         text: これは 九千トゥグルグです。
@@ -32,7 +32,7 @@ content:
         text: ちょっと 高いですね。おにぎりは いくらですか。
         translation: Жаахан үнэтэй юм. Онигири ямар үнэтэй вэ?
         pauseSeconds: 1
-        pronunciation: ちょっと高いですね。おにぎりはいくらですか。
+        pronunciation: ちょっと高いですね。おにぎりはいくらですか？
       - voice: ja
         speaker: Худалдагч
         text: ひとつ 四千トゥグルグです。

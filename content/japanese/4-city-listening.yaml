@@ -15,7 +15,7 @@ content:
         text: すみません。はくぶつかんは どこに ありますか。
         translation: Уучлаарай, музей хаана байдаг вэ?
         pauseSeconds: 1
-        pronunciation: すみません。博物館はどこにありますか。
+        pronunciation: すみません。博物館はどこにありますか？
       - voice: ja
         speaker: Сараа
         text: あそこに しろい ホテルが ありますね。はくぶつかんは あの ホテルの ひだりです。
@@ -27,7 +27,7 @@ content:
         text: とおいですか。
         translation: Хол уу?
         pauseSeconds: 1
-        pronunciation: 遠いですか。
+        pronunciation: 遠いですか？
       - voice: ja
         speaker: Сараа
         text: いいえ、とおくないです。あるいて 五分です。
@@ -39,7 +39,7 @@ content:
         text: ちかくに カフェが ありますか。
         translation: Ойрхон кафе бий юу?
         pauseSeconds: 1
-        pronunciation: 近くにカフェがありますか。
+        pronunciation: 近くにカフェがありますか？
       - voice: ja
         speaker: Сараа
         text: はい。はくぶつかんの なかには ありませんが、ぎんこうの となりに あります。しずかな カフェですよ。
