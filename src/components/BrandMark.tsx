@@ -12,11 +12,11 @@ export function BrandMark({ size = 32, isOnGradient }: BrandMarkProps): ReactEle
   const { colors } = useTheme();
   const fill = isOnGradient ? colors.onPrimary : colors.primary;
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48">
-      <Rect x={3} y={35} width={12} height={10} rx={3} fill={fill} opacity={0.5} />
-      <Rect x={18} y={26} width={12} height={19} rx={3} fill={fill} opacity={0.75} />
-      <Rect x={33} y={17} width={12} height={28} rx={3} fill={fill} />
-      <Circle cx={39} cy={8.5} r={5.5} fill={colors.accent} />
+    <Svg aria-hidden width={size} height={size} viewBox="29 29 48 48">
+      <Rect x={31} y={63} width={14} height={12} rx={3} fill={fill} opacity={0.55} />
+      <Rect x={46.5} y={54} width={14} height={21} rx={3} fill={fill} opacity={0.78} />
+      <Rect x={62} y={45} width={14} height={30} rx={3} fill={fill} />
+      <Circle cx={69} cy={36.5} r={5.5} fill={colors.accent} />
     </Svg>
   );
 }

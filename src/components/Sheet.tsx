@@ -19,6 +19,9 @@ import { SheetBackdrop } from './SheetBackdrop';
 import { StickyFooter } from './StickyFooter';
 import { useAndroidBack } from './useAndroidBack';
 
+// Leaves a strip of backdrop to tap above the tallest sheet.
+const MIN_BACKDROP_HEIGHT = 56;
+
 interface SheetProps {
   isVisible: boolean;
   onClose: () => void;
@@ -77,7 +80,7 @@ function PresentedSheet({
       accessibilityLabel={title ?? null}
       accessibilityRole={null}
       stackBehavior="push"
-      topInset={insets.top + spacing.lg}
+      topInset={insets.top + MIN_BACKDROP_HEIGHT}
       enableDynamicSizing={isFitted}
       enableContentPanningGesture={isFitted}
       snapPoints={isFitted ? undefined : [`${heightPercent}%`]}

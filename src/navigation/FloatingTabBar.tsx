@@ -61,7 +61,13 @@ export function FloatingTabBar({
             {icons && (
               <Icon name={isActive ? icons.active : icons.inactive} size={24} color={color} />
             )}
-            <AppText variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            <AppText
+              variant="micro"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+              style={styles.label}
+            >
               {title}
             </AppText>
             <View style={styles.badge}>
@@ -87,13 +93,13 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => (
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  // A long label may widen its tab, so that no label is cut on a narrow phone.
   tab: {
-    flexGrow: 1,
-    minWidth: 52,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
   },
+  // A long label may overhang its tab, so that it is not cut on a narrow phone.
+  label: { maxWidth: 80, marginHorizontal: -spacing.sm },
   badge: { position: 'absolute', top: 5, left: '55%' },
 }));

@@ -47,7 +47,7 @@ export const common = {
     tooMany: 'Хамгийн ихдээ {{limit}} байж болно.',
     tooSmall: 'Хамгийн бага утга: {{limit}}.',
     tooLarge: 'Хамгийн их утга: {{limit}}.',
-    hasErrors: 'Улаанаар тэмдэглэсэн талбаруудаа шалгана уу.',
+    hasErrors: 'Алдаатай талбаруудаа засна уу.',
     optional: 'заавал биш',
     clearField: '{{label}}: цэвэрлэх',
     moveUp: '{{label}}: дээш зөөх',
