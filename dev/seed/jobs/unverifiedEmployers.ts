@@ -34,7 +34,7 @@ export const UNVERIFIED_EMPLOYERS: Employer[] = [
     address: 'Жуулчны гудамж 22',
     location: { city: 'MN11', district: 'MN1125', lat: 47.9207, lng: 106.9018 },
     owner: { id: 'zereglee-travel-owner', displayName: 'Р.Солонго' },
-    roleIds: ['guide', 'translator', 'video-editor', 'marketing-intern'],
+    roleIds: ['guide', 'receptionist', 'translator', 'video-editor', 'marketing-intern'],
   },
   {
     id: 'tsonh-media',
@@ -56,7 +56,7 @@ export const UNVERIFIED_EMPLOYERS: Employer[] = [
     address: 'Токиогийн гудамж 27',
     location: { city: 'MN11', district: 'MN1110', lat: 47.9219, lng: 106.9398 },
     owner: { id: 'erch-fitness-owner', displayName: 'Б.Тэлмэн' },
-    roleIds: ['trainer', 'receptionist', 'cleaner', 'promoter'],
+    roleIds: ['trainer', 'marketing-intern', 'receptionist', 'cleaner', 'promoter'],
   },
   {
     id: 'hurd-auto',
@@ -67,7 +67,7 @@ export const UNVERIFIED_EMPLOYERS: Employer[] = [
     address: 'Сонсголонгийн зам 4',
     location: { city: 'MN11', district: 'MN1116', lat: 47.9062, lng: 106.7968 },
     owner: { id: 'hurd-auto-owner', displayName: 'М.Баттулга' },
-    roleIds: ['mechanic', 'car-washer', 'cashier', 'storekeeper'],
+    roleIds: ['mechanic', 'assistant-accountant', 'car-washer', 'cashier', 'storekeeper'],
   },
   {
     id: 'nalaikh-greens',

@@ -129,7 +129,7 @@ export const VERIFIED_EMPLOYERS: Employer[] = [
     address: 'Ард Аюушийн өргөн чөлөө 15',
     location: { city: 'MN11', district: 'MN1107', lat: 47.9231, lng: 106.8702 },
     owner: { id: 'enkh-sarnai-owner', displayName: 'Ц.Нарантуяа' },
-    roleIds: ['nurse-intern', 'pharmacist', 'receptionist', 'cleaner', 'data-entry'],
+    roleIds: ['nurse-intern', 'hr-intern', 'pharmacist', 'receptionist', 'cleaner', 'data-entry'],
   },
   {
     id: 'bat-tulguur',
@@ -158,7 +158,7 @@ export const VERIFIED_EMPLOYERS: Employer[] = [
     address: 'Энэбишийн өргөн чөлөө 6',
     location: { city: 'MN11', district: 'MN1107', lat: 47.9202, lng: 106.8651 },
     owner: { id: 'saran-cinema-owner', displayName: 'Э.Номуун' },
-    roleIds: ['usher', 'cashier', 'animator', 'cleaner', 'barista'],
+    roleIds: ['usher', 'data-entry', 'cashier', 'animator', 'cleaner', 'barista'],
   },
   {
     id: 'zuulun-utas',

@@ -1,0 +1,11 @@
+import { matchesText } from './matchesText';
+
+test.each([
+  ['kofe ugluu', 'Өглөө Кофе', true],
+  ['', 'Өглөө Кофе', true],
+  ['кофе тал', 'Өглөө Кофе', false],
+  ['офе', 'Өглөө Кофе', false],
+  ['coffee', '\u0421offee House', true],
+])('query "%s" against "%s" is %s', (query, text, expected) => {
+  expect(matchesText(query, text)).toBe(expected);
+});
