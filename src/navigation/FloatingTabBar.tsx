@@ -65,7 +65,7 @@ export function FloatingTabBar({
               variant="micro"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
+              allowFontScaling={false}
               style={styles.label}
             >
               {title}
