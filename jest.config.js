@@ -47,6 +47,7 @@ const phoneConfig = {
 
 const emulatedConfig = {
   globalSetup: '<rootDir>/test/setup/prepareEmulators.ts',
+  globalTeardown: '<rootDir>/test/setup/verifyIndexes.ts',
   runner: '<rootDir>/test/setup/SerialRunner.js',
 };
 
