@@ -25,10 +25,12 @@ const UNTRANSPILED_PACKAGES = [
 
 const phoneConfig = {
   ...commonConfig,
+  // Projects with one id share their transform cache.
+  id: 'phone',
   haste: iosPreset.haste,
   moduleFileExtensions: [...iosPreset.moduleFileExtensions, 'cjs', 'node'],
   moduleNameMapper: iosPreset.moduleNameMapper,
-  transform: iosPreset.transform,
+  transform: { ...iosPreset.transform, '\\.[jt]sx?$': '<rootDir>/test/setup/phoneTransformer.js' },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
     ...iosPreset.transformIgnorePatterns.slice(1),
