@@ -3,7 +3,7 @@ const PROBLEM_PATTERN = /^(⚠|⬢|Error\b)|^>.*("severity":"(WARNING|ERROR)"|Er
 
 /** Warnings that every start prints and that need no action. */
 const ROUTINE_PATTERN =
-  /"node" version|not currently authenticated|Java version|MOTD|remote config|outdated version of firebase-functions|breaking changes when you upgrade|emulators are not running|Application Default Credentials|Env variable override|Emulator UI is not starting|Received SIG|has exited upon receiving signal/;
+  /"node" version|not currently authenticated|Java version|MOTD|remote config|outdated version of firebase-functions|breaking changes when you upgrade|emulators are not running|Application Default Credentials|rules:\d+:\d+ - WARNING|Env variable override|Emulator UI is not starting|Received SIG|has exited upon receiving signal/;
 
 /** Whether a line of the Firebase CLI's output reports a warning or an error worth printing. */
 export function isProblemLine(line: string): boolean {
