@@ -15,8 +15,16 @@ match /users/{userId} {
       return value == null || value is string && value.matches('[+]976[0-9]{8}');
     }
 
+    function isWeekdayList(value) {
+      return value is list && value.size() <= 7
+        && value.hasOnly(['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun']);
+    }
+
     function isOptionalAvailability(value) {
-      return value == null || value is int && value >= 0 && value < 268435456;
+      return value == null
+        || value.size() == 4
+          && isWeekdayList(value.morning) && isWeekdayList(value.afternoon)
+          && isWeekdayList(value.evening) && isWeekdayList(value.night);
     }
 
     allow get: if isActiveOwner(userId);

@@ -1,4 +1,46 @@
-export const auth = {} as const;
+export const auth = {
+  deletedUser: 'Устгагдсан хэрэглэгч',
+  roles: { student: 'Оюутан', employer: 'Ажил олгогч', editor: 'Редактор' },
+  signIn: {
+    slogan: 'Ажлын гараагаа эндээс эхлээрэй',
+    tagline: 'Цагийн ажил, дадлага, сургалт нэг дор.',
+    title: 'Нэвтрэх',
+    description: 'Таны и-мэйл хаяг руу 6 оронтой код илгээнэ.',
+    emailLabel: 'И-мэйл хаяг',
+    emailPlaceholder: 'anu@example.mn',
+    submit: 'Код авах',
+  },
+  code: {
+    title: 'Кодоо оруулна уу',
+    description: '{{email}} хаяг руу 6 оронтой код илгээлээ.',
+    label: 'Баталгаажуулах код',
+    submit: 'Нэвтрэх',
+    hint: 'Код {{minutes}} минут хүчинтэй. Ирээгүй бол спам хавтсаа шалгаарай.',
+    resend: 'Код дахин авах',
+    resendIn: '{{seconds}} секундийн дараа дахин код авч болно',
+    resent: 'Шинэ код илгээлээ.',
+  },
+  onboarding: {
+    title: 'Тавтай морил!',
+    subtitle: 'Эхлэхийн өмнө өөрийгөө танилцуулаарай.',
+    roleLabel: 'Та хэн бэ?',
+    roleHint: 'Үүнийг дараа нь солих боломжгүй.',
+    studentDescription: 'Ажил хайж, CV-гээ бэлдэж, суралцана.',
+    employerDescription: 'Зар тавьж, ажилтнаа сонгоно.',
+    nameLabel: 'Нэр',
+    namePlaceholder: 'Б.Болд',
+    cityLabel: 'Хот, аймаг',
+    consentLabel:
+      'Үйлчилгээний нөхцөл, нууцлалын бодлогыг хүлээн зөвшөөрч, мэдээллээ гадаад дахь серверт хадгалахыг зөвшөөрч байна.',
+    submit: 'Эхлэх',
+    switchAccount: 'Өөр хаягаар нэвтрэх',
+  },
+  session: {
+    suspendedTitle: 'Бүртгэлийг түдгэлзүүлсэн',
+    suspendedMessage:
+      'Үйлчилгээний нөхцөл зөрчсөн тул редактор таны бүртгэлийг түдгэлзүүлсэн байна.',
+  },
+} as const;
 
 export const authErrors = {
   email_invalid: 'И-мэйл хаягаа шалгана уу. Жишээ нь: anu@example.mn',

@@ -13,6 +13,7 @@ import { legal } from './legal';
 import { media, mediaErrors } from './media';
 import { moderation, moderationErrors } from './moderation';
 import { native } from './native';
+import { navigation } from './navigation';
 import { network, networkErrors } from './network';
 import { notifications } from './notifications';
 import { profile, profileErrors } from './profile';
@@ -52,5 +53,6 @@ export const mn = {
   notifications,
   legal,
   native,
+  navigation,
   errors,
 };

@@ -1,0 +1,1 @@
+export async function seedCompanies(): Promise<void> {}

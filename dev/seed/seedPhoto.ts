@@ -1,0 +1,20 @@
+import { buildMediaKey, type MediaPurpose } from '@garaa/domain/media/media';
+import sharp from 'sharp';
+import { hashToId } from '../../functions/core/hash';
+import { encodePhoto } from '../../functions/media/encodePhoto';
+import { findMedia, storeMedia } from '../../functions/media/mediaStorage';
+
+const UUID_LENGTH = 36;
+
+/** Stores a drawing as an uploaded photo, and resolves with a key derived from `svg`. */
+export async function seedPhoto(
+  uploaderId: string,
+  purpose: MediaPurpose,
+  svg: string,
+): Promise<string> {
+  const key = buildMediaKey(uploaderId, purpose, hashToId(svg).slice(0, UUID_LENGTH));
+  if (await findMedia(key)) return key;
+  const png = await sharp(Buffer.from(svg)).png().toBuffer();
+  await storeMedia(key, uploaderId, await encodePhoto(png));
+  return key;
+}

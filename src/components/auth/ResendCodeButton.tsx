@@ -1,0 +1,40 @@
+import { SECOND_MS } from '@garaa/domain/common/dates';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
+import { showErrorToast, showToast } from '../toast';
+
+const RESEND_DELAY_MS = 30 * SECOND_MS;
+
+/** Counts down from mounting and from each resend, by the clock, so time in the mail app counts. */
+export function ResendCodeButton({ onResend }: { onResend: () => Promise<unknown> }): ReactElement {
+  const { t } = useTranslation();
+  const [sentAtMs, setSentAtMs] = useState(Date.now);
+  const [nowMs, setNowMs] = useState(sentAtMs);
+  const seconds = Math.ceil((RESEND_DELAY_MS - Math.max(0, nowMs - sentAtMs)) / SECOND_MS);
+  const isWaiting = seconds > 0;
+
+  useEffect(() => {
+    if (!isWaiting) return;
+    const timer = setInterval(() => setNowMs(Date.now()), SECOND_MS);
+    return () => clearInterval(timer);
+  }, [isWaiting]);
+
+  function resendCode(): Promise<void> {
+    return onResend().then(() => {
+      setSentAtMs(Date.now());
+      showToast(t('auth.code.resent'));
+    }, showErrorToast);
+  }
+
+  return (
+    <Button
+      variant="text"
+      size="small"
+      color={isWaiting ? 'text' : 'primary'}
+      isDisabled={isWaiting}
+      label={isWaiting ? t('auth.code.resendIn', { seconds }) : t('auth.code.resend')}
+      onPress={resendCode}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { Onboarding } from '@garaa/domain/auth/onboarding';
+import { useIsMutating } from '@tanstack/react-query';
+import {
+  completeOnboarding,
+  deleteAccount,
+  requestDeletionCode,
+  requestSignInCode,
+  signInWithCode,
+} from '../../api/auth/auth';
+import { useServices } from '../../context/ServicesContext';
+import { useAppMutation, type AppMutation } from '../core/useAppMutation';
+
+const DELETE_ACCOUNT_KEY = ['deleteAccount'];
+
+export function useRequestSignInCodeMutation(): AppMutation<string, null> {
+  const { firebase } = useServices();
+  return useAppMutation({ mutationFn: (email: string) => requestSignInCode(firebase, email) });
+}
+
+export function useSignInMutation(email: string): AppMutation<string, void> {
+  const { firebase } = useServices();
+  return useAppMutation({ mutationFn: (code: string) => signInWithCode(firebase, email, code) });
+}
+
+export function useCompleteOnboardingMutation(): AppMutation<Onboarding, void> {
+  const { firebase } = useServices();
+  return useAppMutation({
+    mutationFn: (onboarding: Onboarding) => completeOnboarding(firebase, onboarding),
+  });
+}
+
+export function useRequestDeletionCodeMutation(): AppMutation<void, null> {
+  const { firebase } = useServices();
+  return useAppMutation({ mutationFn: () => requestDeletionCode(firebase) });
+}
+
+export function useDeleteAccountMutation(): AppMutation<string, void> {
+  const { firebase } = useServices();
+  return useAppMutation({
+    mutationKey: DELETE_ACCOUNT_KEY,
+    mutationFn: (code: string) => deleteAccount(firebase, code),
+  });
+}
+
+export function useIsDeletingAccount(): boolean {
+  return useIsMutating({ mutationKey: DELETE_ACCOUNT_KEY }) > 0;
+}

@@ -1,0 +1,55 @@
+import type { User } from '@garaa/domain/users/user';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { BrandMark } from '../../components/BrandMark';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { StatusPage } from '../../components/StatusPage';
+import { useTheme } from '../../context/ThemeContext';
+import { useSignOut } from '../../queries/auth/session';
+
+/** Shown while a signed-in user's document is loading or unreachable, or marks them suspended. */
+export function SessionStatusScreen({
+  query,
+}: {
+  query: UseQueryResult<User | null>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const signOut = useSignOut();
+  const isSuspended = query.data?.isSuspended;
+
+  if (!isSuspended && !query.isPaused && !query.isError) {
+    return (
+      <StatusPage>
+        <Column align="center" gap="xl" testID="skeleton">
+          <BrandMark size={72} />
+          <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
+        </Column>
+      </StatusPage>
+    );
+  }
+  return (
+    <StatusPage>
+      {isSuspended ? (
+        <EmptyState
+          icon="account-lock-outline"
+          tone="red"
+          title={t('auth.session.suspendedTitle')}
+          message={t('auth.session.suspendedMessage')}
+        />
+      ) : (
+        <ErrorState
+          error={query.error}
+          code={query.isPaused ? 'offline' : undefined}
+          onRetry={query.refetch}
+        />
+      )}
+      <Button variant="text" label={t('settings.signOut')} onPress={signOut} />
+    </StatusPage>
+  );
+}
