@@ -1,0 +1,49 @@
+import { accessSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import {
+  AUTH_EMULATOR_URL,
+  EMULATOR_PROJECT_ID,
+  FIRESTORE_EMULATOR_URL,
+  HUB_URL,
+} from '../emulators/addresses';
+import { initializeEmulatorAdmin } from '../emulators/initializeEmulatorAdmin';
+import { withTriggersDisabled } from '../emulators/withTriggersDisabled';
+import { runCommand } from './runCommand';
+
+const PROJECT_PATH = `emulator/v1/projects/${EMULATOR_PROJECT_ID}`;
+const DATA_URLS = [
+  `${FIRESTORE_EMULATOR_URL}/${PROJECT_PATH}/databases/(default)/documents`,
+  `${AUTH_EMULATOR_URL}/${PROJECT_PATH}/accounts`,
+];
+
+async function deleteAllData(): Promise<void> {
+  for (const url of DATA_URLS) {
+    const response = await fetch(url, { method: 'DELETE' });
+    if (!response.ok)
+      throw new Error(`Cannot delete the data: url=${url} status=${response.status}`);
+  }
+}
+
+runCommand(async () => {
+  const { values } = parseArgs({
+    options: { listings: { type: 'string' }, reset: { type: 'boolean' } },
+  });
+  // npm runs scripts in the repository root, and INIT_CWD is where the path was typed.
+  const listingsPath = values.listings && path.resolve(process.env.INIT_CWD ?? '', values.listings);
+  if (listingsPath) accessSync(listingsPath);
+
+  initializeEmulatorAdmin();
+  await fetch(HUB_URL).catch(() => {
+    throw new Error(`No emulators are running at ${HUB_URL}. Start them with: npm run dev`);
+  });
+  // Loaded only now, because the seed's modules use firebase-admin's default app.
+  const { seedAll } = await import('../seed/seedAll');
+
+  console.log('Seeding the emulators…');
+  await withTriggersDisabled(async () => {
+    if (values.reset) await deleteAllData();
+    await seedAll({ listingsPath });
+  });
+  console.log('Seeded.');
+});

@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/phone.css" />
+    <link rel="stylesheet" href="/panel.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
