@@ -1,6 +1,8 @@
 import { parseListings } from './readListings';
 
 test.each([
+  ['a decimal point', 'title,salaryMin,salaryMax\n"Касс, зөөгч",1500000.0,'],
+  ['an exponent', 'title;salaryMin;salaryMax\nКасс, зөөгч;1,5E+06;'],
   ['commas', 'title,salaryMin,salaryMax\n"Касс, зөөгч",1500000,\n'],
   [
     'semicolons, CRLF and a BOM',

@@ -12,6 +12,8 @@ export interface Listing {
 
 const COLUMN_NAMES = ['title', 'salaryMin', 'salaryMax'];
 const DELIMITERS = [',', ';', '\t', '|'];
+// How spreadsheets and data frames export a whole number: `2500000.0`, `2.5E+06`.
+const EXPORTED_FLOAT = /^(?:\d{4,}[.,]0+|\d(?:[.,]\d+)?e\+?\d+)$/i;
 const titleSchema = createLineSchema(1, 1000);
 
 export function readUtf8File(path: string): string {
@@ -37,7 +39,8 @@ function findHeader(lines: string[]): { lineIndex: number; delimiter: string; co
 }
 
 function readAmount(cell: string, title: string): number | null {
-  const salary = parseSalary(cell);
+  const number = EXPORTED_FLOAT.test(cell) ? String(Number(cell.replace(',', '.'))) : cell;
+  const salary = parseSalary(number);
   if (salary.isValid) return salary.amount;
   throw new Error(`Invalid salary="${cell}" for title="${title}": ${salary.errorCode}`);
 }
