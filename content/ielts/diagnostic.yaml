@@ -62,7 +62,7 @@ content:
               - voice: en-female
                 speaker: Woman
                 text: It's Clare Hewlett. H-E-W-L-E-T-T.
-                pronunciation: It's Clare Hewlett. H. E. W. L. E. T. T.
+                pronunciation: It's Clare Hewlett. H; E; W; L; E; T; T.
               - voice: en-male
                 speaker: Man
                 text: >-

@@ -45,7 +45,7 @@ content:
               - voice: en-male
                 speaker: Man
                 text: No, people often think that. It's K-E-R-W-I-C-K.
-                pronunciation: No, people often think that. It's K. E. R. W. I. C. K.
+                pronunciation: No, people often think that. It's K; E; R; W; I; C; K.
               - voice: en-female
                 speaker: Woman
                 text: >-
@@ -1388,7 +1388,7 @@ content:
           instructions: Spend about 20 minutes on this task. Write at least 150 words.
           figure:
             svg: |-
-              <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 260" font-size="12" fill="#111827">
+              <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 260" font-family="sans-serif" font-size="12" fill="#111827">
               <rect width="340" height="260" fill="#FFFFFF"/>
               <text x="170" y="18" text-anchor="middle" font-weight="bold">Travel to work in Norvale (% of workers)</text>
               <line x1="32" x2="334" y1="205.0" y2="205.0" stroke="#E5E7EB"/>

@@ -99,10 +99,13 @@ content:
                 speaker: Woman
                 text: >-
                   It's usually Mark, but he's hurt his shoulder, so you'll have Helen Prowse. That's
-                  P-R-O-W-S-E. She used to race for the national team.
+                  P-R-O-W-S-E.
                 pronunciation: >-
                   It's usually Mark, but he's hurt his shoulder, so you'll have Helen Prowse. That's
-                  P. R. O. W. S. E. She used to race for the national team.
+                  P; R; O; W; S; E.
+              - voice: en-female
+                speaker: Woman
+                text: She used to race for the national team.
                 pauseSeconds: 5
               - voice: en-male
                 speaker: Man

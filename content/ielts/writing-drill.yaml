@@ -16,7 +16,7 @@ content:
           instructions: Spend about 20 minutes on this task. Write at least 150 words.
           figure:
             svg: |-
-              <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 260" font-size="12" fill="#111827">
+              <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 260" font-family="sans-serif" font-size="12" fill="#111827">
               <rect width="340" height="260" fill="#FFFFFF"/>
               <text x="170" y="18" text-anchor="middle" font-weight="bold">Viewing by age group (hours per week)</text>
               <line x1="32" x2="334" y1="205.0" y2="205.0" stroke="#E5E7EB"/>
