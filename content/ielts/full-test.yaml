@@ -45,7 +45,7 @@ content:
               - voice: en-male
                 speaker: Man
                 text: No, people often think that. It's K-E-R-W-I-C-K.
-                pronunciation: No, people often think that. It's K; E; R; W; I; C; K.
+                pronunciation: "No, people often think that. It's K: E: R: W: I: C: K."
               - voice: en-female
                 speaker: Woman
                 text: >-
