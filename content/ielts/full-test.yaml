@@ -44,8 +44,8 @@ content:
                 text: Is that Kerrick, with a double R?
               - voice: en-male
                 speaker: Man
-                text: No, people often think that. It's K-E-R-W-I-C-K.
-                pronunciation: "No, people often think that. It's K: E: R: W: I: C: K."
+                text: No, it's K-E-R-W-I-C-K. People often get it wrong.
+                pronunciation: "No, it's K: E: R: W: I: C: K. People often get it wrong."
               - voice: en-female
                 speaker: Woman
                 text: >-
