@@ -13,8 +13,7 @@ export async function runWithEmulators(
   commandArguments: string[],
 ): Promise<number> {
   const interruption = new AbortController();
-  process.on('SIGINT', () => interruption.abort());
-  process.on('SIGTERM', () => interruption.abort());
+  for (const name of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(name, () => interruption.abort());
 
   const emulators = await startEmulators({ signal: interruption.signal });
   try {

@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
 import { startMailServer } from '../mail/startMailServer';
@@ -30,6 +31,15 @@ export interface RunningEmulators {
   stop(): Promise<void>;
 }
 
+/** Ends the function workers that the CLI leaves behind when it stops during a reload. */
+function terminateProcessGroup(groupId: number): void {
+  try {
+    process.kill(-groupId, 'SIGTERM');
+  } catch {
+    // The group is already empty.
+  }
+}
+
 /**
  * Builds the functions, starts the mail server and the Auth, Firestore and Functions emulators, and
  * resolves when they accept requests. Prints problems only; firebase-debug.log has the rest.
@@ -54,9 +64,14 @@ export async function startEmulators({
       cwd: ROOT_DIRECTORY,
       env: { ...process.env, ...CLI_ENVIRONMENT },
       stdio: ['ignore', 'pipe', 'inherit'],
+      // Keeps a terminal's Ctrl-C from the CLI: a second SIGINT makes it quit without exporting.
+      detached: true,
     },
   );
-  const exited = new Promise((resolve) => cli.once('exit', resolve)).then(mailServer.stop);
+  const exited = once(cli, 'exit').then(() => {
+    if (cli.pid) terminateProcessGroup(cli.pid);
+    return mailServer.stop();
+  });
   const stop = (): Promise<void> => {
     if (!cli.killed) cli.kill('SIGINT');
     return exited;
