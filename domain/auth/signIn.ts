@@ -10,10 +10,8 @@ const MAX_EMAIL_LENGTH = 254;
 export const emailSchema = z
   .string()
   .overwrite((text) => normalizeText(text).toLowerCase())
-  .refine(
-    (email) => email.length <= MAX_EMAIL_LENGTH && z.regexes.email.test(email),
-    'email_invalid',
-  );
+  .max(MAX_EMAIL_LENGTH, { abort: true })
+  .refine((email) => z.regexes.email.test(email), 'email_invalid');
 
 /** Keeps the digits of a typed or pasted code: `123 456` is `123456`. */
 export function extractCodeDigits(text: string): string {

@@ -1,0 +1,107 @@
+import { buildMediaKey } from '@garaa/domain/media/media';
+import { randomBytes, randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { MEDIA_URL } from '../../dev/emulators/addresses';
+import { updateUser } from '../../src/api/users/users';
+import { createTestUser } from '../helpers/createTestUser';
+import { waitUntil } from '../helpers/waitUntil';
+
+let student;
+let editor;
+
+beforeAll(async () => {
+  student = await createTestUser();
+  editor = await createTestUser({ role: 'editor' });
+});
+
+const createImage = (width, height) =>
+  sharp({ create: { width, height, channels: 3, background: 'teal' } });
+const createKey = (user, purpose = 'post') => buildMediaKey(user.id, purpose, randomUUID());
+
+/** Resolves with the refusal's error code, or null if the upload was accepted. */
+async function uploadBytes(user, key, body) {
+  const idToken = (await user?.firebase.auth.currentUser.getIdToken()) ?? '';
+  const headers = {
+    Authorization: `Bearer ${idToken}`,
+    'Content-Type': 'application/octet-stream',
+  };
+  const response = await fetch(`${MEDIA_URL}/${key}`, { method: 'PUT', headers, body });
+  return response.ok ? null : (await response.json()).code;
+}
+
+async function downloadMetadata(key, size = 'full') {
+  const response = await fetch(`${MEDIA_URL}/${key}?size=${size}`);
+  return sharp(Buffer.from(await response.arrayBuffer())).metadata();
+}
+
+async function uploadPhoto(image, purpose = 'post') {
+  const key = createKey(student, purpose);
+  await uploadBytes(student, key, await image.toBuffer());
+  return key;
+}
+
+it.each([6, 8])('stores EXIF orientation %i upright, within 1,600 px', async (orientation) => {
+  const key = await uploadPhoto(createImage(3200, 2400).withMetadata({ orientation }).jpeg());
+  expect(await downloadMetadata(key)).toMatchObject({ width: 1200, height: 1600 });
+});
+
+it('strips GPS tags', async () => {
+  const key = await uploadPhoto(
+    createImage(20, 20)
+      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '47/1 55/1 0/1' } })
+      .jpeg(),
+  );
+  expect((await downloadMetadata(key)).exif).toBeUndefined();
+});
+
+it('makes a 480 px thumbnail', async () => {
+  const key = await uploadPhoto(createImage(1600, 800).png());
+  expect(await downloadMetadata(key, 'thumbnail')).toMatchObject({ width: 480, height: 240 });
+});
+
+it('keeps the first upload of a key', async () => {
+  const key = await uploadPhoto(createImage(10, 10).png());
+  await uploadBytes(student, key, await createImage(20, 20).png().toBuffer());
+  expect((await downloadMetadata(key)).width).toBe(10);
+});
+
+it.each([
+  ['a text file', Buffer.from('not an image'), 'photo_unreadable'],
+  ['a truncated JPEG', Buffer.from('ffd8ffe000', 'hex'), 'photo_unreadable'],
+  ['an unconverted HEIC', Buffer.from('\0\0\0\x18ftypheic'), 'photo_heic_unconverted'],
+  ['11 MB', Buffer.alloc(11 * 1024 * 1024), 'photo_too_large'],
+])('names the cause when refusing %s', async (_name, bytes, expectedCode) => {
+  expect(await uploadBytes(student, createKey(student), bytes)).toBe(expectedCode);
+});
+
+it("refuses another user's key", async () => {
+  expect(await uploadBytes(student, createKey(editor), 'x')).toBe('forbidden');
+});
+
+it('refuses a signed-out upload', async () => {
+  expect(await uploadBytes(null, createKey(student), 'x')).toBe('unauthenticated');
+});
+
+it('refuses audio from a student', async () => {
+  expect(await uploadBytes(student, createKey(student, 'audio'), 'ID3')).toBe('forbidden');
+});
+
+it('serves a byte range that spans two chunks', async () => {
+  const key = createKey(editor, 'audio');
+  const audio = Buffer.concat([Buffer.from('ID3'), randomBytes(1_200_000)]);
+  await uploadBytes(editor, key, audio);
+  const response = await fetch(`${MEDIA_URL}/${key}`, {
+    headers: { Range: 'bytes=1048570-1048589' },
+  });
+  expect([response.status, Buffer.from(await response.arrayBuffer())]).toEqual([
+    206,
+    audio.subarray(1048570, 1048590),
+  ]);
+});
+
+it('deletes an avatar when it is replaced', async () => {
+  const avatarKey = await uploadPhoto(createImage(10, 10).png(), 'avatar');
+  await updateUser(student.firebase, { avatarKey });
+  await updateUser(student.firebase, { avatarKey: null });
+  await waitUntil(async () => expect((await fetch(`${MEDIA_URL}/${avatarKey}`)).status).toBe(404));
+});
