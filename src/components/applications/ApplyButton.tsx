@@ -1,0 +1,38 @@
+import { MAX_ATTEMPT_COUNT } from '@garaa/domain/applications/application';
+import { isFinalStage } from '@garaa/domain/applications/stages';
+import { isVacancyOpen, type VacancySummary } from '@garaa/domain/jobs/vacancy';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCurrentUser } from '../../context/CurrentUserContext';
+import { useLatestApplication } from '../../queries/applications/ownApplications';
+import { Button } from '../Button';
+
+/** The main button of a vacancy's footer. Only students apply, so other roles get nothing. */
+export function ApplyButton({ vacancy }: { vacancy: VacancySummary }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useCurrentUser();
+  const { data: latest } = useLatestApplication(vacancy.id);
+  if (role !== 'student') return null;
+
+  if (latest && (!isFinalStage(latest.stage) || latest.attemptNumber === MAX_ATTEMPT_COUNT)) {
+    return (
+      <Button
+        flex
+        variant="tonal"
+        icon="file-check-outline"
+        label={t('applications.apply.track')}
+        onPress={() => navigation.navigate('Applications')}
+      />
+    );
+  }
+  return (
+    <Button
+      flex
+      label={t(latest ? 'applications.apply.again' : 'applications.apply.title')}
+      isDisabled={!isVacancyOpen(vacancy, Date.now())}
+      onPress={() => navigation.navigate('Apply', { vacancyId: vacancy.id })}
+    />
+  );
+}
