@@ -8,6 +8,10 @@ export class FakeFileStore implements FileStore {
 
   private retainCount = 0;
 
+  getUri({ uri }: LocalFile): string {
+    return uri;
+  }
+
   async readBytes({ uri }: LocalFile): Promise<Uint8Array<ArrayBuffer>> {
     const bytes = this.bytesByUri.get(uri);
     if (!bytes) throw new Error(`File not found: uri=${uri}`);

@@ -52,7 +52,7 @@ export function HeaderRow({
           <AppText
             variant="caption"
             color={isOnGradient ? 'onPrimary' : 'secondary'}
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {subtitle}
           </AppText>

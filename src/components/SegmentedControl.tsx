@@ -51,12 +51,12 @@ export function SegmentedControl<Value extends string | number>({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, sizes }) => ({
+const useStyles = createStyles(({ colors, isDark, radii, shadows, sizes }) => ({
   track: {
     flexDirection: 'row',
     paddingHorizontal: 3,
     borderRadius: radii.control + 2,
-    backgroundColor: colors.tint,
+    backgroundColor: isDark ? colors.card : colors.tint,
   },
   target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: 3 },
   segment: {
@@ -65,5 +65,5 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes }) => ({
     paddingHorizontal: 3,
     borderRadius: radii.control - 1,
   },
-  selected: { backgroundColor: colors.card, boxShadow: shadows.card },
+  selected: { backgroundColor: isDark ? colors.tint : colors.card, boxShadow: shadows.card },
 }));

@@ -60,6 +60,8 @@ export interface AudioFilePicker {
 }
 
 export interface FileStore {
+  /** The URI to display: a stored one goes stale when an iOS update moves the app's files. */
+  getUri(file: LocalFile): string;
   readBytes(file: LocalFile): Promise<Uint8Array<ArrayBuffer>>;
   /** Copies a picked file to storage that the system does not purge. */
   retain<File extends LocalFile>(file: File): Promise<File>;

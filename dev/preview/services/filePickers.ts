@@ -68,6 +68,7 @@ export const audioFilePicker: AudioFilePicker = {
 
 /** A picked file's data URI contains its bytes, so there is nothing to copy or delete. */
 export const fileStore: FileStore = {
+  getUri: (file) => file.uri,
   readBytes: async (file) => new Uint8Array(await (await fetch(file.uri)).arrayBuffer()),
   retain: async (file) => file,
   release: async () => {},

@@ -1,4 +1,5 @@
 import { extractCodeDigits, SIGN_IN_CODE_LENGTH } from '@garaa/domain/auth/signIn';
+import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -14,14 +15,28 @@ const CELL_INDEXES = Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => i
 export function CodeField(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { value, error, setValue } = useFormField<string>('code');
+  const { status, setStatus } = useFormikContext();
+  const { value, error: fieldError, setValue } = useFormField<string>('code');
+  const error = typeof status === 'string' ? status : fieldError;
+
+  function changeCode(text: string): void {
+    setStatus(undefined);
+    setValue(extractCodeDigits(text).slice(0, SIGN_IN_CODE_LENGTH));
+  }
 
   return (
     <FieldFrame label={t('auth.code.label')} error={error}>
       <View>
         <Row aria-hidden>
           {CELL_INDEXES.map((index) => (
-            <View key={index} style={[styles.cell, index === value.length && styles.activeCell]}>
+            <View
+              key={index}
+              style={[
+                styles.cell,
+                index === value.length && styles.activeCell,
+                !!error && styles.invalidCell,
+              ]}
+            >
               <AppText variant="title">{value[index] ?? ''}</AppText>
             </View>
           ))}
@@ -33,7 +48,7 @@ export function CodeField(): ReactElement {
           inputMode="numeric"
           autoComplete="one-time-code"
           value={value}
-          onChangeText={(text) => setValue(extractCodeDigits(text).slice(0, SIGN_IN_CODE_LENGTH))}
+          onChangeText={changeCode}
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
@@ -41,7 +56,7 @@ export function CodeField(): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors, radii }) => ({
+const useStyles = createStyles(({ colors, radii, tones }) => ({
   cell: {
     flex: 1,
     minHeight: 56,
@@ -53,6 +68,7 @@ const useStyles = createStyles(({ colors, radii }) => ({
     backgroundColor: colors.card,
   },
   activeCell: { borderWidth: 2, borderColor: colors.primary },
+  invalidCell: { borderColor: tones.red.foreground },
   // iOS sends no touches to a view whose opacity is below 0.01.
   input: { opacity: 0.02, color: colors.transparent },
 }));

@@ -1,7 +1,10 @@
 import { SECOND_MS } from '@garaa/domain/common/dates';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { sizes } from '../../theme/metrics';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { Column } from '../Column';
 import { showErrorToast, showToast } from '../toast';
 
 const RESEND_DELAY_MS = 30 * SECOND_MS;
@@ -27,14 +30,14 @@ export function ResendCodeButton({ onResend }: { onResend: () => Promise<unknown
     }, showErrorToast);
   }
 
-  return (
-    <Button
-      variant="text"
-      size="small"
-      color={isWaiting ? 'text' : 'primary'}
-      isDisabled={isWaiting}
-      label={isWaiting ? t('auth.code.resendIn', { seconds }) : t('auth.code.resend')}
-      onPress={resendCode}
-    />
-  );
+  if (isWaiting) {
+    return (
+      <Column justify="center" style={{ minHeight: sizes.touchTarget }}>
+        <AppText variant="small" color="secondary" align="center">
+          {t('auth.code.resendIn', { seconds })}
+        </AppText>
+      </Column>
+    );
+  }
+  return <Button variant="text" size="small" label={t('auth.code.resend')} onPress={resendCode} />;
 }

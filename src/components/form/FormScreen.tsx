@@ -24,6 +24,8 @@ interface FormScreenProps<Values> extends Omit<ScreenProps, 'footer'> {
   secondaryAction?: ReactNode;
   /** Defaults to whether the values differ from the initial ones. */
   hasUnsavedInput?: boolean;
+  /** Shown above the buttons; defaults to why the last submission failed. */
+  notice?: ReactNode;
 }
 
 export function FormScreen<Values>({
@@ -34,6 +36,7 @@ export function FormScreen<Values>({
   isSubmitDisabled,
   secondaryAction,
   hasUnsavedInput = form.dirty,
+  notice = <FormError />,
   onBack,
   children,
   ...screenProps
@@ -57,7 +60,7 @@ export function FormScreen<Values>({
         </KeyboardAwareScrollView>
         <KeyboardStickyView offset={{ opened: bottom }}>
           <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
-            <StickyFooter notice={<FormError />}>
+            <StickyFooter notice={notice}>
               {secondaryAction}
               <Button
                 flex

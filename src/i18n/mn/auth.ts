@@ -7,7 +7,7 @@ export const auth = {
     title: 'Нэвтрэх',
     description: 'Таны и-мэйл хаяг руу 6 оронтой код илгээнэ.',
     emailLabel: 'И-мэйл хаяг',
-    emailPlaceholder: 'anu@example.mn',
+    emailPlaceholder: 'И-мэйл хаягаа бичнэ үү',
     submit: 'Код авах',
   },
   code: {
@@ -43,7 +43,7 @@ export const auth = {
 } as const;
 
 export const authErrors = {
-  email_invalid: 'И-мэйл хаягаа шалгана уу. Жишээ нь: anu@example.mn',
+  email_invalid: 'И-мэйл хаягаа шалгана уу. Жишээ нь: bold@gmail.com',
   code_malformed: 'Код 6 оронтой тоо байна.',
   code_incorrect: 'Код буруу байна. И-мэйлээ дахин шалгаарай.',
   code_expired: 'Энэ код хүчингүй болсон. Шинэ код авна уу.',

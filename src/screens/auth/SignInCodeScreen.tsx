@@ -1,15 +1,11 @@
-import {
-  SIGN_IN_CODE_LENGTH,
-  SIGN_IN_CODE_LIFETIME_MINUTES,
-  verifySignInCodeContract,
-} from '@garaa/domain/auth/signIn';
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@garaa/domain/auth/signIn';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Column } from '../../components/Column';
 import { FormScreen } from '../../components/form/FormScreen';
-import { useZodForm } from '../../components/form/useZodForm';
+import { useCodeForm } from '../../components/auth/useCodeForm';
 import { IconTile } from '../../components/IconTile';
 import type { RouteProps } from '../../navigation/types';
 import { useRequestSignInCodeMutation, useSignInMutation } from '../../queries/auth/mutations';
@@ -21,11 +17,7 @@ export function SignInCodeScreen({ route }: RouteProps<'SignInCode'>): ReactElem
   const { email } = route.params;
   const requestCode = useRequestSignInCodeMutation();
   const signIn = useSignInMutation(email);
-  const form = useZodForm({
-    schema: verifySignInCodeContract.input.pick({ code: true }),
-    initialValues: { code: '' },
-    onSubmit: ({ code }) => signIn.mutateAsync(code),
-  });
+  const form = useCodeForm(signIn.mutateAsync);
 
   const { submitForm, values } = form;
   useEffect(() => {
@@ -38,7 +30,12 @@ export function SignInCodeScreen({ route }: RouteProps<'SignInCode'>): ReactElem
   }
 
   return (
-    <FormScreen form={form} submitLabel={t('auth.code.submit')} hasUnsavedInput={false}>
+    <FormScreen
+      form={form}
+      submitLabel={t('auth.code.submit')}
+      hasUnsavedInput={false}
+      notice={null}
+    >
       <IconTile icon="email-fast-outline" size={64} />
       <Column>
         <AppText variant="display" role="heading">

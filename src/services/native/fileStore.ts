@@ -21,6 +21,8 @@ function locateFile(file: LocalFile): File {
 }
 
 export const fileStore: FileStore = {
+  getUri: (file) => locateFile(file).uri,
+
   readBytes: async (file) => locateFile(file).bytes(),
 
   async retain(file) {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { AppText } from '../../../components/AppText';
 import { BrandMark } from '../../../components/BrandMark';
@@ -9,10 +10,15 @@ import { Row } from '../../../components/Row';
 import { useTheme } from '../../../context/ThemeContext';
 import { createStyles } from '../../../theme/createStyles';
 
+const ARTWORK_HEIGHT = 150;
+/** What the heading and the form need; the artwork takes what is left, so the button stays in view. */
+const CONTENT_HEIGHT = 610;
+
 export function SignInHero(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const spareHeight = useWindowDimensions().height - CONTENT_HEIGHT;
   const brand = (
     <Row gap="md" style={styles.brand}>
       <Column align="center" justify="center" style={styles.markTile}>
@@ -32,7 +38,7 @@ export function SignInHero(): ReactElement {
       <AppText color="onPrimary">{t('auth.signIn.tagline')}</AppText>
       <Svg
         width="100%"
-        height={150}
+        height={Math.max(0, Math.min(ARTWORK_HEIGHT, spareHeight))}
         viewBox="0 0 270 150"
         preserveAspectRatio="xMidYMax meet"
         aria-hidden
