@@ -1,1 +1,8 @@
-export const PROFILE_ERROR_CODES = [] as const;
+export const PROFILE_ERROR_CODES = [
+  'cv_end_before_start',
+  'cv_end_required',
+  'connection_unavailable',
+  'connection_declined',
+  'connection_request_missing',
+  'block_limit_reached',
+] as const;

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useConnectionCountQuery,
+  useConnectionRequestsQuery,
+} from '../../queries/profile/connections';
+import { CountBadge } from '../CountBadge';
+import { ListRow } from '../ListRow';
+
+/** Opens the connections, and shows their number and the unanswered requests. */
+export function ConnectionsRow(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const connectionCount = useConnectionCountQuery().data;
+  const requestCount = useConnectionRequestsQuery().data?.incoming.length ?? 0;
+  const facts = [
+    connectionCount !== undefined && t('profile.connections.count', { count: connectionCount }),
+    requestCount > 0 && t('profile.connections.requestCount', { count: requestCount }),
+  ];
+  return (
+    <ListRow
+      icon="account-multiple-outline"
+      title={t('profile.connections.title')}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      trailing={requestCount > 0 ? <CountBadge count={requestCount} /> : undefined}
+      onPress={() => navigation.navigate('Connections')}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { CITIES } from '@garaa/domain/common/locations';
+import type { CvEntry } from '@garaa/domain/profile/cv';
+import type { User } from '@garaa/domain/users/user';
+import { i18n } from '.';
+
+/** The headline, or the role without one, and the city. */
+export function getUserSubtitle({
+  headline,
+  role,
+  city,
+}: Pick<User, 'headline' | 'role' | 'city'>): string {
+  return `${headline ?? i18n.t(`auth.roles.${role}`)} · ${CITIES[city].name}`;
+}
+
+function formatMonth(day: string): string {
+  return day.slice(0, 7).replace('-', '.');
+}
+
+/** `2025.09 – 2026.06`, or null for an entry without dates. */
+export function formatCvPeriod({ startDate, endDate }: CvEntry): string | null {
+  if (startDate === null) return null;
+  const start = formatMonth(startDate);
+  const end = endDate === null ? i18n.t('profile.cv.present') : formatMonth(endDate);
+  return start === end ? start : `${start} – ${end}`;
+}
