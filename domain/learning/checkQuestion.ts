@@ -21,8 +21,10 @@ export const checkQuestionSchema = z
       context.addIssue({
         code: 'custom',
         path: ['answer'],
-        message: `Answer is not among the choices: answer=${JSON.stringify(answer)}`,
-        params: { reason: 'answer_not_in_choices' },
+        message: 'answer_not_in_choices',
+        params: {
+          description: `Answer is not among the choices: answer=${JSON.stringify(answer)}`,
+        },
       });
     }
   });

@@ -21,8 +21,10 @@ export const readingPageSchema = z
         context.addIssue({
           code: 'custom',
           path: ['glossary', index, 'word'],
-          message: `Glossary word is absent from its page: word=${JSON.stringify(word)}`,
-          params: { reason: 'word_not_on_page' },
+          message: 'word_not_on_page',
+          params: {
+            description: `Glossary word is absent from its page: word=${JSON.stringify(word)}`,
+          },
         });
       }
     });

@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 
-/** The indexes of the keys that repeat an earlier key. */
+/** The indexes of the keys that repeat an earlier key. A blank key is missing, not repeated. */
 export function findDuplicateIndexes(keys: string[]): number[] {
-  return keys.flatMap((key, index) => (keys.indexOf(key) < index ? [index] : []));
+  return keys.flatMap((key, index) => (key !== '' && keys.indexOf(key) < index ? [index] : []));
 }
 
 /** Creates an array refinement that reports each item whose key repeats that of an earlier item. */
@@ -15,8 +15,8 @@ export function createUniquenessCheck<Item>(
       context.addIssue({
         code: 'custom',
         path: [index],
-        message: `Duplicate item: key=${JSON.stringify(keys[index])}`,
-        params: { reason: 'duplicate_item' },
+        message: 'duplicate_item',
+        params: { description: `Duplicate item: key=${JSON.stringify(keys[index])}` },
       });
     }
   };

@@ -30,6 +30,12 @@ export function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
 }
 
+/** A custom issue's message may be an error code for forms; its description names the value. */
+function describeIssue(issue: z.core.$ZodIssue): string {
+  const description: unknown = issue.code === 'custom' ? issue.params?.description : undefined;
+  return typeof description === 'string' ? description : issue.message;
+}
+
 function findUnknownKeys(source: unknown, parsed: unknown, path: KeyPath): ContentIssue[] {
   if (!isObject(source) || !isObject(parsed)) return [];
   return Object.keys(source).flatMap((key) =>
@@ -53,7 +59,7 @@ export function parseSource<Output>(
     throw new ContentError(
       result.error.issues.map((issue) => ({
         path: [...path, ...issue.path],
-        message: issue.message,
+        message: describeIssue(issue),
       })),
     );
   }
