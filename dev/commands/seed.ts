@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { accessSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -25,7 +26,7 @@ async function deleteAllData(): Promise<void> {
   }
 }
 
-runCommand(async () => {
+runCommand(async (signal) => {
   const { values } = parseArgs({
     options: { listings: { type: 'string' }, reset: { type: 'boolean' } },
   });
@@ -43,7 +44,9 @@ runCommand(async () => {
   console.log('Seeding the emulators…');
   await withTriggersDisabled(async () => {
     if (values.reset) await deleteAllData();
-    await seedAll({ listingsPath });
+    // Ctrl-C abandons the seed but still enables the triggers again.
+    await Promise.race([seedAll({ listingsPath }), once(signal, 'abort')]);
+    signal.throwIfAborted();
   });
   console.log('Seeded.');
 });
