@@ -1,1 +1,1 @@
-export const EXAMS_ERROR_CODES = [] as const;
+export const EXAMS_ERROR_CODES = ['test_too_large', 'test_edit_conflict'] as const;
