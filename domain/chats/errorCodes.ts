@@ -1,1 +1,6 @@
-export const CHATS_ERROR_CODES = [] as const;
+export const CHATS_ERROR_CODES = [
+  'chat_unavailable',
+  'chat_limit_reached',
+  'message_too_long',
+  'outbox_full',
+] as const;
