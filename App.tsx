@@ -9,6 +9,7 @@ import { ServicesContext } from './src/context/ServicesContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import { i18n } from './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { handleCrash } from './src/queries/core/handleCrash';
 import { useDeviceState } from './src/queries/core/useDeviceState';
 import { CrashScreen } from './src/screens/settings/CrashScreen';
 import type { AppServices } from './src/services/types';
@@ -24,7 +25,7 @@ export function App({ services }: { services: AppServices }): ReactElement {
               <ThemeProvider>
                 <ErrorBoundary
                   FallbackComponent={CrashScreen}
-                  onError={(error) => services.crashReporter.reportError(error)}
+                  onError={(error) => void handleCrash(services, error)}
                 >
                   <RootNavigator />
                 </ErrorBoundary>

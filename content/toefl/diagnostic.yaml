@@ -16,7 +16,7 @@ content:
           instructions: Fill in the missing letters in the paragraph.
           passage: >-
             Many young birds are not born knowing the songs of their species. They mu__ learn th__
-            by list_____ to adu___, much a_ human chil____ learn t_ speak. Th___ first atte____ are
+            by list_____ to adu___, much a_ human chil____ learn t_ speak. T__ first atte____ are
             of___ weak and disorganized, but they improve with practice. As a result, populations
             living in different areas may gradually develop their own dialects.
           questions:
@@ -63,11 +63,11 @@ content:
               answer: o
               explanation: 'Learn-ий дараах үйл үг to-той орно: learn to speak.'
             - type: wordCompletion
-              prompt: … speak. Th___ first …
-              prefix: Th
-              missingLetterCount: 3
-              answer: eir
-              explanation: Their нь залуу шувуудын гэсэн хамаатуулах үг.
+              prompt: … speak. T__ first …
+              prefix: T
+              missingLetterCount: 2
+              answer: he
+              explanation: 'First зэрэг дэс тооны нэрийн өмнө the орно: the first attempts.'
             - type: wordCompletion
               prompt: … first atte____ are …
               prefix: atte

@@ -52,6 +52,10 @@ export async function restoreCache(
   await queryClient.invalidateQueries({ refetchType: 'none' });
 }
 
+export async function clearCache(storage: AccountStorage): Promise<void> {
+  for (const key of await storage.listKeys(KEY_PREFIX)) await storage.remove(key);
+}
+
 /** Stores each changed result, except of queries with `meta: { isPersisted: false }`. */
 export function persistCache(queryClient: QueryClient, storage: AccountStorage): () => void {
   const queryCache = queryClient.getQueryCache();
