@@ -1,0 +1,29 @@
+import { companySchema, type Company } from '@garaa/domain/companies/company';
+import { collection, doc } from 'firebase/firestore';
+import { fetchDocument } from '../core/documents';
+import type { FirebaseHandles } from '../core/firebase';
+import { fetchNameMatches } from '../core/nameSearch';
+import { fetchPage, type Page, type PageCursor } from '../core/pages';
+
+export function fetchCompany({ firestore }: FirebaseHandles, companyId: string): Promise<Company> {
+  return fetchDocument(doc(firestore, 'companies', companyId), companySchema);
+}
+
+/** The companies whose name matches `text`, newest first. A blank `text` lists them all. */
+export async function searchCompanies(
+  { firestore }: FirebaseHandles,
+  text: string,
+  cursor: PageCursor | null,
+): Promise<Page<Company>> {
+  const companies = collection(firestore, 'companies');
+  const options = { orderField: 'createdAt', cursor };
+  const page = await (text === ''
+    ? fetchPage(companies, companySchema, options)
+    : fetchNameMatches(companies, companySchema, {
+        ...options,
+        text,
+        getName: ({ name }) => name,
+      }));
+  // A company without members is kept only for the applications that refer to it.
+  return { ...page, items: page.items.filter(({ memberCount }) => memberCount > 0) };
+}

@@ -1,0 +1,27 @@
+import type { Company } from '@garaa/domain/companies/company';
+import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
+import { fetchCompany, searchCompanies } from '../../api/companies/companies';
+import type { PageCursor } from '../../api/core/pages';
+import { useServices } from '../../context/ServicesContext';
+import { usePagedQuery } from '../core/usePagedQuery';
+
+export const COMPANIES_KEY = ['companies'];
+
+export function useCompanyQuery(companyId: string): UseQueryResult<Company> {
+  const { firebase } = useServices();
+  return useQuery({
+    queryKey: [...COMPANIES_KEY, 'detail', companyId],
+    queryFn: () => fetchCompany(firebase, companyId),
+  });
+}
+
+/** Each `searchText` is a server query, so the caller debounces it. */
+export function useCompaniesQuery(searchText: string): UseInfiniteQueryResult<Company[]> {
+  const { firebase } = useServices();
+  const text = searchText.trim();
+  return usePagedQuery({
+    queryKey: [...COMPANIES_KEY, 'search', text],
+    fetchPage: (cursor: PageCursor | null) => searchCompanies(firebase, text, cursor),
+    meta: { isPersisted: text === '' },
+  });
+}
