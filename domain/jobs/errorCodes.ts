@@ -7,4 +7,8 @@ export const SALARY_ERROR_CODES = [
   'salary_too_high',
 ] as const;
 
-export const JOBS_ERROR_CODES = [...SALARY_ERROR_CODES] as const;
+export const JOBS_ERROR_CODES = [
+  ...SALARY_ERROR_CODES,
+  'alert_limit_reached',
+  'saved_limit_reached',
+] as const;

@@ -1,6 +1,6 @@
 import { createTerm, type Term } from '../search/wordMatcher';
 import { buildSearchKeys } from './searchKeys';
-import { vacancySummarySchema, type Vacancy, type VacancySummary } from './vacancy';
+import { vacancySummarySchema, type VacancySummary } from './vacancy';
 
 /** A folded word and the vacancies that contain it. */
 export interface Posting extends Term {
@@ -51,7 +51,7 @@ function mergeNewest(existing: VacancySummary[], added: VacancySummary[]): Vacan
  * A new index in which `changes`, in `updatedAt` order, replace or add their vacancies and closed
  * ones are removed. Applying a change twice is harmless. Only the affected postings are copied.
  */
-export function applyVacancyChanges(index: VacancyIndex, changes: Vacancy[]): VacancyIndex {
+export function applyVacancyChanges(index: VacancyIndex, changes: VacancySummary[]): VacancyIndex {
   if (changes.length === 0) return index;
   const changeById = new Map(changes.map((change) => [change.id, change]));
   const isUnchanged = ({ id }: VacancySummary): boolean => !changeById.has(id);

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../context/CurrentUserContext';
 import { useUnreadChatCount } from '../queries/chats/useUnreadChatCount';
+import { usePrefetchVacancyIndex } from '../queries/jobs/vacancyIndex';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
 import { ConsoleScreen } from '../screens/console/ConsoleScreen';
 import { FeedScreen } from '../screens/feed/FeedScreen';
@@ -24,6 +25,7 @@ export function MainTabs(): ReactElement {
   const { role } = useCurrentUser();
   const unreadChatCount = useUnreadChatCount();
   usePushMessages();
+  usePrefetchVacancyIndex();
 
   return (
     <Tabs.Navigator

@@ -1,0 +1,8 @@
+/** The most values that one Firestore `in` or `array-contains-any` filter takes. */
+export const MAX_FILTER_VALUE_COUNT = 30;
+
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, chunkIndex) =>
+    items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
+  );
+}

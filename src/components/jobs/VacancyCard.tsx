@@ -1,0 +1,111 @@
+import type { Coordinates } from '@garaa/domain/common/geo';
+import { getLocationName } from '@garaa/domain/common/locations';
+import { formatSalaryRange } from '@garaa/domain/jobs/salary';
+import { isVacancyOpen, type VacancySummary } from '@garaa/domain/jobs/vacancy';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRelativeDay } from '../../i18n/relativeTime';
+import { formatDistance, formatSalary, formatShifts, joinFacts } from '../../i18n/vacancyText';
+import { spacing } from '../../theme/metrics';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Column } from '../Column';
+import { CompanyLogo } from '../CompanyLogo';
+import { Divider } from '../Divider';
+import { IconLabel } from '../IconLabel';
+import { Row } from '../Row';
+import { Tag } from '../Tag';
+import { VerifiedMark } from '../VerifiedMark';
+import { SaveVacancyButton } from './SaveVacancyButton';
+import { VacancyTypeTag } from './VacancyTypeTag';
+
+interface VacancyCardProps {
+  vacancy: VacancySummary;
+  /** Adds the distance from this point. */
+  origin?: Coordinates | null;
+  /** Called when the card opens the vacancy. */
+  onOpen?: () => void;
+}
+
+export function VacancyCard({ vacancy, origin, onOpen }: VacancyCardProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Card
+      testID={`vacancy-card-${vacancy.id}`}
+      accessibilityLabel={`${vacancy.title}, ${vacancy.company.name}, ${formatSalary(vacancy)}`}
+      onPress={() => {
+        onOpen?.();
+        navigation.navigate('JobDetail', { vacancyId: vacancy.id });
+      }}
+      action={<SaveVacancyButton vacancy={vacancy} />}
+    >
+      <CardContent vacancy={vacancy} origin={origin} />
+    </Card>
+  );
+}
+
+/** The card without its controls, for a vacancy that is not saved yet. */
+export function VacancyCardPreview({ vacancy }: { vacancy: VacancySummary }): ReactElement {
+  return (
+    <Card>
+      <CardContent vacancy={vacancy} />
+    </Card>
+  );
+}
+
+function CardContent({ vacancy, origin }: VacancyCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { company, shifts } = vacancy;
+  const isOpen = isVacancyOpen(vacancy, Date.now());
+  const salaryRange = formatSalaryRange(vacancy);
+  const location = joinFacts([
+    getLocationName(vacancy.city, vacancy.district),
+    formatDistance(vacancy, origin),
+  ]);
+  return (
+    <>
+      <Row gap="md" align="flex-start" style={{ paddingRight: spacing.xxl }}>
+        <CompanyLogo name={company.name} mediaKey={company.logoKey} />
+        <Column flex gap="xxs">
+          <AppText variant="subheading" color={isOpen ? 'text' : 'secondary'} numberOfLines={2}>
+            {vacancy.title}
+          </AppText>
+          <Row gap="xs">
+            <AppText variant="small" color="secondary" numberOfLines={1}>
+              {company.name}
+            </AppText>
+            {company.isVerified && <VerifiedMark />}
+          </Row>
+        </Column>
+      </Row>
+      <Row wrap justify="space-between">
+        <AppText weight="semiBold" color={isOpen && salaryRange ? 'green' : 'secondary'}>
+          {salaryRange ?? t('jobs.salaryNotStated')}
+          {salaryRange !== null && (
+            <AppText variant="footnote" color="secondary">
+              {` / ${t(`jobs.salaryPeriods.${vacancy.salaryPeriod}`)}`}
+            </AppText>
+          )}
+        </AppText>
+        {isOpen ? (
+          <VacancyTypeTag type={vacancy.type} />
+        ) : (
+          <Tag tone="red" label={t(vacancy.status === 'closed' ? 'jobs.closed' : 'jobs.expired')} />
+        )}
+      </Row>
+      <Divider />
+      <Row align="flex-start">
+        <Row flex wrap gap="md" style={{ rowGap: spacing.xs }}>
+          <IconLabel variant="caption" icon="map-marker-outline" label={location} />
+          {shifts.length > 0 && (
+            <IconLabel variant="caption" icon="clock-outline" label={formatShifts(shifts)} />
+          )}
+        </Row>
+        <AppText variant="caption" color="secondary">
+          {formatRelativeDay(vacancy.createdAt)}
+        </AppText>
+      </Row>
+    </>
+  );
+}
