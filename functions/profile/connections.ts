@@ -34,6 +34,6 @@ export function notifyOfConnection(
     actorId: actor.id,
     actorName: actor.displayName,
     subject: '',
-    link: kind === 'connection_requested' ? 'connections' : `people/${actor.id}`,
+    link: kind === 'connection_requested' ? 'connections?tab=requests' : `people/${actor.id}`,
   });
 }

@@ -19,7 +19,7 @@ import { watchDocument, watchDocuments, type Watch } from '../core/watch';
 const MAX_PENDING_COUNT = 100;
 const MAX_CONNECTION_COUNT = 10_000;
 
-export type ConnectionAction = 'request' | 'accept' | 'decline' | 'remove';
+export type ConnectionAction = 'request' | 'cancel' | 'accept' | 'decline' | 'remove';
 
 function buildStatusQuery(firebase: FirebaseHandles, status: Connection['status']): Query {
   return query(
@@ -74,6 +74,7 @@ export function changeConnection(
       return invokeCallable(firebase, answerConnectionContract, { userId, status: 'accepted' });
     case 'decline':
       return invokeCallable(firebase, answerConnectionContract, { userId, status: 'declined' });
+    case 'cancel':
     case 'remove':
       return invokeCallable(firebase, removeConnectionContract, { userId });
   }

@@ -24,7 +24,9 @@ export function ConnectionsRow(): ReactElement {
       title={t('profile.connections.title')}
       subtitle={facts.filter(Boolean).join(' · ')}
       trailing={requestCount > 0 ? <CountBadge count={requestCount} /> : undefined}
-      onPress={() => navigation.navigate('Connections')}
+      onPress={() =>
+        navigation.navigate('Connections', { tab: requestCount > 0 ? 'requests' : 'connected' })
+      }
     />
   );
 }

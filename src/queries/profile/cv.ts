@@ -6,7 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useAppMutation, type AppMutation } from '../core/useAppMutation';
 import { REVOCABLE_QUERY_OPTIONS } from './revocableQuery';
 
-function getCvKey(userId: string): string[] {
+export function getCvKey(userId: string): string[] {
   return ['cv', userId];
 }
 

@@ -4,34 +4,33 @@ import { useEffect } from 'react';
 import { isTransientError } from '../../api/core/errors';
 import type { PageCursor } from '../../api/core/pages';
 import { fetchCvViews, recordProfileCvView } from '../../api/profile/cv';
-import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useServices } from '../../context/ServicesContext';
 import { usePagedQuery } from '../core/usePagedQuery';
 
+export const CV_VIEWS_KEY = ['cvViews'];
 const MAX_RETRY_COUNT = 3;
 
 export function useCvViewsQuery(): UseInfiniteQueryResult<CvView[]> {
   const { firebase } = useServices();
   return usePagedQuery({
-    queryKey: ['cvViews'],
+    queryKey: CV_VIEWS_KEY,
     fetchPage: (cursor: PageCursor | null) => fetchCvViews(firebase, cursor),
     staleTime: 0,
   });
 }
 
 /**
- * Records a company member's view once the CV is on screen. The viewer did not ask for this
+ * Records a company member's view once `isEnabled`. The viewer did not ask for this
  * write, so it waits for a connection and retries instead of showing a toast.
  */
-export function useRecordCvView(ownerId: string, isCvShown: boolean): void {
+export function useRecordCvView(ownerId: string, isEnabled: boolean): void {
   const { firebase } = useServices();
-  const isCompanyMember = useCurrentUser().companyId !== null;
   const { mutate } = useMutation({
     mutationFn: (userId: string) => recordProfileCvView(firebase, userId),
     networkMode: 'online',
     retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
   });
   useEffect(() => {
-    if (isCompanyMember && isCvShown) mutate(ownerId);
-  }, [isCompanyMember, isCvShown, mutate, ownerId]);
+    if (isEnabled) mutate(ownerId);
+  }, [isEnabled, mutate, ownerId]);
 }

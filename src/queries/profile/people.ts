@@ -15,6 +15,10 @@ import { REVOCABLE_QUERY_OPTIONS } from './revocableQuery';
 
 const SEARCH_KEY = ['people', 'search'];
 
+export function getProfileKey(userId: string): string[] {
+  return ['people', 'profile', userId];
+}
+
 export interface PeopleSearch {
   query: UseInfiniteQueryResult<User[]>;
   /** The results without the signed-in user and those whom they have blocked. */
@@ -41,7 +45,7 @@ export function useVisibleUserQuery(userId: string): UseQueryResult<User | null>
   const queryClient = useQueryClient();
   return useQuery({
     ...REVOCABLE_QUERY_OPTIONS,
-    queryKey: ['people', 'profile', userId],
+    queryKey: getProfileKey(userId),
     async queryFn() {
       const user = await fetchVisibleUser(firebase, userId);
       if (user) return user;

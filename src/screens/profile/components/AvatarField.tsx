@@ -1,0 +1,108 @@
+import type { LocalPhoto } from '@garaa/domain/media/media';
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../../api/core/errors';
+import { AppText } from '../../../components/AppText';
+import { Avatar } from '../../../components/Avatar';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Column } from '../../../components/Column';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Row } from '../../../components/Row';
+import { useServices } from '../../../context/ServicesContext';
+import { getErrorMessage } from '../../../i18n';
+
+const AVATAR_SIZE = 96;
+
+interface AvatarFieldProps {
+  name: string;
+  mediaKey: string | null;
+  /** Picked but not yet uploaded; shown instead of `mediaKey`. */
+  photo: LocalPhoto | null;
+  progress: number | null;
+  isDisabled: boolean;
+  onPick: (photo: LocalPhoto) => void;
+  onRemove: () => void;
+}
+
+export function AvatarField({
+  name,
+  mediaKey,
+  photo,
+  progress,
+  isDisabled,
+  onPick,
+  onRemove,
+}: AvatarFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { photoPicker, fileStore, systemActions } = useServices();
+  const [pickerError, setPickerError] = useState<unknown>(null);
+  const hasAvatar = photo !== null || mediaKey !== null;
+  const isDenied = getErrorCode(pickerError) === 'photo_permission_denied';
+  const settingsAction = {
+    label: t('profile.form.openSettings'),
+    onPress: () => systemActions.openSettings(),
+  };
+
+  async function pickPhoto(): Promise<void> {
+    setPickerError(null);
+    try {
+      const pickedPhoto = await photoPicker.pickPhoto();
+      if (pickedPhoto) onPick(pickedPhoto);
+    } catch (error) {
+      setPickerError(error);
+    }
+  }
+
+  return (
+    <Column gap="md">
+      <Column align="center" gap="md">
+        {photo ? (
+          <Image
+            source={{ uri: fileStore.getUri(photo) }}
+            accessibilityLabel={name}
+            style={{ width: AVATAR_SIZE, height: AVATAR_SIZE, borderRadius: AVATAR_SIZE / 2 }}
+          />
+        ) : (
+          <Avatar name={name} mediaKey={mediaKey} size={AVATAR_SIZE} />
+        )}
+        <Row wrap justify="center">
+          <Button
+            size="small"
+            variant="tonal"
+            icon="camera-outline"
+            label={t(hasAvatar ? 'profile.form.changePhoto' : 'profile.form.addPhoto')}
+            isDisabled={isDisabled}
+            onPress={pickPhoto}
+          />
+          {hasAvatar && (
+            <Button
+              size="small"
+              variant="secondary"
+              color="red"
+              label={t('profile.form.removePhoto')}
+              isDisabled={isDisabled}
+              onPress={onRemove}
+            />
+          )}
+        </Row>
+      </Column>
+      {progress !== null && (
+        <Column gap="xs" align="center">
+          <ProgressBar progress={progress} accessibilityLabel={t('profile.form.uploading')} />
+          <AppText variant="caption" color="secondary">
+            {t('profile.form.uploading')}
+          </AppText>
+        </Column>
+      )}
+      {pickerError !== null && (
+        <Banner
+          tone="red"
+          message={getErrorMessage(pickerError)}
+          action={isDenied ? settingsAction : undefined}
+        />
+      )}
+    </Column>
+  );
+}

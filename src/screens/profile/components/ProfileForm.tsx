@@ -1,0 +1,99 @@
+import type { LocalPhoto } from '@garaa/domain/media/media';
+import { profileFormSchema } from '@garaa/domain/profile/forms';
+import { formatPhone } from '@garaa/domain/users/phone';
+import { MAX_DISPLAY_NAME_LENGTH, MAX_HEADLINE_LENGTH } from '@garaa/domain/users/user';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CITY_OPTIONS } from '../../../components/form/cityOptions';
+import { FormScreen } from '../../../components/form/FormScreen';
+import { FormSelectField } from '../../../components/form/FormSelectField';
+import { FormTextField } from '../../../components/form/FormTextField';
+import { useZodForm } from '../../../components/form/useZodForm';
+import { showToast } from '../../../components/toast';
+import { useCurrentUser } from '../../../context/CurrentUserContext';
+import { useMediaUpload } from '../../../queries/media/useMediaUpload';
+import { useUpdateAccountMutation, useUpdateUserMutation } from '../../../queries/users/account';
+import { AvatarField } from './AvatarField';
+
+export function ProfileForm({ savedPhone }: { savedPhone: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const updateUser = useUpdateUserMutation();
+  const updateAccount = useUpdateAccountMutation();
+  const { uploadFile, progress } = useMediaUpload('avatar');
+  // Uploaded on save, so that a discarded form leaves no file on the server.
+  const [photo, setPhoto] = useState<LocalPhoto | null>(null);
+
+  const form = useZodForm({
+    schema: profileFormSchema,
+    initialValues: {
+      displayName: user.displayName,
+      headline: user.headline ?? '',
+      city: user.city,
+      phone: savedPhone ? formatPhone(savedPhone) : '',
+      avatarKey: user.avatarKey,
+    },
+    async onSubmit({ phone, ...changes }) {
+      const avatarKey = photo ? await uploadFile(photo) : changes.avatarKey;
+      await updateUser.mutateAsync({ ...changes, avatarKey });
+      await updateAccount.mutateAsync({ phone });
+      showToast(t('common.saved'));
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('profile.edit')}
+      submitLabel={t('common.save')}
+      hasUnsavedInput={form.dirty || photo !== null}
+    >
+      <AvatarField
+        name={form.values.displayName || user.displayName}
+        mediaKey={form.values.avatarKey}
+        photo={photo}
+        progress={progress}
+        isDisabled={form.isSubmitting}
+        onPick={setPhoto}
+        onRemove={() => {
+          setPhoto(null);
+          void form.setFieldValue('avatarKey', null);
+        }}
+      />
+      <FormTextField
+        name="displayName"
+        label={t('profile.form.displayName')}
+        hint={t('profile.form.displayNameHint')}
+        maxLength={MAX_DISPLAY_NAME_LENGTH}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <FormTextField
+        name="headline"
+        isOptional
+        label={t('profile.form.headline')}
+        placeholder={t('profile.form.headlinePlaceholder')}
+        maxLength={MAX_HEADLINE_LENGTH}
+      />
+      <FormSelectField
+        name="city"
+        icon="map-marker-outline"
+        label={t('profile.form.city')}
+        options={CITY_OPTIONS}
+      />
+      <FormTextField
+        name="phone"
+        isOptional
+        icon="phone-outline"
+        label={t('profile.form.phone')}
+        placeholder={t('profile.form.phonePlaceholder')}
+        hint={t('profile.form.phoneHint')}
+        inputMode="tel"
+        autoComplete="tel"
+      />
+    </FormScreen>
+  );
+}
