@@ -50,6 +50,7 @@ export const applicationSchema = z.object({
   stage: stageSchema,
   /** The changes after submission; `getStageHistory` adds the submission itself. */
   history: z.array(historyEntrySchema),
+  /** Set only at the `interview` stage. */
   interview: interviewSchema.nullable(),
   createdAt: timestampSchema,
   /** The time of the last stage change. */
@@ -94,4 +95,13 @@ export function hasApplicantAccess(
 ): boolean {
   if (stage === 'withdrawn') return false;
   return !isFinalStage(stage) || nowMs < updatedAt + ACCESS_DAYS_AFTER_ANSWER * DAY_MS;
+}
+
+/** The attempt that may follow the user's `latest` one; null while it is active or the last. */
+export function getNextAttemptNumber(
+  latest: Pick<Application, 'stage' | 'attemptNumber'> | null,
+): number | null {
+  if (!latest) return 1;
+  const canReapply = isFinalStage(latest.stage) && latest.attemptNumber < MAX_ATTEMPT_COUNT;
+  return canReapply ? latest.attemptNumber + 1 : null;
 }

@@ -1,1 +1,2 @@
-export {};
+export { onApplicationCreated } from './onApplicationCreated';
+export { onApplicantUpdated, onAppliedVacancyUpdated } from './refreshCopies';

@@ -1,5 +1,4 @@
-import { MAX_ATTEMPT_COUNT } from '@garaa/domain/applications/application';
-import { isFinalStage } from '@garaa/domain/applications/stages';
+import { getNextAttemptNumber } from '@garaa/domain/applications/application';
 import { isVacancyOpen, type VacancySummary } from '@garaa/domain/jobs/vacancy';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -13,10 +12,10 @@ export function ApplyButton({ vacancy }: { vacancy: VacancySummary }): ReactElem
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useCurrentUser();
-  const { data: latest } = useLatestApplication(vacancy.id);
+  const { data: latest = null } = useLatestApplication(vacancy.id);
   if (role !== 'student') return null;
 
-  if (latest && (!isFinalStage(latest.stage) || latest.attemptNumber === MAX_ATTEMPT_COUNT)) {
+  if (getNextAttemptNumber(latest) === null) {
     return (
       <Button
         flex

@@ -1,0 +1,17 @@
+import { applicationSchema } from '@garaa/domain/applications/application';
+import { onDocumentCreated } from 'firebase-functions/firestore';
+import { TRIGGER_OPTIONS } from '../core/admin';
+import { findDocument } from '../core/documents';
+import { getApplicationReference } from './applications';
+import { publishStageChange } from './stageChanges';
+
+// Later changes are published by their callables, so that rejecting a thousand applications does
+// not start a thousand recounts.
+export const onApplicationCreated = onDocumentCreated(
+  { ...TRIGGER_OPTIONS, document: 'applications/{applicationId}' },
+  async ({ params }) => {
+    const reference = getApplicationReference(params.applicationId);
+    const application = await findDocument(reference, applicationSchema);
+    if (application?.stage === 'submitted') await publishStageChange(application);
+  },
+);
