@@ -13,7 +13,7 @@ import { userSchema } from '@garaa/domain/users/user';
 import { firestore } from '../core/admin';
 import { defineCallable } from '../core/callable';
 import { findDocument, requireDocument } from '../core/documents';
-import { readCvEntries } from '../profile/readCvEntries';
+import { readCvEntries } from '../profile/cvs';
 import { recordCvView } from '../profile/recordCvView';
 import {
   getAccountReference,

@@ -1,4 +1,4 @@
-import type { Application } from './application';
+import { getApplicationId, getNextAttemptNumber, type Application } from './application';
 import type { Stage } from './stages';
 
 /** The furthest first, so that good news and the next appointment lead the list. */
@@ -25,4 +25,12 @@ export function groupByStage(applications: Application[]): ApplicationListItem[]
     if (items.length === 0) return [];
     return [{ type: 'heading', id: stage, count: items.length }, ...items];
   });
+}
+
+/** Whether `application` is the latest attempt in `applications` and another may follow it. */
+export function canReapply(application: Application, applications: Application[]): boolean {
+  const attemptNumber = getNextAttemptNumber(application);
+  if (attemptNumber === null || application.vacancy.status === 'closed') return false;
+  const nextId = getApplicationId(application.vacancyId, application.userId, attemptNumber);
+  return !applications.some(({ id }) => id === nextId);
 }

@@ -1,0 +1,69 @@
+import { hasApplicantAccess, type Application } from '@garaa/domain/applications/application';
+import { formatDate } from '@garaa/domain/common/dates';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Column } from '../../../components/Column';
+import { Divider } from '../../../components/Divider';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import { getDisplayName } from '../../../i18n/displayName';
+import { useApplicantPhoneMutation } from '../../../queries/applications/applicants';
+import { spacing } from '../../../theme/metrics';
+import { ApplicantIdentity } from './ApplicantIdentity';
+import { ApplicantTags } from './ApplicantTags';
+import { dialPhone } from './contactActions';
+
+export function ApplicantCard({ application }: { application: Application }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const phoneMutation = useApplicantPhoneMutation();
+  const { id, userId, vacancyId, stage, applicantHeadline, createdAt } = application;
+  const name = getDisplayName(application.applicant);
+  const hasAccess = hasApplicantAccess(application, Date.now());
+  const openDetail = (): void => navigation.navigate('ApplicantDetail', { applicationId: id });
+
+  const footer = (
+    <Column gap="xxs" style={{ marginBottom: -spacing.sm }}>
+      <Divider />
+      <Row gap="none">
+        <AppText variant="footnote" color="secondary" flex>
+          {formatDate(createdAt)}
+        </AppText>
+        {hasAccess && (
+          <IconButton
+            icon="chat-outline"
+            accessibilityLabel={t('applications.applicants.messageName', { name })}
+            onPress={() => navigation.navigate('Conversation', { userId, vacancyId })}
+          />
+        )}
+        {/* Calling opens the application, so it is not offered before the CV has been seen. */}
+        {hasAccess && stage !== 'submitted' && (
+          <IconButton
+            icon="phone-outline"
+            accessibilityLabel={t('applications.applicants.callName', { name })}
+            isDisabled={phoneMutation.isPending}
+            onPress={() => phoneMutation.mutate(id, dialPhone)}
+          />
+        )}
+        <Button
+          variant="text"
+          size="small"
+          label={t(`applications.applicants.${hasAccess ? 'openCv' : 'openHistory'}`)}
+          onPress={openDetail}
+          style={{ marginLeft: spacing.sm }}
+        />
+      </Row>
+    </Column>
+  );
+
+  return (
+    <Card accessibilityLabel={name} onPress={openDetail} footer={footer} testID="applicant-card">
+      <ApplicantIdentity application={application} subtitle={applicantHeadline} />
+      <ApplicantTags application={application} />
+    </Card>
+  );
+}
