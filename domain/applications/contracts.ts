@@ -21,7 +21,7 @@ export const interviewInputSchema = z.object({
 
 /** What a company sees of an applicant while `hasApplicantAccess` holds. */
 export const applicantDetailsSchema = z.object({
-  ...userSchema.pick({ headline: true, city: true }).shape,
+  ...userSchema.pick({ role: true, headline: true, city: true }).shape,
   ...accountSchema.pick({ email: true, phone: true }).shape,
   coverNote: z.string().nullable(),
   cvEntries: z.array(cvEntrySchema),

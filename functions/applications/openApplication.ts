@@ -61,13 +61,13 @@ export const openApplication = defineCallable(
     const viewedAt = getViewedAt(application);
     const shouldNotify = viewedAt === null || getDay(viewedAt) !== getDay(Date.now());
 
-    const [{ headline, city }, { email, phone }, coverNote, cvEntries] = await Promise.all([
+    const [{ role, headline, city }, { email, phone }, coverNote, cvEntries] = await Promise.all([
       requireDocument(getUserReference(userId), userSchema),
       requireDocument(getAccountReference(userId), accountSchema),
       findDocument(getCoverNoteReference(applicationId), coverNoteSchema),
       readCvEntries(userId),
       recordCvView({ cvId, companyId, viewerId: viewer.id, shouldNotify }),
     ]);
-    return { headline, city, email, phone, coverNote: coverNote?.text ?? null, cvEntries };
+    return { role, headline, city, email, phone, coverNote: coverNote?.text ?? null, cvEntries };
   },
 );

@@ -1,0 +1,123 @@
+import type { ChangeStageInput } from '@garaa/domain/applications/contracts';
+import type { Stage } from '@garaa/domain/applications/stages';
+import { DAY_MS } from '@garaa/domain/common/dates';
+import { requireApplication } from '../../functions/applications/applications';
+import { watchInterviews } from '../../src/api/applications/applicants';
+import { changeStage, withdrawApplication } from '../../src/api/applications/callables';
+import { createHiringEmployer, createTestApplication } from '../helpers/applicationFactories';
+import { readApplicantCounts, readNotificationKinds, readStages } from '../helpers/applicationReads';
+import { createTestUser, type TestUser } from '../helpers/createTestUser';
+import { expectErrorCode } from '../helpers/expectErrorCode';
+
+// Every cell of the transition table is tested in domain/applications/stageChange.test.ts.
+
+const INTERVIEW = { startsAt: Date.now() + DAY_MS, address: 'Сөүлийн гудамж 12' };
+
+async function setUp(stage: Stage) {
+  const [hiring, student] = await Promise.all([createHiringEmployer(), createTestUser()]);
+  const { id } = await createTestApplication(hiring.vacancy, student.user, { stage });
+
+  function move(nextStage: Stage, input?: Partial<ChangeStageInput>, user: TestUser = hiring.employer) {
+    const interview = nextStage === 'interview' ? INTERVIEW : null;
+    return changeStage(user.firebase, { applicationId: id, stage: nextStage, note: null, interview, ...input });
+  }
+  return { ...hiring, student, id, move, withdraw: () => withdrawApplication(student.firebase, id) };
+}
+
+describe('changeStage', () => {
+  it.each(['shortlisted', 'interview', 'offered', 'rejected'] as const)(
+    'tells the applicant of a move to %s',
+    async (stage) => {
+      const { move, student } = await setUp('viewed');
+      await move(stage);
+      expect(await readNotificationKinds(student.id)).toEqual([`application_${stage}`]);
+    },
+  );
+
+  it('stores the interview and the note', async () => {
+    const { move, id } = await setUp('viewed');
+    await move('interview', { note: ' Үнэмлэхээ авч ирээрэй ' });
+    expect(await requireApplication(id)).toMatchObject({
+      stage: 'interview',
+      interview: INTERVIEW,
+      history: [{ stage: 'viewed' }, { stage: 'interview', note: 'Үнэмлэхээ авч ирээрэй' }],
+    });
+  });
+
+  it("lists the interview among the company's upcoming ones", async () => {
+    const { move, id, employer, company } = await setUp('viewed');
+    await move('interview');
+    const { promise, resolve, reject } = Promise.withResolvers();
+    const stop = watchInterviews(employer.firebase, company.id, Date.now())(resolve, reject);
+    expect(await promise.finally(stop)).toMatchObject([{ id }]);
+  });
+
+  it('recounts both stages', async () => {
+    const { move, vacancy } = await setUp('viewed');
+    await move('shortlisted');
+    expect(await readApplicantCounts(vacancy)).toMatchObject({ viewed: 0, shortlisted: 1 });
+  });
+
+  it('adds no entry when a request is repeated', async () => {
+    const { move, id } = await setUp('viewed');
+    await move('interview');
+    await move('interview');
+    expect(await readStages(id)).toEqual(['submitted', 'viewed', 'interview']);
+  });
+
+  it.each([
+    ['submitted', 'rejected'],
+    ['submitted', 'viewed'],
+    ['viewed', 'withdrawn'],
+    ['interview', 'shortlisted'],
+    ['withdrawn', 'offered'],
+  ] as const)('refuses a member the move from %s to %s', async (from, to) => {
+    const { move } = await setUp(from);
+    await expectErrorCode(move(to), 'application_stage_changed');
+  });
+
+  it('refuses an interview without its details', async () => {
+    const { move } = await setUp('viewed');
+    await expectErrorCode(move('interview', { interview: null }), 'invalid_input');
+  });
+
+  it('denies the applicant', async () => {
+    const { move, student } = await setUp('viewed');
+    await expectErrorCode(move('offered', {}, student), 'forbidden');
+  });
+
+  it('denies a member of another company', async () => {
+    const [{ move }, { employer }] = await Promise.all([setUp('viewed'), createHiringEmployer()]);
+    await expectErrorCode(move('offered', {}, employer), 'forbidden');
+  });
+});
+
+describe('withdrawApplication', () => {
+  it("tells the vacancy's contact", async () => {
+    const { withdraw, employer } = await setUp('interview');
+    await withdraw();
+    expect(await readNotificationKinds(employer.id)).toEqual(['application_withdrawn']);
+  });
+
+  it('refuses a final stage', async () => {
+    const { withdraw } = await setUp('offered');
+    await expectErrorCode(withdraw(), 'application_stage_changed');
+  });
+
+  it('denies a member of the company', async () => {
+    const { employer, id } = await setUp('viewed');
+    await expectErrorCode(withdrawApplication(employer.firebase, id), 'forbidden');
+  });
+});
+
+it('lets exactly one of a racing withdrawal and offer stand, and the history agrees', async () => {
+  const { move, withdraw, id } = await setUp('viewed');
+  const [withdrawal, offer] = await Promise.allSettled([withdraw(), move('offered')]);
+  const expectedStage = offer.status === 'fulfilled' ? 'offered' : 'withdrawn';
+
+  expect([withdrawal.status, offer.status].sort()).toEqual(['fulfilled', 'rejected']);
+  expect(await requireApplication(id)).toMatchObject({
+    stage: expectedStage,
+    history: [{ stage: 'viewed' }, { stage: expectedStage }],
+  });
+});

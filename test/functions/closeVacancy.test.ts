@@ -1,0 +1,101 @@
+import type { Stage } from '@garaa/domain/applications/stages';
+import { withTriggersDisabled } from '../../dev/emulators/withTriggersDisabled';
+import { writeApplications } from '../../dev/seed/applications/writeApplications';
+import { requireApplication, requireVacancy } from '../../functions/applications/applications';
+import { fetchApplicants } from '../../src/api/applications/applicants';
+import { closeVacancy } from '../../src/api/applications/callables';
+import { buildApplication, createHiringEmployer, createTestApplication } from '../helpers/applicationFactories';
+import {
+  countCvViews,
+  readApplicantCounts,
+  readNotificationKinds,
+  readStages,
+} from '../helpers/applicationReads';
+import { createTestUser, type TestUser } from '../helpers/createTestUser';
+import { expectErrorCode } from '../helpers/expectErrorCode';
+
+const NOTE = 'Анкет ирүүлсэнд баярлалаа.';
+
+function close({ firebase }: TestUser, vacancyId: string, rejectionNote: string | null = NOTE) {
+  return closeVacancy(firebase, { vacancyId, rejectionNote });
+}
+
+async function setUp(stage: Stage) {
+  const [hiring, student] = await Promise.all([createHiringEmployer(), createTestUser()]);
+  const { id } = await createTestApplication(hiring.vacancy, student.user, { stage });
+  return { ...hiring, student, id };
+}
+
+it('leaves the applications alone without a rejection note', async () => {
+  const { employer, vacancy, id } = await setUp('viewed');
+  await close(employer, vacancy.id, null);
+  expect(await readStages(id)).toEqual(['submitted', 'viewed']);
+});
+
+it('leaves an offer standing', async () => {
+  const { employer, vacancy, id } = await setUp('offered');
+  await close(employer, vacancy.id);
+  expect(await readStages(id)).toEqual(['submitted', 'offered']);
+});
+
+it('denies a member of another company', async () => {
+  const [{ vacancy }, { employer }] = await Promise.all([createHiringEmployer(), createHiringEmployer()]);
+  await expectErrorCode(close(employer, vacancy.id), 'forbidden');
+});
+
+describe('closing twice with an unopened application', () => {
+  let scenario: Awaited<ReturnType<typeof setUp>>;
+
+  beforeAll(async () => {
+    scenario = await setUp('submitted');
+    await close(scenario.employer, scenario.vacancy.id);
+    await close(scenario.employer, scenario.vacancy.id);
+  });
+
+  it('closes the vacancy', async () => {
+    expect((await requireVacancy(scenario.vacancy.id)).status).toBe('closed');
+  });
+
+  it('rejects it once, with the note', async () => {
+    expect((await requireApplication(scenario.id)).history).toMatchObject([{ stage: 'rejected', note: NOTE }]);
+  });
+
+  it('notifies the applicant once', async () => {
+    expect(await readNotificationKinds(scenario.student.id)).toEqual(['application_rejected']);
+  });
+
+  it('records no view', async () => {
+    expect(await countCvViews(scenario.student.id)).toBe(0);
+  });
+});
+
+describe('a vacancy with 1,000 applicants', () => {
+  let hiring: Awaited<ReturnType<typeof createHiringEmployer>>;
+
+  function fetchFirstPage(stage: Stage | null) {
+    const filter = { companyId: hiring.company.id, vacancyId: hiring.vacancy.id, stage };
+    return fetchApplicants(hiring.employer.firebase, filter, null);
+  }
+
+  beforeAll(async () => {
+    hiring = await createHiringEmployer();
+    const { user } = await createTestUser();
+    const applications = Array.from({ length: 1000 }, (_, index) =>
+      buildApplication(hiring.vacancy, { ...user, id: `applicant-${index}` }),
+    );
+    await withTriggersDisabled(() => writeApplications(applications));
+  });
+
+  it.each([null, 'submitted'] as const)('opens by reading one page for stage=%s', async (stage) => {
+    expect((await fetchFirstPage(stage)).items).toHaveLength(20);
+  });
+
+  it('rejects them all, and nobody on a repeat', async () => {
+    const results = [
+      await close(hiring.employer, hiring.vacancy.id),
+      await close(hiring.employer, hiring.vacancy.id),
+    ];
+    expect(results).toEqual([{ rejectedCount: 1000 }, { rejectedCount: 0 }]);
+    expect(await readApplicantCounts(hiring.vacancy)).toMatchObject({ submitted: 0, rejected: 1000 });
+  });
+});
