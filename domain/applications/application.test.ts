@@ -78,7 +78,9 @@ describe('calculateResponseMetrics', () => {
 describe('stageChangeFormSchema', () => {
   it('reads the interview time in Ulaanbaatar', () => {
     const interview = { day: '2090-01-12', time: '15:00', address: ' Сөүлийн  гудамж ' };
-    expect(stageChangeFormSchema.parse({ stage: 'interview', note: '', interview }).interview).toEqual({
+    expect(
+      stageChangeFormSchema.parse({ stage: 'interview', note: '', interview }).interview,
+    ).toEqual({
       startsAt: Date.parse('2090-01-12T07:00:00Z'),
       address: 'Сөүлийн гудамж',
     });
@@ -87,12 +89,18 @@ describe('stageChangeFormSchema', () => {
   it('reports a past interview beside its time', () => {
     const interview = { day: '2020-01-12', time: '15:00', address: 'Оффис' };
     const { error } = stageChangeFormSchema.safeParse({ stage: 'interview', note: '', interview });
-    expect(error?.issues).toMatchObject([{ path: ['interview', 'time'], message: 'interview_in_past' }]);
+    expect(error?.issues).toMatchObject([
+      { path: ['interview', 'time'], message: 'interview_in_past' },
+    ]);
   });
 
   it('drops a blank note and an unfinished interview at another stage', () => {
     const values = { stage: 'offered', note: ' \n', interview: { day: '' } };
-    expect(stageChangeFormSchema.parse(values)).toEqual({ stage: 'offered', note: null, interview: null });
+    expect(stageChangeFormSchema.parse(values)).toEqual({
+      stage: 'offered',
+      note: null,
+      interview: null,
+    });
   });
 });
 

@@ -27,11 +27,19 @@ const ALLOWED_TRANSITIONS = [
 ];
 
 const TRANSITIONS = CAUSES.flatMap((cause) =>
-  STAGES.flatMap((from) => STAGES.map((to) => ({ cause, from, to, name: `${cause}: ${from} → ${to}` }))),
+  STAGES.flatMap((from) =>
+    STAGES.map((to) => ({ cause, from, to, name: `${cause}: ${from} → ${to}` })),
+  ),
 );
 
 function buildFields(stage: Stage, overrides: Partial<StageFields> = {}): StageFields {
-  return { stage, history: [{ stage, at: 1, note: null }], interview: null, updatedAt: 1, ...overrides };
+  return {
+    stage,
+    history: [{ stage, at: 1, note: null }],
+    interview: null,
+    updatedAt: 1,
+    ...overrides,
+  };
 }
 
 function withCode(code: string) {
@@ -65,7 +73,9 @@ describe('applyStageChange', () => {
 
   it('clears the interview at a later stage', () => {
     const fields = buildFields('interview', { interview: INTERVIEW });
-    expect(applyStageChange(fields, { stage: 'offered', cause: 'employer' }, 2).interview).toBeNull();
+    expect(
+      applyStageChange(fields, { stage: 'offered', cause: 'employer' }, 2).interview,
+    ).toBeNull();
   });
 
   it('refuses an interview in the past', () => {
@@ -82,7 +92,9 @@ describe('applyStageChange', () => {
 
     it('refuses to reschedule', () => {
       const change = { stage: 'interview', cause: 'employer', interview: INTERVIEW } as const;
-      expect(() => applyStageChange(fields, change, 2)).toThrow(withCode('application_history_full'));
+      expect(() => applyStageChange(fields, change, 2)).toThrow(
+        withCode('application_history_full'),
+      );
     });
 
     it('still allows a withdrawal', () => {
@@ -102,7 +114,9 @@ describe('isChangeApplied', () => {
 
   it('treats another time as a new change', () => {
     const interview = { ...INTERVIEW, startsAt: 9000 };
-    expect(isChangeApplied(fields, { stage: 'interview', cause: 'employer', interview })).toBe(false);
+    expect(isChangeApplied(fields, { stage: 'interview', cause: 'employer', interview })).toBe(
+      false,
+    );
   });
 });
 

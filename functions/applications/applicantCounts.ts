@@ -1,7 +1,7 @@
 import type { Application } from '@garaa/domain/applications/application';
 import type { Stage } from '@garaa/domain/applications/stages';
 import { FieldValue } from 'firebase-admin/firestore';
-import { firestore } from '../core/admin';
+import { getCompanyReference } from '../companies/references';
 import { storeCount } from '../core/counters';
 import { getApplicationCollection } from './applications';
 
@@ -9,7 +9,7 @@ export async function refreshApplicantCounts(
   { companyId, vacancyId }: Pick<Application, 'companyId' | 'vacancyId'>,
   stages: readonly Stage[],
 ): Promise<void> {
-  const reference = firestore.doc(`companies/${companyId}/applicantCounts/${vacancyId}`);
+  const reference = getCompanyReference(companyId).collection('applicantCounts').doc(vacancyId);
   await reference.set({ updatedAt: FieldValue.serverTimestamp() }, { merge: true });
   const applications = getApplicationCollection().where('vacancyId', '==', vacancyId);
   // In sequence, since the transactions would contend for the one document.

@@ -3,7 +3,9 @@ import {
   hasApplicantAccess,
   type Application,
 } from '@garaa/domain/applications/application';
+import { vacancySchema, type Vacancy } from '@garaa/domain/jobs/vacancy';
 import type { CollectionReference, DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { getVacancyReference } from '../companies/references';
 import { firestore } from '../core/admin';
 import { findDocuments, requireDocument } from '../core/documents';
 
@@ -26,6 +28,10 @@ export function requireApplication(
   transaction?: Transaction,
 ): Promise<Application> {
   return requireDocument(getApplicationReference(applicationId), applicationSchema, transaction);
+}
+
+export function requireVacancy(vacancyId: string, transaction?: Transaction): Promise<Vacancy> {
+  return requireDocument(getVacancyReference(vacancyId), vacancySchema, transaction);
 }
 
 /** Whether one of the user's applications still gives the company access to them. */

@@ -4,6 +4,7 @@ import {
   METRICS_SAMPLE_SIZE,
 } from '@garaa/domain/applications/responseMetrics';
 import { Timestamp } from 'firebase-admin/firestore';
+import { getCompanyReference } from '../companies/references';
 import { firestore } from '../core/admin';
 import { parseDocument } from '../core/documents';
 import { getApplicationCollection } from './applications';
@@ -17,7 +18,7 @@ export async function refreshResponseMetrics(companyId: string): Promise<void> {
     .get();
   const applications = docs.map((snapshot) => parseDocument(snapshot, applicationSchema));
   await firestore.runTransaction(async (transaction) => {
-    const company = await transaction.get(firestore.doc(`companies/${companyId}`));
+    const company = await transaction.get(getCompanyReference(companyId));
     const storedReadTime: unknown = company.get('responseMetricsReadAt');
     const isStale = storedReadTime instanceof Timestamp && storedReadTime >= readTime;
     if (!company.exists || isStale) return;

@@ -52,7 +52,10 @@ describe('submitApplication', () => {
   );
 
   it("stores the fit with the vacancy's shifts", async () => {
-    const { student, vacancy, applicationId } = await setUp({ weekdays: ['mon'], shifts: ['night'] });
+    const { student, vacancy, applicationId } = await setUp({
+      weekdays: ['mon'],
+      shifts: ['night'],
+    });
     await updateAccount(student.firebase, {
       availability: { morning: [], afternoon: [], evening: [], night: ['mon'] },
     });

@@ -5,7 +5,11 @@ import { requireApplication } from '../../functions/applications/applications';
 import { watchInterviews } from '../../src/api/applications/applicants';
 import { changeStage, withdrawApplication } from '../../src/api/applications/callables';
 import { createHiringEmployer, createTestApplication } from '../helpers/applicationFactories';
-import { readApplicantCounts, readNotificationKinds, readStages } from '../helpers/applicationReads';
+import {
+  readApplicantCounts,
+  readNotificationKinds,
+  readStages,
+} from '../helpers/applicationReads';
 import { createTestUser, type TestUser } from '../helpers/createTestUser';
 import { expectErrorCode } from '../helpers/expectErrorCode';
 
@@ -17,11 +21,27 @@ async function setUp(stage: Stage) {
   const [hiring, student] = await Promise.all([createHiringEmployer(), createTestUser()]);
   const { id } = await createTestApplication(hiring.vacancy, student.user, { stage });
 
-  function move(nextStage: Stage, input?: Partial<ChangeStageInput>, user: TestUser = hiring.employer) {
+  function move(
+    nextStage: Stage,
+    input?: Partial<ChangeStageInput>,
+    user: TestUser = hiring.employer,
+  ) {
     const interview = nextStage === 'interview' ? INTERVIEW : null;
-    return changeStage(user.firebase, { applicationId: id, stage: nextStage, note: null, interview, ...input });
+    return changeStage(user.firebase, {
+      applicationId: id,
+      stage: nextStage,
+      note: null,
+      interview,
+      ...input,
+    });
   }
-  return { ...hiring, student, id, move, withdraw: () => withdrawApplication(student.firebase, id) };
+  return {
+    ...hiring,
+    student,
+    id,
+    move,
+    withdraw: () => withdrawApplication(student.firebase, id),
+  };
 }
 
 describe('changeStage', () => {

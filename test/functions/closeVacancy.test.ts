@@ -4,7 +4,11 @@ import { writeApplications } from '../../dev/seed/applications/writeApplications
 import { requireApplication, requireVacancy } from '../../functions/applications/applications';
 import { fetchApplicants } from '../../src/api/applications/applicants';
 import { closeVacancy } from '../../src/api/applications/callables';
-import { buildApplication, createHiringEmployer, createTestApplication } from '../helpers/applicationFactories';
+import {
+  buildApplication,
+  createHiringEmployer,
+  createTestApplication,
+} from '../helpers/applicationFactories';
 import {
   countCvViews,
   readApplicantCounts,
@@ -39,7 +43,10 @@ it('leaves an offer standing', async () => {
 });
 
 it('denies a member of another company', async () => {
-  const [{ vacancy }, { employer }] = await Promise.all([createHiringEmployer(), createHiringEmployer()]);
+  const [{ vacancy }, { employer }] = await Promise.all([
+    createHiringEmployer(),
+    createHiringEmployer(),
+  ]);
   await expectErrorCode(close(employer, vacancy.id), 'forbidden');
 });
 
@@ -57,7 +64,9 @@ describe('closing twice with an unopened application', () => {
   });
 
   it('rejects it once, with the note', async () => {
-    expect((await requireApplication(scenario.id)).history).toMatchObject([{ stage: 'rejected', note: NOTE }]);
+    expect((await requireApplication(scenario.id)).history).toMatchObject([
+      { stage: 'rejected', note: NOTE },
+    ]);
   });
 
   it('notifies the applicant once', async () => {
@@ -96,6 +105,9 @@ describe('a vacancy with 1,000 applicants', () => {
       await close(hiring.employer, hiring.vacancy.id),
     ];
     expect(results).toEqual([{ rejectedCount: 1000 }, { rejectedCount: 0 }]);
-    expect(await readApplicantCounts(hiring.vacancy)).toMatchObject({ submitted: 0, rejected: 1000 });
+    expect(await readApplicantCounts(hiring.vacancy)).toMatchObject({
+      submitted: 0,
+      rejected: 1000,
+    });
   });
 });

@@ -50,7 +50,10 @@ it.each(['public', 'connections', 'private'] as const)(
 );
 
 it('allows access 29 days after a rejection', async () => {
-  const { student, open } = await createApplicant({ stage: 'rejected', updatedAt: Date.now() - 29 * DAY_MS });
+  const { student, open } = await createApplicant({
+    stage: 'rejected',
+    updatedAt: Date.now() - 29 * DAY_MS,
+  });
   expect((await open()).email).toBe(student.email);
 });
 
@@ -64,7 +67,10 @@ it.each([
 });
 
 it('denies a member of another company', async () => {
-  const [{ id }, { employer }] = await Promise.all([createApplicant({ stage: 'viewed' }), createHiringEmployer()]);
+  const [{ id }, { employer }] = await Promise.all([
+    createApplicant({ stage: 'viewed' }),
+    createHiringEmployer(),
+  ]);
   await expectErrorCode(openApplication(employer.firebase, id), 'forbidden');
 });
 
@@ -84,7 +90,10 @@ it('denies a member whom the applicant has blocked, and records nothing', async 
 });
 
 it('notifies the applicant of a view on a later day', async () => {
-  const { student, open } = await createApplicant({ stage: 'viewed', updatedAt: Date.now() - 2 * DAY_MS });
+  const { student, open } = await createApplicant({
+    stage: 'viewed',
+    updatedAt: Date.now() - 2 * DAY_MS,
+  });
   await open();
   expect(await readNotificationKinds(student.id)).toEqual(['cv_viewed']);
 });

@@ -17,7 +17,13 @@ export function buildApplication(
 ): ApplicationRecord {
   const { attemptNumber = 1, stage = 'submitted', updatedAt = Date.now() } = overrides;
   return {
-    ...buildNewApplication({ vacancy, user, availability: null, attemptNumber, hasCoverNote: false }),
+    ...buildNewApplication({
+      vacancy,
+      user,
+      availability: null,
+      attemptNumber,
+      hasCoverNote: false,
+    }),
     id: getApplicationId(vacancy.id, user.id, attemptNumber),
     history: stage === 'submitted' ? [] : [{ stage, at: updatedAt, note: null }],
     createdAt: updatedAt,

@@ -23,7 +23,13 @@ const PATH = 'applications/job_anu_1';
 const NOTE_PATH = `${PATH}/private/coverNote`;
 const APPLICATION = buildNewApplication({
   vacancy: VACANCY,
-  user: { id: 'anu', displayName: 'Бат Болд', avatarKey: null, headline: HEADLINE, visibility: 'public' },
+  user: {
+    id: 'anu',
+    displayName: 'Бат Болд',
+    avatarKey: null,
+    headline: HEADLINE,
+    visibility: 'public',
+  },
   availability: null,
   attemptNumber: 1,
   hasCoverNote: false,
@@ -53,7 +59,8 @@ function apply({
     updatedAt: serverTimestamp(),
     ...fields,
   });
-  if (coverNote !== undefined) batch.set(doc(firestore, path, 'private/coverNote'), { text: coverNote });
+  if (coverNote !== undefined)
+    batch.set(doc(firestore, path, 'private/coverNote'), { text: coverNote });
   return batch.commit();
 }
 
@@ -80,9 +87,11 @@ describe('applying', () => {
   it('denies a cover note of 1,001 characters', () =>
     assertFails(apply({ coverNote: 'ө'.repeat(1001) })));
 
-  it('denies applying in the name of another user', () => assertFails(apply({ signedInAs: 'stranger' })));
+  it('denies applying in the name of another user', () =>
+    assertFails(apply({ signedInAs: 'stranger' })));
 
-  it('denies an id that does not name the attempt', () => assertFails(apply({ path: 'applications/other' })));
+  it('denies an id that does not name the attempt', () =>
+    assertFails(apply({ path: 'applications/other' })));
 
   it.each([
     { stage: 'offered' },
@@ -100,10 +109,13 @@ describe('applying', () => {
     { phone: '+97699112233' },
   ])('denies the fields %j', (fields) => assertFails(apply({ fields })));
 
-  it.each([{ role: 'employer' }, { isSuspended: true }] as const)('denies a user with %j', async (user) => {
-    await writeApplicant(user);
-    await assertFails(apply());
-  });
+  it.each([{ role: 'employer' }, { isSuspended: true }] as const)(
+    'denies a user with %j',
+    async (user) => {
+      await writeApplicant(user);
+      await assertFails(apply());
+    },
+  );
 
   it('denies the headline of a private profile', async () => {
     await writeApplicant({ visibility: 'private' });
@@ -173,7 +185,9 @@ describe('a stored application', () => {
   const COUNTS_PATH = 'companies/company/applicantCounts/job';
 
   function listApplications(userId: string, field: string, value: string) {
-    return getDocs(query(collection(getFirestoreAs(userId), 'applications'), where(field, '==', value)));
+    return getDocs(
+      query(collection(getFirestoreAs(userId), 'applications'), where(field, '==', value)),
+    );
   }
 
   beforeEach(() => writeDocuments({ [PATH]: APPLICATION, [COUNTS_PATH]: { submitted: 1 } }));
@@ -208,7 +222,8 @@ describe('a stored application', () => {
     assertFails(updateDoc(doc(getFirestoreAs(userId), PATH), { stage: 'offered' })),
   );
 
-  it('cannot be deleted by its applicant', () => assertFails(deleteDoc(doc(getFirestoreAs('anu'), PATH))));
+  it('cannot be deleted by its applicant', () =>
+    assertFails(deleteDoc(doc(getFirestoreAs('anu'), PATH))));
 
   it('cannot be given a cover note afterwards', () =>
     assertFails(setDoc(doc(getFirestoreAs('anu'), NOTE_PATH), { text: 'Сайн уу' })));

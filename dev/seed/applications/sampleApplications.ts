@@ -19,7 +19,11 @@ export const SAMPLE_APPLICATIONS: Record<string, SampleApplication[]> = {
     {
       userId: 'anu',
       ageHours: 140,
-      changes: [['viewed', 120], ['shortlisted', 75], ['interview', 20]],
+      changes: [
+        ['viewed', 120],
+        ['shortlisted', 75],
+        ['interview', 20],
+      ],
       interview: { daysAhead: 2, time: '15:00', address: CAFE_ADDRESS },
       fitsSchedule: true,
       coverNote:
@@ -31,40 +35,96 @@ export const SAMPLE_APPLICATIONS: Record<string, SampleApplication[]> = {
       fitsSchedule: true,
       coverNote: 'Зочид буудлын ресторанд дадлага хийсэн. Гадаад зочидтой англиар чөлөөтэй ярина.',
     },
-    { userId: 'zolboo', ageHours: 22, fitsSchedule: true, coverNote: 'Ирэх долоо хоногоос ажиллаж чадна.' },
+    {
+      userId: 'zolboo',
+      ageHours: 22,
+      fitsSchedule: true,
+      coverNote: 'Ирэх долоо хоногоос ажиллаж чадна.',
+    },
     { userId: 'enkhjin', ageHours: 47, changes: [['viewed', 41]], fitsSchedule: false },
     {
       userId: 'munkherdene',
       ageHours: 96,
-      changes: [['viewed', 92], ['interview', 44, 'Иргэний үнэмлэхээ авч ирээрэй.']],
+      changes: [
+        ['viewed', 92],
+        ['interview', 44, 'Иргэний үнэмлэхээ авч ирээрэй.'],
+      ],
       interview: { daysAhead: 1, time: '11:00', address: CAFE_ADDRESS },
       fitsSchedule: true,
       coverNote: 'Гэртээ кофе чанах дуртай. Сургууль маань танайхаас таван минутын зайтай.',
     },
-    { userId: 'nomin', ageHours: 70, changes: [['viewed', 66], ['shortlisted', 48]], fitsSchedule: true },
+    {
+      userId: 'nomin',
+      ageHours: 70,
+      changes: [
+        ['viewed', 66],
+        ['shortlisted', 48],
+      ],
+      fitsSchedule: true,
+    },
     { userId: 'anar', ageHours: 30 },
     {
       userId: 'dulguun',
       ageHours: 130,
-      changes: [['viewed', 125], ['interview', 118], ['offered', 50, 'Даваа гарагаас эхлээрэй.']],
+      changes: [
+        ['viewed', 125],
+        ['interview', 118],
+        ['offered', 50, 'Даваа гарагаас эхлээрэй.'],
+      ],
       fitsSchedule: true,
     },
     {
       userId: 'tsetsegmaa',
       ageHours: 110,
-      changes: [['viewed', 100], ['rejected', 98, 'Улаанбаатарт амьдардаг хүн хайж байна.']],
+      changes: [
+        ['viewed', 100],
+        ['rejected', 98, 'Улаанбаатарт амьдардаг хүн хайж байна.'],
+      ],
       fitsSchedule: false,
     },
-    { userId: 'ulzii', ageHours: 135, changes: [['viewed', 121], ['withdrawn', 60]] },
+    {
+      userId: 'ulzii',
+      ageHours: 135,
+      changes: [
+        ['viewed', 121],
+        ['withdrawn', 60],
+      ],
+    },
   ],
   'marketing-intern': [
-    { userId: 'nomin', ageHours: 9, coverNote: 'Сошиал постын дизайн хийдэг. Ажлуудаа CV-дээ оруулсан.' },
-    { userId: 'anar', ageHours: 150, changes: [['viewed', 146], ['shortlisted', 96]], fitsSchedule: true },
+    {
+      userId: 'nomin',
+      ageHours: 9,
+      coverNote: 'Сошиал постын дизайн хийдэг. Ажлуудаа CV-дээ оруулсан.',
+    },
+    {
+      userId: 'anar',
+      ageHours: 150,
+      changes: [
+        ['viewed', 146],
+        ['shortlisted', 96],
+      ],
+      fitsSchedule: true,
+    },
     { userId: 'enkhjin', ageHours: 190, changes: [['viewed', 170]], fitsSchedule: true },
   ],
   'cashier-closed': [
-    { userId: 'anu', ageHours: 520, changes: [['viewed', 500], ['rejected', 380, CLOSING_NOTE]] },
-    { userId: 'khulan', ageHours: 560, changes: [['viewed', 552], ['offered', 400]] },
+    {
+      userId: 'anu',
+      ageHours: 520,
+      changes: [
+        ['viewed', 500],
+        ['rejected', 380, CLOSING_NOTE],
+      ],
+    },
+    {
+      userId: 'khulan',
+      ageHours: 560,
+      changes: [
+        ['viewed', 552],
+        ['offered', 400],
+      ],
+    },
     { userId: 'dulguun', ageHours: 470, changes: [['rejected', 380, CLOSING_NOTE]] },
   ],
   'frontend-intern': [
@@ -80,12 +140,26 @@ export const SAMPLE_APPLICATIONS: Record<string, SampleApplication[]> = {
       fitsSchedule: true,
       coverNote: 'React-аар хоёр жижиг төсөл хийсэн.',
     },
-    { userId: 'nomin', ageHours: 100, changes: [['viewed', 76], ['shortlisted', 70]] },
+    {
+      userId: 'nomin',
+      ageHours: 100,
+      changes: [
+        ['viewed', 76],
+        ['shortlisted', 70],
+      ],
+    },
     { userId: 'ulzii', ageHours: 80, changes: [['viewed', 54]] },
     { userId: 'munkherdene', ageHours: 12 },
   ],
   'assistant-accountant': [
-    { userId: 'anu', ageHours: 200, changes: [['viewed', 100], ['withdrawn', 80]] },
+    {
+      userId: 'anu',
+      ageHours: 200,
+      changes: [
+        ['viewed', 100],
+        ['withdrawn', 80],
+      ],
+    },
     { userId: 'dulguun', ageHours: 160, changes: [['viewed', 101]] },
   ],
 };

@@ -23,7 +23,13 @@ async function buildRecord(
     note,
   }));
   return {
-    ...buildNewApplication({ vacancy, user, availability: null, attemptNumber: 1, hasCoverNote: false }),
+    ...buildNewApplication({
+      vacancy,
+      user,
+      availability: null,
+      attemptNumber: 1,
+      hasCoverNote: false,
+    }),
     id: getApplicationId(vacancy.id, userId, 1),
     coverNote,
     fitsSchedule: fitsSchedule ?? null,
@@ -43,7 +49,9 @@ async function buildRecord(
 export async function seedApplications(): Promise<void> {
   for (const [vacancyId, samples] of Object.entries(SAMPLE_APPLICATIONS)) {
     const vacancy = await requireVacancy(vacancyId);
-    await writeApplications(await Promise.all(samples.map((sample) => buildRecord(vacancy, sample))));
+    await writeApplications(
+      await Promise.all(samples.map((sample) => buildRecord(vacancy, sample))),
+    );
     await refreshApplicantCounts({ companyId: vacancy.companyId, vacancyId }, STAGES);
     await refreshResponseMetrics(vacancy.companyId);
   }

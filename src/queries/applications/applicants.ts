@@ -56,7 +56,10 @@ export function useApplicationQuery(applicationId: string): UseQueryResult<Appli
 }
 
 /** Opens the application, which records a view. The result lasts only while it is on screen. */
-export function useApplicantDetails(applicationId: string): { query: UseQueryResult<ApplicantDetails>; isDenied: boolean } {
+export function useApplicantDetails(applicationId: string): {
+  query: UseQueryResult<ApplicantDetails>;
+  isDenied: boolean;
+} {
   const { firebase } = useServices();
   const query = useQuery({
     queryKey: ['applicantDetails', applicationId],

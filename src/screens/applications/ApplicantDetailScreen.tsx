@@ -42,7 +42,11 @@ export function ApplicantDetailScreen({
   return (
     <MemberScreen title={title} query={query}>
       {(application) => (
-        <Screen title={title} subtitle={application.vacancy.title} footer={renderActions(application)}>
+        <Screen
+          title={title}
+          subtitle={application.vacancy.title}
+          footer={renderActions(application)}
+        >
           {hasApplicantAccess(application, Date.now()) ? (
             <ApplicantProfile application={application} />
           ) : (

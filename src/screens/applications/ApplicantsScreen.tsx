@@ -59,7 +59,9 @@ function ApplicantList({ vacancy }: { vacancy: Vacancy }): ReactElement {
   return (
     <Screen
       title={count > 0 ? t('applications.applicants.titleWithCount', { title, count }) : title}
-      toolbar={counts && count > 0 && <StageFilter counts={counts} value={stage} onChange={setStage} />}
+      toolbar={
+        counts && count > 0 && <StageFilter counts={counts} value={stage} onChange={setStage} />
+      }
     >
       <PaginatedList
         key={stage}
@@ -78,7 +80,11 @@ export function ApplicantsScreen({ route }: RouteProps<'Applicants'>): ReactElem
   const { t } = useTranslation();
   const query = useVacancyQuery(route.params.vacancyId);
   return (
-    <MemberScreen title={t('applications.applicants.title')} query={query} skeleton={<CardSkeleton />}>
+    <MemberScreen
+      title={t('applications.applicants.title')}
+      query={query}
+      skeleton={<CardSkeleton />}
+    >
       {(vacancy) => <ApplicantList vacancy={vacancy} />}
     </MemberScreen>
   );

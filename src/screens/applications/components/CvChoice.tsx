@@ -51,7 +51,9 @@ export function CvChoice(): ReactElement {
 
   function summarizeEntries(entries: CvEntry[]): string {
     return groupCvEntries(entries)
-      .map((group) => t(`applications.apply.cvSections.${group.section}`, { count: group.entries.length }))
+      .map((group) =>
+        t(`applications.apply.cvSections.${group.section}`, { count: group.entries.length }),
+      )
       .join(' · ');
   }
 

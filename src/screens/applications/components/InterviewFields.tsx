@@ -26,7 +26,11 @@ export function InterviewFields({ vacancyId }: { vacancyId: string }): ReactElem
           />
         </Column>
         <Column style={{ flexGrow: 2, flexBasis: 130 }}>
-          <FormDateField name="interview.time" mode="time" label={t('applications.stageChange.time')} />
+          <FormDateField
+            name="interview.time"
+            mode="time"
+            label={t('applications.stageChange.time')}
+          />
         </Column>
       </Row>
       <Column gap="xxs">

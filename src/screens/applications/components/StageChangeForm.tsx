@@ -57,7 +57,8 @@ export function StageChangeForm({
     },
     async onSubmit(change) {
       const { stage } = change;
-      if ((stage === 'offered' || stage === 'rejected') && !(await confirmFinalStage(stage))) return;
+      if ((stage === 'offered' || stage === 'rejected') && !(await confirmFinalStage(stage)))
+        return;
       await changeStage.mutateAsync({ applicationId: id, ...change });
       showToast(t('applications.stageChange.done'));
       navigation.goBack();
