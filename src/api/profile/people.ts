@@ -1,50 +1,32 @@
-import { matchesText } from '@garaa/domain/search/matchesText';
-import { getNameQueryKey } from '@garaa/domain/search/nameKeys';
 import { userSchema, type User } from '@garaa/domain/users/user';
-import { collection, query, where, type QueryConstraint } from 'firebase/firestore';
+import { collection, query, where } from 'firebase/firestore';
 import { fetchOptionalDocument } from '../core/documents';
 import { getErrorCode } from '../core/errors';
 import type { FirebaseHandles } from '../core/firebase';
+import { fetchNameMatches } from '../core/nameSearch';
 import { fetchPage, type Page, type PageCursor } from '../core/pages';
 import { getUserReference } from '../users/users';
 
-const MAX_SCANNED_PAGE_COUNT = 5;
-
-function fetchListedUsers(
+/** The users whose name matches `text`, newest first. A blank `text` lists the students. */
+export function searchPeople(
   { firestore }: FirebaseHandles,
-  filter: QueryConstraint,
+  text: string,
   cursor: PageCursor | null,
 ): Promise<Page<User>> {
   const listedUsers = query(
     collection(firestore, 'users'),
     where('visibility', 'in', ['public', 'connections']),
     where('isSuspended', '==', false),
-    filter,
   );
-  return fetchPage(listedUsers, userSchema, { orderField: 'createdAt', cursor });
-}
-
-/** The users whose name matches `text`, newest first. A blank `text` lists the students. */
-export async function searchPeople(
-  firebase: FirebaseHandles,
-  text: string,
-  cursor: PageCursor | null,
-): Promise<Page<User>> {
-  if (text.trim() === '') return fetchListedUsers(firebase, where('role', '==', 'student'), cursor);
-  const nameKey = getNameQueryKey(text);
-  if (nameKey === null) return { items: [], nextCursor: null };
-
-  // Firestore matches one word, so a whole page can fail on the others.
-  let nextCursor = cursor;
-  for (let pageCount = 1; ; pageCount += 1) {
-    const filter = where('nameKeys', 'array-contains', nameKey);
-    const page = await fetchListedUsers(firebase, filter, nextCursor);
-    const items = page.items.filter((user) => matchesText(text, user.displayName));
-    nextCursor = page.nextCursor;
-    if (items.length > 0 || !nextCursor || pageCount === MAX_SCANNED_PAGE_COUNT) {
-      return { items, nextCursor };
-    }
+  const pageOptions = { orderField: 'createdAt', cursor };
+  if (text.trim() === '') {
+    return fetchPage(query(listedUsers, where('role', '==', 'student')), userSchema, pageOptions);
   }
+  return fetchNameMatches(listedUsers, userSchema, {
+    ...pageOptions,
+    text,
+    getName: (user) => user.displayName,
+  });
 }
 
 /** Null for a private, suspended or deleted account. */

@@ -16,6 +16,13 @@ export const profileCv = {
     level4: 'Ахисан',
     level5: 'Мэргэшсэн',
   },
+  levelHints: {
+    level1: 'Дөнгөж сурч эхэлж байна',
+    level2: 'Тусламжтайгаар ашигладаг',
+    level3: 'Бие даан ашигладаг',
+    level4: 'Төвөгтэй ажлыг ч хийдэг',
+    level5: 'Бусдад заах чадвартай',
+  },
   form: {
     startDate: 'Эхэлсэн огноо',
     endDate: 'Дууссан огноо',
@@ -83,6 +90,7 @@ export const profileCv = {
   },
   views: {
     title: 'CV-г үзсэн',
+    sectionTitle: 'Ажил олгогчдын сонирхол',
     summary: '{{count}} компани · сүүлд {{date}}',
     latest: 'Сүүлд {{date}}',
     none: 'Одоогоор үзээгүй байна',

@@ -8,6 +8,7 @@ import { PaginatedList } from '../../components/PaginatedList';
 import { PersonRow } from '../../components/profile/PersonRow';
 import { useBlockActions } from '../../components/profile/useBlockActions';
 import { Screen } from '../../components/Screen';
+import type { RouteProps } from '../../navigation/types';
 import { useBlocksQuery } from '../../queries/profile/blocks';
 import { Footnote } from './components/Footnote';
 
@@ -17,7 +18,7 @@ function BlockedUserRow({ block }: { block: Block }): ReactElement {
   return (
     <PersonRow
       person={{ id: block.blockedId, ...block.blocked }}
-      subtitle={formatDate(block.createdAt)}
+      subtitle={t('profile.blocks.since', { date: formatDate(block.createdAt) })}
       action={
         <Button
           size="small"
@@ -32,7 +33,7 @@ function BlockedUserRow({ block }: { block: Block }): ReactElement {
   );
 }
 
-export function BlockedUsersScreen(): ReactElement {
+export function BlockedUsersScreen({ navigation }: RouteProps<'BlockedUsers'>): ReactElement {
   const { t } = useTranslation();
   const query = useBlocksQuery();
   const blocks = query.data ?? [];
@@ -50,6 +51,10 @@ export function BlockedUsersScreen(): ReactElement {
             icon="account-cancel-outline"
             title={t('profile.blocks.emptyTitle')}
             message={t('profile.blocks.emptyMessage')}
+            action={{
+              label: t('profile.visibility.title'),
+              onPress: () => navigation.navigate('Visibility'),
+            }}
           />
         }
       />

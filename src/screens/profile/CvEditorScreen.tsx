@@ -13,6 +13,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { PaginatedList } from '../../components/PaginatedList';
 import { CV_SECTION_STYLES } from '../../components/profile/cvSectionStyles';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import type { RouteProps } from '../../navigation/types';
@@ -65,9 +66,11 @@ export function CvEditorScreen({ navigation, route }: RouteProps<'CvEditor'>): R
         header={isFull && <Banner tone="amber" message={fullNotice} />}
         footer={
           entries.length > 0 && (
-            <ListGroup>
-              <CvViewsRow />
-            </ListGroup>
+            <Section title={t('profile.cv.views.sectionTitle')}>
+              <ListGroup>
+                <CvViewsRow />
+              </ListGroup>
+            </Section>
           )
         }
         keyExtractor={({ id }) => id}

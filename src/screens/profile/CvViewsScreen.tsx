@@ -1,4 +1,4 @@
-import { formatDateTime } from '@garaa/domain/common/dates';
+import { formatDate } from '@garaa/domain/common/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CompanyLogo } from '../../components/CompanyLogo';
@@ -27,7 +27,7 @@ export function CvViewsScreen({ navigation }: RouteProps<'CvViews'>): ReactEleme
           <ListRow
             leading={<CompanyLogo name={company.name} mediaKey={company.logoKey} />}
             title={company.name}
-            subtitle={formatDateTime(viewedAt)}
+            subtitle={formatDate(viewedAt)}
             onPress={() => navigation.navigate('CompanyProfile', { companyId })}
           />
         )}

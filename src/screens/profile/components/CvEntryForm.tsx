@@ -1,15 +1,9 @@
-import {
-  MAX_CV_TITLE_LENGTH,
-  SKILL_LEVELS,
-  type CvEntry,
-  type CvSection,
-} from '@garaa/domain/profile/cv';
+import { MAX_CV_TITLE_LENGTH, type CvEntry, type CvSection } from '@garaa/domain/profile/cv';
 import { cvEntryFormSchema } from '@garaa/domain/profile/forms';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createId } from '../../../api/core/ids';
-import { FormChipsField } from '../../../components/form/FormChipsField';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useZodForm } from '../../../components/form/useZodForm';
@@ -17,6 +11,9 @@ import { showToast } from '../../../components/toast';
 import { useSaveCvEntryMutation } from '../../../queries/profile/cv';
 import { DatedEntryFields } from './DatedEntryFields';
 import { DeleteEntryButton } from './DeleteEntryButton';
+import { SkillLevelField } from './SkillLevelField';
+
+const DEFAULT_SKILL_LEVEL = 3;
 
 interface CvEntryFormProps {
   section: CvSection;
@@ -46,7 +43,7 @@ export function CvEntryForm({ section, entry }: CvEntryFormProps): ReactElement 
       endDate: entry?.endDate ?? null,
       isOngoing: entry ? entry.endDate === null : section === 'education',
       description: entry?.description ?? '',
-      level: entry?.level ?? null,
+      level: entry?.level ?? DEFAULT_SKILL_LEVEL,
     },
     async onSubmit(fields) {
       await saveEntry.mutateAsync({ id, ...fields });
@@ -70,14 +67,7 @@ export function CvEntryForm({ section, entry }: CvEntryFormProps): ReactElement 
         maxLength={MAX_CV_TITLE_LENGTH}
       />
       {section === 'skill' ? (
-        <FormChipsField
-          name="level"
-          label={t('profile.cv.form.level')}
-          options={SKILL_LEVELS.map((value) => ({
-            value,
-            label: `${value} · ${t(`profile.cv.levels.level${value}`)}`,
-          }))}
-        />
+        <SkillLevelField />
       ) : (
         <DatedEntryFields section={section} isOngoing={form.values.isOngoing} />
       )}

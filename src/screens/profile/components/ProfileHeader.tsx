@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
@@ -11,6 +12,7 @@ import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
 import { useCurrentUser } from '../../../context/CurrentUserContext';
 import { getUserSubtitle } from '../../../i18n/profileText';
+import { createStyles } from '../../../theme/createStyles';
 import { spacing } from '../../../theme/metrics';
 import { CompletenessCard } from './CompletenessCard';
 import { VISIBILITY_ICONS } from './visibilityIcons';
@@ -21,6 +23,7 @@ const COLLAPSE_TIMING = { duration: 220 };
 /** Collapsed, it keeps the buttons and the name. */
 export function ProfileHeader({ isCollapsed }: { isCollapsed: boolean }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const user = useCurrentUser();
   const collapseStyle = useAnimatedStyle(() => ({
@@ -48,12 +51,11 @@ export function ProfileHeader({ isCollapsed }: { isCollapsed: boolean }): ReactE
 
   return (
     <GradientHeader title={isCollapsed ? user.displayName : undefined} actions={actions}>
-      <Animated.View
-        aria-hidden={isCollapsed}
-        style={[{ gap: spacing.lg, overflow: 'hidden' }, collapseStyle]}
-      >
+      <Animated.View aria-hidden={isCollapsed} style={[styles.details, collapseStyle]}>
         <Row gap="md">
-          <Avatar name={user.displayName} mediaKey={user.avatarKey} size={68} />
+          <View style={styles.avatarRing}>
+            <Avatar name={user.displayName} mediaKey={user.avatarKey} size={64} />
+          </View>
           <Column flex gap="xs">
             <AppText role="heading" variant="title" color="onPrimary" numberOfLines={1}>
               {user.displayName}
@@ -73,3 +75,8 @@ export function ProfileHeader({ isCollapsed }: { isCollapsed: boolean }): ReactE
     </GradientHeader>
   );
 }
+
+const useStyles = createStyles(({ onGradient, radii }) => ({
+  details: { gap: spacing.lg, overflow: 'hidden' },
+  avatarRing: { padding: 3, borderRadius: radii.full, backgroundColor: onGradient.track },
+}));
