@@ -1,4 +1,5 @@
 import { DAY_MS } from '@garaa/domain/common/dates';
+import { setLogLevel } from 'firebase/firestore';
 import { applicationsArea } from '../../functions/applications/area';
 import {
   getApplicationCollection,
@@ -16,6 +17,9 @@ import { readApplicantCounts, readNotificationKinds } from '../helpers/applicati
 import { createTestUser, type TestUser } from '../helpers/createTestUser';
 import { expectErrorCode } from '../helpers/expectErrorCode';
 import { waitUntil } from '../helpers/waitUntil';
+
+// The SDK logs every denied write.
+setLogLevel('silent');
 
 function apply({ firebase, user }: TestUser, vacancyId: string, coverNote = '') {
   return submitApplication(firebase, user, { vacancyId, attemptNumber: 1, coverNote });

@@ -3,6 +3,7 @@ import {
   MAX_ATTEMPT_COUNT,
   type Application,
 } from '@garaa/domain/applications/application';
+import { ACTIVE_STAGES } from '@garaa/domain/applications/stages';
 import {
   collection,
   limit,
@@ -11,7 +12,7 @@ import {
   type DocumentSnapshot,
   type Query,
 } from 'firebase/firestore';
-import { fetchSnapshots, parseDocument } from '../core/documents';
+import { fetchCount, parseDocument } from '../core/documents';
 import { requireUserId, type FirebaseHandles } from '../core/firebase';
 import { buildPageQuery, fetchPage, type Page, type PageCursor } from '../core/pages';
 import { watchSnapshots, type Watch } from '../core/watch';
@@ -56,11 +57,16 @@ export function watchLatestApplication(
   );
 }
 
-export async function fetchLatestApplication(
+/** Asks for a count, which unlike a document read ignores this phone's own pending writes. */
+export async function hasActiveApplication(
   firebase: FirebaseHandles,
   vacancyId: string,
-): Promise<Application | null> {
-  return parseLatestAttempt(await fetchSnapshots(buildAttemptsQuery(firebase, vacancyId)));
+): Promise<boolean> {
+  const active = query(
+    buildAttemptsQuery(firebase, vacancyId),
+    where('stage', 'in', ACTIVE_STAGES),
+  );
+  return (await fetchCount(active)) > 0;
 }
 
 /** The first page of `fetchOwnApplications`, live. Any stage change moves an application into it. */

@@ -1,6 +1,5 @@
 import { getApplicationId } from '@garaa/domain/applications/application';
 import { buildNewApplication } from '@garaa/domain/applications/newApplication';
-import { isFinalStage } from '@garaa/domain/applications/stages';
 import { AppError } from '@garaa/domain/common/errors';
 import { isVacancyOpen } from '@garaa/domain/jobs/vacancy';
 import type { User } from '@garaa/domain/users/user';
@@ -9,7 +8,7 @@ import { getErrorCode } from '../core/errors';
 import type { FirebaseHandles } from '../core/firebase';
 import { fetchVacancy } from '../jobs/vacancies';
 import { fetchAccount } from '../users/users';
-import { fetchLatestApplication } from './ownApplications';
+import { hasActiveApplication } from './ownApplications';
 
 export interface ApplicationDraft {
   vacancyId: string;
@@ -44,8 +43,7 @@ export async function submitApplication(
   } catch (error) {
     if (getErrorCode(error) !== 'forbidden') throw error;
     // A write that timed out may have committed since, and the rules refuse to overwrite it.
-    const latest = await fetchLatestApplication(firebase, vacancyId);
-    if (latest && !isFinalStage(latest.stage)) return;
+    if (await hasActiveApplication(firebase, vacancyId)) return;
     if (isVacancyOpen(vacancy, Date.now())) throw error;
     throw new AppError('application_vacancy_closed', `vacancyId=${vacancyId} is not open`);
   }

@@ -1,7 +1,7 @@
 import { getNextAttemptNumber } from '@garaa/domain/applications/application';
 import { isVacancyOpen, type VacancySummary } from '@garaa/domain/jobs/vacancy';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useLatestApplication } from '../../queries/applications/ownApplications';
@@ -13,6 +13,7 @@ export function ApplyButton({ vacancy }: { vacancy: VacancySummary }): ReactElem
   const navigation = useNavigation();
   const { role } = useCurrentUser();
   const { data: latest = null } = useLatestApplication(vacancy.id);
+  const [nowMs] = useState(Date.now);
   if (role !== 'student') return null;
 
   if (getNextAttemptNumber(latest) === null) {
@@ -30,7 +31,7 @@ export function ApplyButton({ vacancy }: { vacancy: VacancySummary }): ReactElem
     <Button
       flex
       label={t(latest ? 'applications.apply.again' : 'applications.apply.title')}
-      isDisabled={!isVacancyOpen(vacancy, Date.now())}
+      isDisabled={!isVacancyOpen(vacancy, nowMs)}
       onPress={() => navigation.navigate('Apply', { vacancyId: vacancy.id })}
     />
   );

@@ -1,6 +1,6 @@
 import { hasApplicantAccess, type Application } from '@garaa/domain/applications/application';
 import { listNextStages } from '@garaa/domain/applications/stages';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -18,6 +18,7 @@ export function ApplicantDetailScreen({
   const { t } = useTranslation();
   const { applicationId } = route.params;
   const query = useApplicationQuery(applicationId);
+  const [nowMs] = useState(Date.now);
   const title = t('applications.detail.title');
 
   function renderActions({ stage }: Application): ReactElement | null {
@@ -47,7 +48,7 @@ export function ApplicantDetailScreen({
           subtitle={application.vacancy.title}
           footer={renderActions(application)}
         >
-          {hasApplicantAccess(application, Date.now()) ? (
+          {hasApplicantAccess(application, nowMs) ? (
             <ApplicantProfile application={application} />
           ) : (
             <ScrollContent>

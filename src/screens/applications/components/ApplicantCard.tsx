@@ -1,7 +1,7 @@
 import { hasApplicantAccess, type Application } from '@garaa/domain/applications/application';
 import { formatDate } from '@garaa/domain/common/dates';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -21,9 +21,10 @@ export function ApplicantCard({ application }: { application: Application }): Re
   const { t } = useTranslation();
   const navigation = useNavigation();
   const phoneMutation = useApplicantPhoneMutation();
+  const [nowMs] = useState(Date.now);
   const { id, userId, vacancyId, stage, applicantHeadline, createdAt } = application;
   const name = getDisplayName(application.applicant);
-  const hasAccess = hasApplicantAccess(application, Date.now());
+  const hasAccess = hasApplicantAccess(application, nowMs);
   const openDetail = (): void => navigation.navigate('ApplicantDetail', { applicationId: id });
 
   const footer = (

@@ -1,6 +1,6 @@
 import { getDay } from '@garaa/domain/common/dates';
 import { MAX_ADDRESS_LENGTH } from '@garaa/domain/jobs/vacancy';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
@@ -14,6 +14,7 @@ import { useVacancyQuery } from '../../../queries/jobs/vacancies';
 export function InterviewFields({ vacancyId }: { vacancyId: string }): ReactElement {
   const { t } = useTranslation();
   const workAddress = useVacancyQuery(vacancyId).data?.address;
+  const [nowMs] = useState(Date.now);
   const address = useFormField<string>('interview.address');
   return (
     <>
@@ -22,7 +23,7 @@ export function InterviewFields({ vacancyId }: { vacancyId: string }): ReactElem
           <FormDateField
             name="interview.day"
             label={t('applications.stageChange.day')}
-            minimumDay={getDay(Date.now())}
+            minimumDay={getDay(nowMs)}
           />
         </Column>
         <Column style={{ flexGrow: 2, flexBasis: 130 }}>
