@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { createLineSchema, createTextSchema } from '../common/fields';
 import { createUniquenessCheck } from './uniqueItems';
 
+export const MAX_CHOICE_COUNT = 4;
+
 const choiceSchema = createLineSchema(1, 300);
 
 /** A practice question with immediate feedback. `answer` is the text of the correct choice. */
@@ -11,7 +13,7 @@ export const checkQuestionSchema = z
     choices: z
       .array(choiceSchema)
       .min(2)
-      .max(4)
+      .max(MAX_CHOICE_COUNT)
       .superRefine(createUniquenessCheck((choice) => choice)),
     answer: choiceSchema,
     explanation: createTextSchema(1, 600),

@@ -3,12 +3,7 @@ import { learningEditor } from './learningEditor';
 export const learning = {
   title: 'Сургалт',
   categories: { language: 'Гадаад хэл', exam: 'Шалгалтын бэлтгэл', ai: 'Хиймэл оюун' },
-  subjects: {
-    english: { name: 'Англи', glyph: 'Aa' },
-    korean: { name: 'Солонгос', glyph: '한' },
-    japanese: { name: 'Япон', glyph: 'あ' },
-    sat: { name: 'SAT' },
-  },
+  shortNames: { english: 'Англи', korean: 'Солонгос', japanese: 'Япон', sat: 'SAT' },
   kinds: {
     grammar: 'Дүрэм',
     vocabulary: 'Үгсийн сан',
@@ -79,6 +74,7 @@ export const learning = {
     previous: 'Өмнөх',
     forward: 'Дараах',
     progressLabel: 'Хичээлийн явц',
+    tip: 'Зөвлөгөө',
   },
   check: {
     title: 'Өөрийгөө шалгаарай',
@@ -91,16 +87,11 @@ export const learning = {
   vocabulary: {
     showMeaning: 'Дарж утгыг нь харна уу',
     showWord: 'Дарж буцаана уу',
-    cards: 'Карт',
-    list: 'Жагсаалт',
   },
   reading: {
     hint: 'Тодруулсан үг дээр дарж утгыг нь харна уу.',
     showTranslation: 'Орчуулга харах',
     hideTranslation: 'Орчуулга нуух',
-    translation: 'Орчуулга',
-    glossary: 'Шинэ үгс',
-    page: '{{number}}-р хуудас',
   },
   listening: {
     questions: 'Сонсоод хариулаарай',

@@ -18,12 +18,11 @@ import { useCallableMutation, type CallableMutation } from './useCallableMutatio
 
 const REQUEST_QUEUE_KEY = ['accessRequests', 'queue'];
 
-export function useEntitledCourseIdsQuery(enabled = true): UseQueryResult<string[]> {
+export function useEntitledCourseIdsQuery(): UseQueryResult<string[]> {
   const { firebase } = useServices();
   return useLiveQuery({
     queryKey: ['entitlements'],
     createWatch: () => watchEntitledCourseIds(firebase),
-    enabled,
   });
 }
 

@@ -26,14 +26,13 @@ export function useIsEditor(): boolean {
   return useCurrentUser().role === 'editor';
 }
 
-export function useCoursesQuery(enabled = true): UseQueryResult<Course[]> {
+export function useCoursesQuery(): UseQueryResult<Course[]> {
   const { firebase } = useServices();
   const isEditor = useIsEditor();
   return useLiveQuery<Course[]>({
     queryKey: ['courses', { isEditor }],
     createWatch: () => watchCourses(firebase, isEditor),
     select: sortByPosition,
-    enabled,
   });
 }
 
@@ -51,6 +50,7 @@ export function useLessonQuery(lessonId: string): UseQueryResult<Lesson> {
   return useQuery({
     queryKey: [...LESSONS_KEY, 'metadata', lessonId],
     queryFn: () => fetchLesson(firebase, lessonId),
+    staleTime: 0,
   });
 }
 

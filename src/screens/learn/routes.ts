@@ -1,4 +1,14 @@
-import type { RouteDefinition } from '../../navigation/defineRoute';
+import { defineRoute, type RouteDefinition } from '../../navigation/defineRoute';
+import { AccessRequestsScreen } from './AccessRequestsScreen';
+import { ChapterFormScreen } from './ChapterFormScreen';
+import { CourseScreen } from './CourseScreen';
+import { CourseFormScreen } from './CourseFormScreen';
+import { CoursesScreen } from './CoursesScreen';
+import { EditLessonScreen } from './EditLessonScreen';
+import { LessonScreen } from './LessonScreen';
+import { NewLessonScreen } from './NewLessonScreen';
+import { UnlockCourseScreen } from './UnlockCourseScreen';
+import { VocabularyReviewScreen } from './VocabularyReviewScreen';
 
 export type LearnParamList = {
   /** The Learn tab's screen, for an employer, whose tab bar shows the console instead. */
@@ -15,4 +25,14 @@ export type LearnParamList = {
   EditLesson: { lessonId: string };
 };
 
-export const LEARN_ROUTES: RouteDefinition[] = [];
+export const LEARN_ROUTES: RouteDefinition[] = [defineRoute('Courses', 'courses', CoursesScreen),
+defineRoute('Course', 'courses/:courseId', CourseScreen),
+defineRoute('UnlockCourse', 'courses/:courseId/unlock', UnlockCourseScreen),
+defineRoute('Lesson', 'lessons/:lessonId', LessonScreen),
+defineRoute('VocabularyReview', 'vocabulary-review', VocabularyReviewScreen),
+defineRoute('AccessRequests', 'access-requests', AccessRequestsScreen),
+defineRoute('CourseForm', 'course-form', CourseFormScreen),
+defineRoute('ChapterForm', 'courses/:courseId/chapter-form', ChapterFormScreen),
+defineRoute('NewLesson', 'courses/:courseId/chapters/:chapterId/new/:kind', NewLessonScreen),
+defineRoute('EditLesson', 'lessons/:lessonId/edit', EditLessonScreen),
+];

@@ -1,0 +1,94 @@
+import type { StudiedCourse } from '@garaa/domain/learning/studiedCourse';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryContent } from '../../components/QueryContent';
+import { RowSkeleton } from '../../components/RowSkeleton';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import type { RouteProps } from '../../navigation/types';
+import { useChaptersQuery, useIsEditor } from '../../queries/learning/courses';
+import { useStudiedCourseQuery } from '../../queries/learning/studiedCourses';
+import { ChapterSection } from './components/ChapterSection';
+import { CourseHeader } from './components/CourseHeader';
+import { PendingScreen } from './components/PendingScreen';
+import { UnlockButton } from './components/UnlockButton';
+
+export function CourseScreen({ route }: RouteProps<'Course'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useStudiedCourseQuery(route.params.courseId);
+  if (!query.data) return <PendingScreen title={t('learning.title')} query={query} />;
+  return <CourseOverview course={query.data} />;
+}
+
+function CourseOverview({ course }: { course: StudiedCourse }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isEditor = useIsEditor();
+  const chaptersQuery = useChaptersQuery(course.id);
+  const { id: courseId, nextLessonId, progress } = course;
+
+  function renderFooter(): ReactElement | null {
+    if (isEditor) {
+      return (
+        <Button
+          flex
+          icon="plus"
+          label={t('learning.editor.chapter.add')}
+          onPress={() => navigation.navigate('ChapterForm', { courseId })}
+        />
+      );
+    }
+    if (!course.isUnlocked) return <UnlockButton courseId={courseId} />;
+    if (nextLessonId === null) return null;
+    return (
+      <Button
+        flex
+        icon="play"
+        label={t(course.studiedAt === null ? 'learning.course.start' : 'common.continue')}
+        onPress={() => navigation.navigate('Lesson', { lessonId: nextLessonId })}
+      />
+    );
+  }
+
+  return (
+    <Screen header={<CourseHeader course={course} />} footer={renderFooter()}>
+      <QueryContent query={chaptersQuery} skeleton={<RowSkeleton />}>
+        {(chapters) => (
+          <ScrollContent onRefresh={chaptersQuery.refetch}>
+            {!course.isPublished && (
+              <Banner tone="amber" icon="eye-off-outline" message={t('learning.editor.draftCourse')} />
+            )}
+            {isEditor && <Banner message={t('learning.editor.freeRule')} />}
+            {progress.fraction === 1 && (
+              <Banner tone="green" icon="trophy-outline" message={t('learning.course.finished')} />
+            )}
+            <AppText variant="small" color="secondary">
+              {course.description}
+            </AppText>
+            {chapters.map((chapter, index) => (
+              <ChapterSection
+                key={chapter.id}
+                course={course}
+                chapter={chapter}
+                index={index}
+                chapterCount={chapters.length}
+              />
+            ))}
+            {chapters.length === 0 && (
+              <EmptyState
+                icon="book-open-page-variant-outline"
+                title={t('learning.course.emptyTitle')}
+                message={t('learning.course.emptyMessage')}
+              />
+            )}
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import type { Lesson } from '@garaa/domain/learning/course';
+import { canOpenLesson } from '@garaa/domain/learning/studiedCourse';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../api/core/errors';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import type { RouteProps } from '../../navigation/types';
+import { combineQueries } from '../../queries/learning/combineQueries';
+import { useIsEditor, useLessonQuery } from '../../queries/learning/courses';
+import { useStudiedCoursesQuery } from '../../queries/learning/studiedCourses';
+import { formatLessonSummary } from './appearance';
+import { PendingScreen } from './components/PendingScreen';
+import { UnlockButton } from './components/UnlockButton';
+import { LessonSession } from './player/LessonSession';
+
+/** Decides by live access, so a grant or a revocation changes an open lesson at once. */
+export function LessonScreen({ route }: RouteProps<'Lesson'>): ReactElement {
+  const { t } = useTranslation();
+  const isEditor = useIsEditor();
+  const lessonQuery = useLessonQuery(route.params.lessonId);
+  const coursesQuery = useStudiedCoursesQuery();
+  const lesson = lessonQuery.data;
+
+  if (getErrorCode(lessonQuery.error) === 'forbidden') return <UnavailableLesson />;
+  if (!lesson || !coursesQuery.data) {
+    const query = combineQueries([lessonQuery, coursesQuery], undefined);
+    return <PendingScreen title={t('learning.lesson.title')} query={query} />;
+  }
+  const course = coursesQuery.data.find(({ id }) => id === lesson.courseId);
+  if (!course || !(isEditor || course.lessonIds.includes(lesson.id))) return <UnavailableLesson />;
+  if (!canOpenLesson(course, lesson.id)) {
+    return (
+      <Screen
+        title={lesson.title}
+        subtitle={formatLessonSummary(lesson, course.category)}
+        footer={<UnlockButton courseId={course.id} />}
+      >
+        <ScrollContent>
+          <EmptyState
+            icon="lock-outline"
+            tone="amber"
+            title={t('learning.unlock.lockedTitle')}
+            message={t('learning.unlock.lockedMessage')}
+          />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  if (lesson.kind === 'test') return <TestRedirect lesson={lesson} />;
+  return <LessonSession key={lesson.id} course={course} lesson={lesson} />;
+}
+
+function UnavailableLesson(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('learning.lesson.title')}>
+      <ScrollContent>
+        <EmptyState
+          icon="file-search-outline"
+          title={t('learning.lesson.unavailableTitle')}
+          message={t('learning.lesson.unavailableMessage')}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function TestRedirect({ lesson: { id, title } }: { lesson: Lesson }): ReactElement {
+  const navigation = useNavigation();
+  useEffect(() => {
+    navigation.dispatch(StackActions.replace('TestIntro', { lessonId: id }));
+  }, [id, navigation]);
+  return <Screen title={title} />;
+}
