@@ -38,7 +38,8 @@ export function useCompleteLessonMutation(
   const { firebase } = useServices();
   return useAppMutation({
     async mutationFn(score: number | null) {
-      if (body.kind === 'vocabulary') await saveReviewCards(firebase, lesson.id, body.content.words);
+      if (body.kind === 'vocabulary')
+        await saveReviewCards(firebase, lesson.id, body.content.words);
       await saveLessonProgress(firebase, lesson, score);
     },
     invalidates: [DUE_CARDS_KEY],

@@ -61,7 +61,11 @@ function CourseOverview({ course }: { course: StudiedCourse }): ReactElement {
         {(chapters) => (
           <ScrollContent onRefresh={chaptersQuery.refetch}>
             {!course.isPublished && (
-              <Banner tone="amber" icon="eye-off-outline" message={t('learning.editor.draftCourse')} />
+              <Banner
+                tone="amber"
+                icon="eye-off-outline"
+                message={t('learning.editor.draftCourse')}
+              />
             )}
             {isEditor && <Banner message={t('learning.editor.freeRule')} />}
             {progress.fraction === 1 && (

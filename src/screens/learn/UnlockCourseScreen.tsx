@@ -1,4 +1,7 @@
-import { MAX_REQUEST_NOTE_LENGTH, requestCourseAccessContract } from '@garaa/domain/learning/access';
+import {
+  MAX_REQUEST_NOTE_LENGTH,
+  requestCourseAccessContract,
+} from '@garaa/domain/learning/access';
 import type { StudiedCourse } from '@garaa/domain/learning/studiedCourse';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +24,10 @@ import { getCourseAppearance } from './appearance';
 import { CourseIdentity } from './components/CourseIdentity';
 import { PendingScreen } from './components/PendingScreen';
 
-export function UnlockCourseScreen({ route, navigation }: RouteProps<'UnlockCourse'>): ReactElement {
+export function UnlockCourseScreen({
+  route,
+  navigation,
+}: RouteProps<'UnlockCourse'>): ReactElement {
   const { t } = useTranslation();
   const courseQuery = useStudiedCourseQuery(route.params.courseId);
   const statusQuery = useAccessStatusQuery(route.params.courseId);
@@ -40,7 +46,11 @@ export function UnlockCourseScreen({ route, navigation }: RouteProps<'UnlockCour
     <Screen
       title={t('learning.unlock.title')}
       footer={
-        <Button flex label={t('learning.unlock.backToLessons')} onPress={() => navigation.goBack()} />
+        <Button
+          flex
+          label={t('learning.unlock.backToLessons')}
+          onPress={() => navigation.goBack()}
+        />
       }
     >
       <ScrollContent>

@@ -57,7 +57,12 @@ export function VocabularyReviewScreen({
       toolbar={<StepProgress stepNumber={answeredCount + 1} stepCount={session.stepCount} />}
       footer={
         isFlipped ? (
-          <GradeButtons key={step} card={card} isRepeat={session.isRepeat} onGrade={session.gradeCard} />
+          <GradeButtons
+            key={step}
+            card={card}
+            isRepeat={session.isRepeat}
+            onGrade={session.gradeCard}
+          />
         ) : (
           <Button flex label={t('learning.review.reveal')} onPress={flipCard} />
         )

@@ -25,14 +25,15 @@ export type LearnParamList = {
   EditLesson: { lessonId: string };
 };
 
-export const LEARN_ROUTES: RouteDefinition[] = [defineRoute('Courses', 'courses', CoursesScreen),
-defineRoute('Course', 'courses/:courseId', CourseScreen),
-defineRoute('UnlockCourse', 'courses/:courseId/unlock', UnlockCourseScreen),
-defineRoute('Lesson', 'lessons/:lessonId', LessonScreen),
-defineRoute('VocabularyReview', 'vocabulary-review', VocabularyReviewScreen),
-defineRoute('AccessRequests', 'access-requests', AccessRequestsScreen),
-defineRoute('CourseForm', 'course-form', CourseFormScreen),
-defineRoute('ChapterForm', 'courses/:courseId/chapter-form', ChapterFormScreen),
-defineRoute('NewLesson', 'courses/:courseId/chapters/:chapterId/new/:kind', NewLessonScreen),
-defineRoute('EditLesson', 'lessons/:lessonId/edit', EditLessonScreen),
+export const LEARN_ROUTES: RouteDefinition[] = [
+  defineRoute('Courses', 'courses', CoursesScreen),
+  defineRoute('Course', 'courses/:courseId', CourseScreen),
+  defineRoute('UnlockCourse', 'courses/:courseId/unlock', UnlockCourseScreen),
+  defineRoute('Lesson', 'lessons/:lessonId', LessonScreen),
+  defineRoute('VocabularyReview', 'vocabulary-review', VocabularyReviewScreen),
+  defineRoute('AccessRequests', 'access-requests', AccessRequestsScreen),
+  defineRoute('CourseForm', 'course-form', CourseFormScreen),
+  defineRoute('ChapterForm', 'courses/:courseId/chapter-form', ChapterFormScreen),
+  defineRoute('NewLesson', 'courses/:courseId/chapters/:chapterId/new/:kind', NewLessonScreen),
+  defineRoute('EditLesson', 'lessons/:lessonId/edit', EditLessonScreen),
 ];

@@ -62,7 +62,11 @@ export function ChapterSection({
                   siblingCount={lessons.length}
                   onEdit={() =>
                     lesson.kind === 'test'
-                      ? navigation.navigate('TestForm', { courseId, chapterId, lessonId: lesson.id })
+                      ? navigation.navigate('TestForm', {
+                          courseId,
+                          chapterId,
+                          lessonId: lesson.id,
+                        })
                       : navigation.navigate('EditLesson', { lessonId: lesson.id })
                   }
                 />

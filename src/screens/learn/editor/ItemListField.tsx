@@ -4,7 +4,8 @@ import { Banner } from '../../../components/Banner';
 import { FormListField } from '../../../components/form/FormListField';
 import { useFormField } from '../../../components/form/useFormField';
 
-type ListName = 'sections' | 'examples' | 'words' | 'glossary' | 'pages' | 'transcript' | 'questions';
+type ListName =
+  'sections' | 'examples' | 'words' | 'glossary' | 'pages' | 'transcript' | 'questions';
 
 interface ItemListFieldProps {
   /** The path of the object that holds the list. */

@@ -4,7 +4,11 @@ import type { StudiedCourse } from '@garaa/domain/learning/studiedCourse';
 import { useEffect, useState, type ReactElement } from 'react';
 import { showErrorToast } from '../../../components/toast';
 import { useLessonContentQuery } from '../../../queries/learning/courses';
-import { useCompleteLessonMutation, useLastOpenedLesson, useStoredPageIndex } from '../../../queries/learning/progress';
+import {
+  useCompleteLessonMutation,
+  useLastOpenedLesson,
+  useStoredPageIndex,
+} from '../../../queries/learning/progress';
 import { PendingScreen } from '../components/PendingScreen';
 import { GrammarPlayer } from './GrammarPlayer';
 import { LessonCompleted } from './LessonCompleted';
@@ -44,10 +48,11 @@ function LessonPlayer({
     course,
     lesson,
     isCompleting: completion.isPending,
-    onComplete: (score) => completion.mutate(score, () => {
- setResult({ score });
- storePageIndex(null).catch(showErrorToast);
- }),
+    onComplete: (score) =>
+      completion.mutate(score, () => {
+        setResult({ score });
+        storePageIndex(null).catch(showErrorToast);
+      }),
   };
   switch (body.kind) {
     case 'grammar':

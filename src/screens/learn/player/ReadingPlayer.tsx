@@ -49,6 +49,7 @@ function BookPage({ page }: { page: ReadingPage }): ReactElement {
                 <Text
                   key={index}
                   role="button"
+                  testID="glossary-word"
                   onPress={() => setSelected(definition)}
                   style={[styles.word, definition.word === selected?.word && styles.selectedWord]}
                 >

@@ -53,7 +53,9 @@ export function GradeButtons({ card, isRepeat, onGrade }: GradeButtonsProps): Re
         const label = t(`learning.review.grades.${grade}`);
         const count = scheduleReview(card.schedule, grade, nowMs).intervalDays;
         const interval =
-          grade === 'again' ? t('learning.review.repeat') : t('learning.review.interval', { count });
+          grade === 'again'
+            ? t('learning.review.repeat')
+            : t('learning.review.interval', { count });
         return (
           <Touchable
             key={grade}

@@ -1,0 +1,150 @@
+import type { Page } from '@playwright/test';
+import { MEDIA_URL } from '../../dev/emulators/addresses';
+import { captureScreen, ERROR, LOADING, OFFLINE } from './harness/captureScreen';
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+async function openLastPage(page: Page) {
+  const forwardButton = page.getByRole('button', { name: 'Дараах', exact: true });
+  await forwardButton.waitFor();
+  while (await forwardButton.isVisible()) await forwardButton.click();
+}
+
+function chooseFirstOption(page: Page, questionIndex: number) {
+  return page.getByRole('radiogroup').nth(questionIndex).getByRole('radio').first().click();
+}
+
+captureScreen('learn', {
+  account: 'student',
+  path: '/learn',
+  states: {
+    default: {},
+    loading: LOADING,
+    error: ERROR,
+    offline: OFFLINE,
+    new: { account: 'newStudent' },
+    editor: { account: 'editor' },
+  },
+});
+
+captureScreen('course', {
+  account: 'student',
+  path: '/courses/korean',
+  states: {
+    default: {},
+    unlocked: { path: '/courses/english' },
+    editing: { account: 'editor' },
+  },
+});
+
+captureScreen('unlock-course', {
+  account: 'student',
+  path: '/courses/korean/unlock',
+  states: {
+    default: {},
+    locked: { path: '/lessons/korean_2-ordering' },
+    requested: { userId: 'nomin' },
+  },
+});
+
+captureScreen('lesson-grammar', {
+  account: 'student',
+  path: '/lessons/english_3-present-perfect',
+  states: {
+    default: {},
+    check: {
+      async prepare(page) {
+        await openLastPage(page);
+        await chooseFirstOption(page, 0);
+      },
+    },
+    completed: {
+      userId: 'temuulen',
+      path: '/lessons/english_1-present-tenses',
+      async prepare(page) {
+        await openLastPage(page);
+        await pressButton(page, 'Хичээлийг дуусгах');
+        await page.getByText('Хичээл дууслаа').waitFor();
+      },
+    },
+  },
+});
+
+captureScreen('lesson-vocabulary', {
+  account: 'student',
+  path: '/lessons/korean_2-food-words',
+  states: {
+    default: {},
+    flipped: { prepare: (page) => page.getByText('Дарж утгыг нь харна уу').click() },
+  },
+});
+
+captureScreen('lesson-reading', {
+  account: 'student',
+  path: '/lessons/english_3-first-application',
+  states: {
+    default: { prepare: (page) => page.getByTestId('glossary-word').first().click() },
+  },
+});
+
+captureScreen('lesson-listening', {
+  account: 'student',
+  path: '/lessons/english_3-job-interview',
+  states: {
+    default: { prepare: (page) => page.getByText(/^\d:(?!00)\d\d$/).waitFor() },
+    answered: {
+      async prepare(page) {
+        await chooseFirstOption(page, 0);
+        await chooseFirstOption(page, 1);
+      },
+    },
+    error: {
+      beforeLoad: (page) => page.route(`${MEDIA_URL}/**`, (route) => route.fulfill({ body: '' })),
+      prepare: (page) => page.getByText('Бичлэгийг ачаалж чадсангүй').waitFor(),
+    },
+  },
+});
+
+captureScreen('vocabulary-review', {
+  account: 'student',
+  path: '/vocabulary-review',
+  states: {
+    default: { prepare: (page) => pressButton(page, 'Утгыг харах') },
+    empty: { account: 'newStudent' },
+  },
+});
+
+captureScreen('lesson-form', {
+  account: 'editor',
+  path: '/lessons/korean_2-at-the-cafe/edit',
+  states: {
+    default: {},
+    invalid: {
+      path: '/courses/korean/chapters/korean_chapter-1/new/vocabulary',
+      prepare: (page) => pressButton(page, 'Хадгалах'),
+    },
+    course: { path: '/course-form?courseId=korean' },
+  },
+});
+
+captureScreen('access-requests', {
+  account: 'editor',
+  path: '/access-requests',
+  states: {
+    default: {},
+    granted: { prepare: (page) => page.getByRole('tab', { name: 'Нээсэн' }).click() },
+    // Decides the seeded requests, so it comes last.
+    empty: {
+      async prepare(page) {
+        const grantButtons = page.getByRole('button', { name: /^Нээх:/ });
+        for (let count = await grantButtons.count(); count > 0; count -= 1) {
+          await grantButtons.first().click();
+          await grantButtons.nth(count - 1).waitFor({ state: 'detached' });
+        }
+        await page.getByText('Шинэ хүсэлт алга').waitFor();
+      },
+    },
+  },
+});
