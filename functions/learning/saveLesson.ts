@@ -13,7 +13,7 @@ import { deleteMedia, findMedia } from '../media/mediaStorage';
 import { getLessonContentReference } from './references';
 import { saveLessonMetadata } from './saveLessonMetadata';
 
-async function assertOwnAudio(audioKey: string, userId: string): Promise<void> {
+export async function assertOwnAudio(audioKey: string, userId: string): Promise<void> {
   if (!isOwnMediaKey(audioKey, userId, 'audio') || !(await findMedia(audioKey))) {
     throw new AppError('audio_missing', `audioKey is not a clip uploaded by userId=${userId}`);
   }
