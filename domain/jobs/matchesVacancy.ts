@@ -1,7 +1,7 @@
 import { foldQuery } from '../search/fold';
-import { createTerm, createWordMatcher, type MatchLevel } from '../search/wordMatcher';
+import { createTerm, type MatchLevel } from '../search/wordMatcher';
 import { filterByAttributes, type FilterContext, type VacancyFilters } from './filters';
-import { buildSearchKeys } from './searchKeys';
+import { buildSearchKeys, createKeyMatcher } from './searchKeys';
 import { isVacancyOpen, type VacancySummary } from './vacancy';
 
 /**
@@ -17,5 +17,5 @@ export function matchesVacancy(
   if (!isVacancyOpen(vacancy, context.nowMs)) return false;
   if (filterByAttributes([vacancy], filters, context.availability).length === 0) return false;
   const terms = buildSearchKeys(vacancy).map(createTerm);
-  return foldQuery(filters.query).every((key) => terms.some(createWordMatcher(key, matchLevel)));
+  return foldQuery(filters.query).every((key) => terms.some(createKeyMatcher(key, matchLevel)));
 }

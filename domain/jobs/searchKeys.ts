@@ -1,6 +1,19 @@
-import { CITIES, DISTRICTS, type CityCode, type DistrictCode } from '../common/locations';
+import {
+  CAPITAL_CODE,
+  CITIES,
+  DISTRICTS,
+  type CityCode,
+  type DistrictCode,
+} from '../common/locations';
 import { foldText } from '../search/fold';
+import { createWordMatcher, type MatchLevel, type Term } from '../search/wordMatcher';
 import type { VacancySummary } from './vacancy';
+
+const DISTRICT_WORD = 'дүүрэг';
+
+/** Nearly every vacancy has these, and уул folds to the first two letters of Улаанбаатар. */
+const COMMON_KEYS = foldText(`${CITIES[CAPITAL_CODE].name} ${DISTRICT_WORD}`);
+const MIN_COMMON_PREFIX_LENGTH = 3;
 
 const locationKeysCache = new Map<string, string[]>();
 
@@ -9,7 +22,8 @@ export function getLocationKeys(city: CityCode, district: DistrictCode | null): 
   const cachedKeys = locationKeysCache.get(cacheKey);
   if (cachedKeys) return cachedKeys;
   const names = [CITIES[city].name, CITIES[city].centreName];
-  if (district) names.push(DISTRICTS[district].name, DISTRICTS[district].abbreviation, 'дүүрэг');
+  if (district)
+    names.push(DISTRICTS[district].name, DISTRICTS[district].abbreviation, DISTRICT_WORD);
   const keys = foldText(names.join(' '));
   locationKeysCache.set(cacheKey, keys);
   return keys;
@@ -22,4 +36,11 @@ export function buildSearchKeys(vacancy: VacancySummary): string[] {
     ...foldText(vacancy.company.name),
     ...getLocationKeys(vacancy.city, vacancy.district),
   ];
+}
+
+/** A predicate for the search keys that the folded query word `queryKey` matches at `level`. */
+export function createKeyMatcher(queryKey: string, level: MatchLevel): (term: Term) => boolean {
+  const matchesWord = createWordMatcher(queryKey, level);
+  if (queryKey.length >= MIN_COMMON_PREFIX_LENGTH) return matchesWord;
+  return (term) => matchesWord(term) && !COMMON_KEYS.includes(term.key);
 }

@@ -1,6 +1,7 @@
 import { foldQuery } from '../search/fold';
-import { createWordMatcher, MATCH_LEVELS, type MatchLevel } from '../search/wordMatcher';
+import { MATCH_LEVELS, type MatchLevel } from '../search/wordMatcher';
 import { filterByAttributes, type FilterContext, type VacancyFilters } from './filters';
+import { createKeyMatcher } from './searchKeys';
 import { sortVacancies, type VacancySort } from './sortVacancies';
 import { isVacancyOpen, type VacancySummary } from './vacancy';
 import type { Posting, VacancyIndex } from './vacancyIndex';
@@ -19,7 +20,7 @@ function intersectPostings(
 ): VacancySummary[] {
   const [key, ...otherKeys] = queryKeys;
   if (key === undefined) return [];
-  const wordPostings = postings.filter(createWordMatcher(key, level));
+  const wordPostings = postings.filter(createKeyMatcher(key, level));
   const wordMatches = wordPostings.flatMap(({ vacancies }) => vacancies);
   if (wordMatches.length === 0 || otherKeys.length === 0) return wordMatches;
   const otherMatches = new Set(intersectPostings(postings, otherKeys, level));

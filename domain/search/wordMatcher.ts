@@ -24,6 +24,9 @@ export function createTerm(key: string): Term {
   return { key, mergedKey: mergeRoundedVowels(key) };
 }
 
+/** An exact match shares this many first letters of its merged key with the query word. */
+export const EXACT_START_LENGTH = 2;
+
 const MIN_TYPO_WORD_LENGTH = 3;
 const MIN_TYPO_PREFIX_LENGTH = 4;
 const MIN_TWO_EDIT_LENGTH = 6;
@@ -42,7 +45,7 @@ function haveCompatibleVowels(left: string, right: string, length: number): bool
 
 function createExactMatcher({ key, mergedKey }: Term): TermMatcher {
   const findSharedStem = createStemFinder(mergedKey);
-  const commonStart = mergedKey.slice(0, 2);
+  const commonStart = mergedKey.slice(0, EXACT_START_LENGTH);
   return (term) => {
     if (!term.mergedKey.startsWith(commonStart)) return false;
     const sharedStart = term.mergedKey.startsWith(mergedKey)

@@ -1,1 +1,2 @@
 export { rebuildVacancyIndexHourly } from './rebuildVacancyIndex';
+export { onVacancyCreated } from './sendJobAlerts';

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
@@ -9,6 +9,7 @@ import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
 interface SearchFieldProps {
+  ref?: Ref<TextInput>;
   placeholder: string;
   value?: string;
   onChangeText?: (text: string) => void;
@@ -16,17 +17,20 @@ interface SearchFieldProps {
   /** Makes the field a button that opens a search screen. */
   onPress?: () => void;
   autoFocus?: boolean;
+  maxLength?: number;
   /** A button at the end, such as the filter button. */
   action?: ReactNode;
 }
 
 export function SearchField({
+  ref,
   placeholder,
   value,
   onChangeText,
   onSubmit,
   onPress,
   autoFocus,
+  maxLength,
   action,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -49,6 +53,7 @@ export function SearchField({
         <View style={styles.content}>
           <Icon name="magnify" size={22} />
           <TextInput
+            ref={ref}
             role="searchbox"
             aria-label={placeholder}
             placeholder={placeholder}
@@ -57,6 +62,7 @@ export function SearchField({
             onChangeText={onChangeText}
             onSubmitEditing={() => onSubmit?.()}
             autoFocus={autoFocus}
+            maxLength={maxLength}
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="search"

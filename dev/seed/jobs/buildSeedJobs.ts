@@ -130,6 +130,8 @@ export function buildListingVacancies(listings: Listing[], nowMs: number): Vacan
       salaryMin,
       salaryMax,
       salaryPeriod: 'month',
+      // Recent enough for an app that already holds the index to notice, and within the new shards.
+      updatedAt: nowMs - MINUTE_MS,
     };
   });
 }

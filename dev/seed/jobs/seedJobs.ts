@@ -9,6 +9,7 @@ import {
 } from './buildSeedJobs';
 import type { Employer } from './employer';
 import { readListings } from './readListings';
+import { seedJobSeekers } from './seedJobSeekers';
 import { writeCompany, writeVacancies } from './writeJobs';
 
 function seedOwner({ id, name, owner, location }: Employer): Promise<void> {
@@ -29,6 +30,7 @@ export async function seedJobs({ listingsPath }: { listingsPath?: string } = {})
     ...EMPLOYERS.filter(({ owner }) => !(owner.id in PEOPLE)).map(seedOwner),
     ...buildSeedCompanies(nowMs).map(writeCompany),
     writeVacancies([...buildSeedVacancies(nowMs), ...buildListingVacancies(listings, nowMs)]),
+    seedJobSeekers(nowMs),
   ]);
   await rebuildVacancyIndex();
 }

@@ -2,7 +2,7 @@ import type { Coordinates } from '@garaa/domain/common/geo';
 import { getLocationName } from '@garaa/domain/common/locations';
 import { formatSalaryRange } from '@garaa/domain/jobs/salary';
 import { isVacancyOpen, type VacancySummary } from '@garaa/domain/jobs/vacancy';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRelativeDay } from '../../i18n/relativeTime';
@@ -20,7 +20,7 @@ import { VerifiedMark } from '../VerifiedMark';
 import { SaveVacancyButton } from './SaveVacancyButton';
 import { VacancyTypeTag } from './VacancyTypeTag';
 
-interface VacancyCardProps {
+export interface VacancyCardProps {
   vacancy: VacancySummary;
   /** Adds the distance from this point. */
   origin?: Coordinates | null;
@@ -36,7 +36,8 @@ export function VacancyCard({ vacancy, origin, onOpen }: VacancyCardProps): Reac
       accessibilityLabel={`${vacancy.title}, ${vacancy.company.name}, ${formatSalary(vacancy)}`}
       onPress={() => {
         onOpen?.();
-        navigation.navigate('JobDetail', { vacancyId: vacancy.id });
+        // A push, so that a similar job opens above the one that lists it.
+        navigation.dispatch(StackActions.push('JobDetail', { vacancyId: vacancy.id }));
       }}
       action={<SaveVacancyButton vacancy={vacancy} />}
     >

@@ -28,6 +28,8 @@ interface VacancyDetailsProps {
   status?: ReactNode;
   /** Under the facts: what they mean for the viewer. */
   notice?: ReactNode;
+  /** Under the address. */
+  workplaceAction?: ReactNode;
 }
 
 export function VacancyDetails({
@@ -36,6 +38,7 @@ export function VacancyDetails({
   onCompanyPress,
   status,
   notice,
+  workplaceAction,
 }: VacancyDetailsProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -61,12 +64,12 @@ export function VacancyDetails({
           ))}
         </Card>
       )}
-      <WorkplaceCard vacancy={vacancy} />
+      <WorkplaceCard vacancy={vacancy} action={workplaceAction} />
     </Column>
   );
 }
 
-function WorkplaceCard({ vacancy }: { vacancy: Vacancy }): ReactElement {
+function WorkplaceCard({ vacancy, action }: { vacancy: Vacancy; action: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { VacancyMap } = useServices();
   const { id, address, city, district, contactName } = vacancy;
@@ -91,6 +94,7 @@ function WorkplaceCard({ vacancy }: { vacancy: Vacancy }): ReactElement {
           <ListRow icon="account-outline" title={contactName} subtitle={t('jobs.detail.contact')} />
         )}
       </Column>
+      {action}
     </Card>
   );
 }

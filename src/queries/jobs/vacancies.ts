@@ -12,5 +12,7 @@ export function useVacancyQuery(vacancyId: string | undefined): UseQueryResult<V
     queryKey: [...VACANCIES_KEY, 'detail', vacancyId],
     queryFn: () => fetchVacancy(firebase, vacancyId ?? ''),
     enabled: vacancyId !== undefined,
+    // The list follows every change, so the page that it opens must not lag behind it.
+    staleTime: 0,
   });
 }
