@@ -27,10 +27,11 @@ export function groupByStage(applications: Application[]): ApplicationListItem[]
   });
 }
 
-/** Whether `application` is the latest attempt in `applications` and another may follow it. */
+/** Whether to suggest another attempt: `application` is the latest one and ended without an offer. */
 export function canReapply(application: Application, applications: Application[]): boolean {
+  if (application.stage === 'offered' || application.vacancy.status === 'closed') return false;
   const attemptNumber = getNextAttemptNumber(application);
-  if (attemptNumber === null || application.vacancy.status === 'closed') return false;
+  if (attemptNumber === null) return false;
   const nextId = getApplicationId(application.vacancyId, application.userId, attemptNumber);
   return !applications.some(({ id }) => id === nextId);
 }

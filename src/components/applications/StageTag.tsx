@@ -1,6 +1,7 @@
 import type { Stage } from '@garaa/domain/applications/stages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Tone } from '../../theme/colors';
 import { Tag } from '../Tag';
 import { STAGE_STYLES } from './stageStyles';
 
@@ -8,13 +9,19 @@ interface StageTagProps {
   stage: Stage;
   /** To an employer, `submitted` is new and needs attention, while `viewed` does not. */
   isForEmployer?: boolean;
+  count?: number;
 }
 
-export function StageTag({ stage, isForEmployer }: StageTagProps): ReactElement {
+const EMPLOYER_TONES: Partial<Record<Stage, Tone>> = { submitted: 'amber', viewed: 'neutral' };
+
+export function StageTag({ stage, isForEmployer, count }: StageTagProps): ReactElement {
   const { t } = useTranslation();
-  if (isForEmployer && stage === 'submitted') {
-    return <Tag label={t('applications.new')} tone="amber" />;
-  }
-  const tone = isForEmployer && stage === 'viewed' ? 'neutral' : STAGE_STYLES[stage].tone;
-  return <Tag label={t(`applications.stages.${stage}`)} tone={tone} />;
+  const isNew = isForEmployer && stage === 'submitted';
+  const label = isNew ? t('applications.new') : t(`applications.stages.${stage}`);
+  return (
+    <Tag
+      label={count === undefined ? label : t('applications.countLabel', { label, count })}
+      tone={(isForEmployer && EMPLOYER_TONES[stage]) || STAGE_STYLES[stage].tone}
+    />
+  );
 }

@@ -1,8 +1,6 @@
-import type { Application } from '@garaa/domain/applications/application';
 import { canReapply, groupByStage } from '@garaa/domain/applications/applicationList';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { PaginatedList } from '../../components/PaginatedList';
 import { Screen } from '../../components/Screen';
@@ -10,16 +8,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useOwnApplications } from '../../queries/applications/ownApplications';
 import { ApplicationCard } from './components/ApplicationCard';
-import { StageTotals, type StageTotal } from './components/StageTotals';
-
-/** Everything sent, then what is now at each later stage. */
-function countTotals(applications: Application[]): StageTotal[] {
-  const laterTotals = (['viewed', 'interview', 'offered'] as const).map((stage) => ({
-    stage,
-    count: applications.filter((application) => application.stage === stage).length,
-  }));
-  return [{ stage: 'submitted', count: applications.length }, ...laterTotals];
-}
+import { StageTotals } from './components/StageTotals';
 
 export function ApplicationsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -33,13 +22,7 @@ export function ApplicationsScreen(): ReactElement {
         items={groupByStage(applications)}
         keyExtractor={({ id }) => id}
         getItemType={({ type }) => type}
-        header={
-          applications.length > 0 && (
-            <Card>
-              <StageTotals totals={countTotals(applications)} />
-            </Card>
-          )
-        }
+        header={applications.length > 0 && <StageTotals applications={applications} />}
         renderItem={(item) =>
           item.type === 'heading' ? (
             <SectionHeader

@@ -50,7 +50,13 @@ export function ApplicationSent({ application }: { application: Application }): 
             vacancy={application.vacancy}
             tag={<StageTag stage={application.stage} />}
           />
-          <ApplicationTimeline application={application} />
+          <ApplicationTimeline
+            application={application}
+            upcomingTitles={[
+              ...(application.stage === 'submitted' ? [t('applications.apply.willBeViewed')] : []),
+              t('applications.apply.willBeAnswered'),
+            ]}
+          />
         </Card>
       </ScrollContent>
     </Screen>

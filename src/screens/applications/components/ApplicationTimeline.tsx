@@ -11,7 +11,16 @@ const FINAL_STATUSES: Partial<Record<Stage, TimelineStep['status']>> = {
   withdrawn: 'failed',
 };
 
-export function ApplicationTimeline({ application }: { application: Application }): ReactElement {
+interface ApplicationTimelineProps {
+  application: Application;
+  /** The titles of steps that have not happened yet. */
+  upcomingTitles?: string[];
+}
+
+export function ApplicationTimeline({
+  application,
+  upcomingTitles = [],
+}: ApplicationTimelineProps): ReactElement {
   const { t } = useTranslation();
   const history = getStageHistory(application);
   const steps = history.map(({ stage, at, note }, index): TimelineStep => {
@@ -24,5 +33,9 @@ export function ApplicationTimeline({ application }: { application: Application 
       status: FINAL_STATUSES[stage] ?? (isLast ? 'current' : 'done'),
     };
   });
-  return <Timeline steps={steps} />;
+  const upcomingSteps = upcomingTitles.map((title): TimelineStep => ({
+    title,
+    status: 'upcoming',
+  }));
+  return <Timeline steps={[...steps, ...upcomingSteps]} />;
 }

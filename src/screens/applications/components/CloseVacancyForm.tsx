@@ -7,6 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../components/ConfirmProvider';
+import { StageTag } from '../../../components/applications/StageTag';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
@@ -15,9 +16,9 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useZodForm } from '../../../components/form/useZodForm';
 import { RadioCard } from '../../../components/RadioCard';
+import { Row } from '../../../components/Row';
 import { showToast } from '../../../components/toast';
 import { useCloseVacancyMutation } from '../../../queries/applications/mutations';
-import { StageTotals } from './StageTotals';
 
 interface CloseVacancyFormProps {
   vacancy: Vacancy;
@@ -83,7 +84,11 @@ export function CloseVacancyForm({ vacancy, counts }: CloseVacancyFormProps): Re
           </AppText>
         </Column>
         {count > 0 && (
-          <StageTotals totals={ACTIVE_STAGES.map((stage) => ({ stage, count: counts[stage] }))} />
+          <Row wrap gap="xs">
+            {ACTIVE_STAGES.filter((stage) => counts[stage] > 0).map((stage) => (
+              <StageTag key={stage} stage={stage} count={counts[stage]} isForEmployer />
+            ))}
+          </Row>
         )}
       </Card>
       {isOpen && count > 0 && (
