@@ -1,5 +1,6 @@
 import type { Application } from '@garaa/domain/applications/application';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import {
   fetchOwnApplications,
   OWN_APPLICATION_PAGE_SIZE,
@@ -12,13 +13,25 @@ import { useServices } from '../../context/ServicesContext';
 import { useLiveQuery } from '../core/useLiveQuery';
 import { usePagedQuery } from '../core/usePagedQuery';
 
+const LATEST_KEY = ['applications', 'latest'];
+
 /** The user's latest attempt at a vacancy, live; null if they have not applied. */
 export function useLatestApplication(vacancyId: string): UseQueryResult<Application | null> {
   const { firebase } = useServices();
   return useLiveQuery({
-    queryKey: ['applications', 'latest', vacancyId],
+    queryKey: [...LATEST_KEY, vacancyId],
     createWatch: () => watchLatestApplication(firebase, vacancyId),
   });
+}
+
+/** Otherwise Apply would open on the cached stage of an application that has since ended. */
+function useLatestCacheUpdate(applications: Application[] | undefined): void {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    queryClient.setQueriesData<Application | null>({ queryKey: LATEST_KEY }, (cached) =>
+      applications?.find(({ id, updatedAt }) => id === cached?.id && updatedAt > cached.updatedAt),
+    );
+  }, [applications, queryClient]);
 }
 
 /** The user's applications, last changed first. The first page is live; older ones are paged. */
@@ -28,6 +41,7 @@ export function useOwnApplications(): { query: PaginatedQueryState; applications
     queryKey: ['applications', 'recent'],
     createWatch: () => watchRecentApplications(firebase),
   });
+  useLatestCacheUpdate(data);
   const recent = data ?? [];
   const hasOlder = recent.length === OWN_APPLICATION_PAGE_SIZE;
   const paged = usePagedQuery({
