@@ -10,6 +10,7 @@ import {
   fetchConnectedPeople,
   fetchConnectionCount,
 } from '../../src/api/profile/connections';
+import { readNotificationKinds } from '../helpers/applicationReads';
 import { createTestUser } from '../helpers/createTestUser';
 import { expectErrorCode } from '../helpers/expectErrorCode';
 
@@ -27,11 +28,6 @@ const actAsRequester = (action) => changeConnection(requester.firebase, addresse
 const actAsAddressee = (action) => changeConnection(addressee.firebase, requester.id, action);
 const getStatus = async () => (await findConnection(requester.id, addressee.id))?.status ?? null;
 
-async function listNotificationKinds(user) {
-  const { docs } = await getUserReference(user.id).collection('notifications').get();
-  return docs.map((notification) => notification.get('kind'));
-}
-
 async function connectUsers() {
   await actAsRequester('request');
   await actAsAddressee('accept');
@@ -41,8 +37,8 @@ describe('requests', () => {
   it('notifies each side once of a request and its acceptance', async () => {
     await connectUsers();
     await actAsAddressee('accept');
-    expect(await listNotificationKinds(addressee)).toEqual(['connection_requested']);
-    expect(await listNotificationKinds(requester)).toEqual(['connection_accepted']);
+    expect(await readNotificationKinds(addressee.id)).toEqual(['connection_requested']);
+    expect(await readNotificationKinds(requester.id)).toEqual(['connection_accepted']);
   });
 
   it('lists the other person once accepted', async () => {
@@ -75,7 +71,7 @@ describe('requests', () => {
 
   it('does not notify again of a cancelled and repeated request', async () => {
     for (const action of ['request', 'cancel', 'request']) await actAsRequester(action);
-    expect(await listNotificationKinds(addressee)).toEqual(['connection_requested']);
+    expect(await readNotificationKinds(addressee.id)).toEqual(['connection_requested']);
   });
 
   it('refuses a request to oneself', () =>

@@ -6,6 +6,7 @@ import { setUserBlocked } from '../../src/api/profile/blocks';
 import { changeConnection } from '../../src/api/profile/connections';
 import { fetchCvViews, recordProfileCvView, saveCvEntry } from '../../src/api/profile/cv';
 import { searchPeople } from '../../src/api/profile/people';
+import { readNotificationKinds } from '../helpers/applicationReads';
 import { buildCvEntry } from '../helpers/buildCvEntry';
 import { buildUserDocument } from '../helpers/buildUserDocument';
 import { createTestUser } from '../helpers/createTestUser';
@@ -30,9 +31,8 @@ describe('a CV opened from a profile', () => {
   it('gives one view and one notification for twenty concurrent opens', async () => {
     const student = await createTestUser({ visibility: 'public' });
     await Promise.all(Array.from({ length: 20 }, () => recordView(student)));
-    const notifications = await getUserReference(student.id).collection('notifications').get();
     expect(await listViewerNames(student)).toEqual(['Тал Софт']);
-    expect(notifications.docs.map((snapshot) => snapshot.get('kind'))).toEqual(['cv_viewed']);
+    expect(await readNotificationKinds(student.id)).toEqual(['cv_viewed']);
   });
 
   it('is recorded for a connection', async () => {

@@ -1,10 +1,14 @@
 import type { CvEntry } from '@garaa/domain/profile/cv';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { createId } from '../../api/core/ids';
 import { deleteCvEntry, fetchCvEntries, saveCvEntry } from '../../api/profile/cv';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAppMutation, type AppMutation } from '../core/useAppMutation';
 import { REVOCABLE_QUERY_OPTIONS } from './revocableQuery';
+
+type CvEntryFields = Omit<CvEntry, 'id'>;
 
 export function getCvKey(userId: string): string[] {
   return ['cv', userId];
@@ -21,15 +25,17 @@ export function useCvEntriesQuery(userId: string): UseQueryResult<CvEntry[]> {
   });
 }
 
-export function useSaveCvEntryMutation(): AppMutation<CvEntry, void> {
+/** Without `entryId` it adds an entry, whose id is chosen once so that a retry adds no second. */
+export function useSaveCvEntryMutation(entryId?: string): AppMutation<CvEntryFields, void> {
+  const [id] = useState(() => entryId ?? createId());
   const { firebase } = useServices();
   const queryClient = useQueryClient();
   const cvKey = getCvKey(useCurrentUser().id);
   return useAppMutation({
-    mutationFn: (entry: CvEntry) => saveCvEntry(firebase, entry),
-    onSuccess: (_result, entry) =>
+    mutationFn: (fields: CvEntryFields) => saveCvEntry(firebase, { id, ...fields }),
+    onSuccess: (_result, fields) =>
       queryClient.setQueryData<CvEntry[]>(cvKey, (entries) =>
-        entries?.filter(({ id }) => id !== entry.id).concat(entry),
+        entries?.filter((entry) => entry.id !== id).concat({ id, ...fields }),
       ),
     invalidates: [cvKey],
   });

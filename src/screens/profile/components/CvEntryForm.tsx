@@ -3,7 +3,6 @@ import { cvEntryFormSchema } from '@garaa/domain/profile/forms';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createId } from '../../../api/core/ids';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useZodForm } from '../../../components/form/useZodForm';
@@ -24,8 +23,7 @@ interface CvEntryFormProps {
 export function CvEntryForm({ section, entry }: CvEntryFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const saveEntry = useSaveCvEntryMutation();
-  const [id] = useState(() => entry?.id ?? createId());
+  const saveEntry = useSaveCvEntryMutation(entry?.id);
   const [isDeleted, setIsDeleted] = useState(false);
 
   // Leaves after the render that turns the discard question off.
@@ -46,7 +44,7 @@ export function CvEntryForm({ section, entry }: CvEntryFormProps): ReactElement 
       level: entry?.level ?? DEFAULT_SKILL_LEVEL,
     },
     async onSubmit(fields) {
-      await saveEntry.mutateAsync({ id, ...fields });
+      await saveEntry.mutateAsync(fields);
       showToast(t('common.saved'));
       navigation.goBack();
     },
