@@ -1,1 +1,16 @@
-export const COMPANIES_ERROR_CODES = [] as const;
+export const COMPANIES_ERROR_CODES = [
+  'company_already_joined',
+  'company_name_changed',
+  'company_has_open_vacancies',
+  'district_required',
+  'pin_outside_country',
+  'salary_range_reversed',
+  'salary_period_mismatch',
+  'deadline_in_past',
+  'vacancy_closed_by_moderator',
+  'member_unavailable',
+  'owner_cannot_leave',
+  'team_full',
+  'invitation_malformed',
+  'invitation_invalid',
+] as const;

@@ -1,1 +1,1 @@
-export {};
+export { onMemberUpdated } from './onMemberUpdated';

@@ -1,3 +1,6 @@
+import { INVITATION_CODE_LENGTH } from '@garaa/domain/companies/invitation';
+import { MAX_MEMBER_COUNT } from '@garaa/domain/companies/team';
+
 export const companies = {
   employeeCount: '{{range}} ажилтан',
   metrics: {
@@ -18,4 +21,19 @@ export const companies = {
   },
 } as const;
 
-export const companiesErrors = {} as const;
+export const companiesErrors = {
+  company_already_joined: 'Та өөр компанид бүртгэлтэй байна. Эхлээд тэр багаасаа гарна уу.',
+  company_name_changed: 'Компанийн нэр дөнгөж сая өөрчлөгдлөө. Шинэ нэрийг нь шалгана уу.',
+  company_has_open_vacancies: 'Эхлээд нээлттэй заруудаа хаана уу.',
+  district_required: 'Дүүргээ сонгоно уу.',
+  pin_outside_country: 'Тэмдэглэсэн цэг Монголоос гадна байна. Дахин тэмдэглэнэ үү.',
+  salary_range_reversed: 'Дээд дүн доод дүнгээс бага байна.',
+  salary_period_mismatch: 'Дүн энэ хугацаанд тохирохгүй байна. Цаг, өдөр, сарын аль нь вэ?',
+  deadline_in_past: 'Энэ өдөр өнгөрсөн байна. Шинэ эцсийн хугацаа сонгоно уу.',
+  vacancy_closed_by_moderator: 'Энэ зарыг редактор хаасан тул засах, дахин нээх боломжгүй.',
+  member_unavailable: 'Сонгосон хүн танай багийн идэвхтэй гишүүн биш болсон байна.',
+  owner_cannot_leave: 'Гарахаасаа өмнө эзэмших эрхээ өөр гишүүнд шилжүүлнэ үү.',
+  team_full: `Нэг баг хамгийн ихдээ ${MAX_MEMBER_COUNT} гишүүнтэй байна.`,
+  invitation_malformed: `Урилгын код ${INVITATION_CODE_LENGTH} оронтой тоо байна.`,
+  invitation_invalid: 'Код буруу, ашиглагдсан эсвэл хугацаа нь дууссан байна. Шинэ код авна уу.',
+} as const;
