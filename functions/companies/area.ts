@@ -13,6 +13,18 @@ import { setCompanyVerified } from './setCompanyVerified';
 import { transferOwnership } from './transferOwnership';
 
 export const companiesArea: Area = {
-  callables: [saveCompany, setCompanyVerified, saveVacancy, reopenVacancy, getTeam, createInvitation, revokeInvitations, acceptInvitation, removeMember, transferOwnership, leaveCompany],
+  callables: [
+    saveCompany,
+    setCompanyVerified,
+    saveVacancy,
+    reopenVacancy,
+    getTeam,
+    createInvitation,
+    revokeInvitations,
+    acceptInvitation,
+    removeMember,
+    transferOwnership,
+    leaveCompany,
+  ],
   deleteUserData: deleteMembership,
 };

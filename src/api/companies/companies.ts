@@ -1,3 +1,5 @@
+import { AppError } from '@garaa/domain/common/errors';
+import { idSchema } from '@garaa/domain/common/fields';
 import { companySchema, type Company } from '@garaa/domain/companies/company';
 import { collection, doc } from 'firebase/firestore';
 import { fetchDocument } from '../core/documents';
@@ -5,7 +7,14 @@ import type { FirebaseHandles } from '../core/firebase';
 import { fetchNameMatches } from '../core/nameSearch';
 import { fetchPage, type Page, type PageCursor } from '../core/pages';
 
-export function fetchCompany({ firestore }: FirebaseHandles, companyId: string): Promise<Company> {
+/** Rejects with `not_found` for an unknown id, and for a malformed one from a link. */
+export async function fetchCompany(
+  { firestore }: FirebaseHandles,
+  companyId: string,
+): Promise<Company> {
+  if (!idSchema.safeParse(companyId).success) {
+    throw new AppError('not_found', `Malformed companyId=${companyId}`);
+  }
   return fetchDocument(doc(firestore, 'companies', companyId), companySchema);
 }
 

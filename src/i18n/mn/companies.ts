@@ -1,12 +1,49 @@
 import { INVITATION_CODE_LENGTH } from '@garaa/domain/companies/invitation';
 import { MAX_MEMBER_COUNT } from '@garaa/domain/companies/team';
+import { companiesConsole, companiesTeam } from './companiesConsole';
+import { companyForm, locationFields, vacancyForm } from './companiesForms';
 
 export const companies = {
+  console: companiesConsole,
+  team: companiesTeam,
+  form: companyForm,
+  location: locationFields,
+  vacancyForm,
   employeeCount: '{{range}} ажилтан',
   metrics: {
     opened: 'Ирсэн анкетын {{percent}}%-ийг нээж үзсэн',
     hours: 'Ихэвчлэн {{count}} цагийн дотор үздэг',
     days: 'Ихэвчлэн {{count}} хоногийн дотор үздэг',
+  },
+  profile: {
+    about: 'Компанийн тухай',
+    location: 'Байршил',
+    map: 'Компанийн байршил',
+    vacancies: 'Нээлттэй ажлын байр',
+    joined: 'Бүртгүүлсэн: {{date}}',
+    unverified: 'Баталгаажаагүй',
+    inactive: 'Энэ компани одоогоор идэвхгүй байна.',
+    noVacanciesTitle: 'Одоогоор нээлттэй зар алга',
+    noVacancies: 'Шинэ зар нийтэлмэгц энд харагдана.',
+    findJobs: 'Бусад ажил харах',
+    shareText: '{{name}}\n{{link}}',
+  },
+  verification: {
+    label: 'Баталгаажсан компани',
+    hint: 'Нэрээ өөрчилбөл тэмдэг нь хасагдана.',
+    grant: {
+      title: '«{{name}}» компанийг баталгаажуулах уу?',
+      message:
+        'Улсын бүртгэл, хаягийг нь шалгасан бол баталгаажуулна уу. Тэмдэг бүх зарт нь харагдана.',
+      confirm: 'Баталгаажуулах',
+      done: 'Компанийг баталгаажууллаа',
+    },
+    revoke: {
+      title: 'Баталгаажсан тэмдгийг хасах уу?',
+      message: '«{{name}}» болон бүх зараас нь тэмдэг хасагдана.',
+      confirm: 'Тэмдгийг хасах',
+      done: 'Тэмдгийг хаслаа',
+    },
   },
   list: {
     loadMore: 'Цааш хайх',

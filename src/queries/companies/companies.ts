@@ -1,9 +1,15 @@
 import type { Company } from '@garaa/domain/companies/company';
+import {
+  saveCompanyContract,
+  setCompanyVerifiedContract,
+} from '@garaa/domain/companies/companyInput';
 import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
 import { fetchCompany, searchCompanies } from '../../api/companies/companies';
 import type { PageCursor } from '../../api/core/pages';
 import { useServices } from '../../context/ServicesContext';
 import { usePagedQuery } from '../core/usePagedQuery';
+import { VACANCIES_KEY } from '../jobs/vacancies';
+import { useCallableMutation, type CallableMutation } from '../learning/useCallableMutation';
 
 export const COMPANIES_KEY = ['companies'];
 
@@ -24,4 +30,12 @@ export function useCompaniesQuery(searchText: string): UseInfiniteQueryResult<Co
     fetchPage: (cursor: PageCursor | null) => searchCompanies(firebase, text, cursor),
     meta: { isPersisted: text === '' },
   });
+}
+
+export function useSaveCompanyMutation(): CallableMutation<typeof saveCompanyContract> {
+  return useCallableMutation(saveCompanyContract, [COMPANIES_KEY, VACANCIES_KEY]);
+}
+
+export function useSetVerifiedMutation(): CallableMutation<typeof setCompanyVerifiedContract> {
+  return useCallableMutation(setCompanyVerifiedContract, [COMPANIES_KEY, VACANCIES_KEY]);
 }

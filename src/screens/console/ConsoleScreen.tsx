@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ProfileButton } from '../../components/ProfileButton';
-import { Screen } from '../../components/Screen';
+import { useCurrentUser } from '../../context/CurrentUserContext';
+import { CompanyConsole } from './components/CompanyConsole';
+import { ConsoleWelcome } from './components/ConsoleWelcome';
 
 export function ConsoleScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen isTabRoot title={t('navigation.tabs.Console')} actions={<ProfileButton />} />;
+  const { companyId } = useCurrentUser();
+  return companyId ? <CompanyConsole key={companyId} companyId={companyId} /> : <ConsoleWelcome />;
 }

@@ -1,0 +1,73 @@
+export const companyForm = {
+  createTitle: 'Компани бүртгэх',
+  editTitle: 'Компанийн мэдээлэл засах',
+  create: 'Бүртгэх',
+  created: 'Компанийг бүртгэлээ',
+  name: 'Компанийн нэр',
+  namePlaceholder: 'Үйлчлүүлэгчдийн тань мэддэг нэр',
+  renameWarning: 'Нэрээ өөрчилбөл баталгаажсан тэмдэг хасагдана.',
+  description: 'Танилцуулга',
+  descriptionPlaceholder: 'Юу хийдэг, танайд ажиллахад ямар байдаг вэ?',
+  size: 'Ажилтны тоо',
+} as const;
+
+export const locationFields = {
+  title: 'Байршил',
+  city: 'Хот, аймаг',
+  district: 'Дүүрэг',
+  address: 'Хаяг',
+  addressPlaceholder: 'Гудамж, байр, давхар',
+  pin: 'Газрын зураг дээрх цэг',
+  pinHint: 'Цэгтэй зар ойролцоох оюутнуудад эхэлж харагдана.',
+  addPin: 'Цэг тэмдэглэх',
+  movePin: 'Цэгийг өөрчлөх',
+  removePin: 'Цэгийг хасах',
+  pickerHelp: 'Байгаа газар дээрээ дарж тэмдэглэнэ үү.',
+  confirmPin: 'Энэ цэгийг сонгох',
+  locate: 'Миний байршил',
+  noMap:
+    'Газрын зураг тохируулагдаагүй байна. Ажлын байран дээрээ байгаа бол одоогийн байршлаа тэмдэглэж болно.',
+  positionErrors: {
+    denied: 'Байршил хаалттай байна. Тохиргооноос зөвшөөрнө үү.',
+    unavailable: 'Таны байршлыг тогтоож чадсангүй.',
+  },
+} as const;
+
+export const vacancyForm = {
+  createTitle: 'Шинэ зар',
+  editTitle: 'Зар засах',
+  publish: 'Нийтлэх',
+  published: 'Зарыг нийтэллээ',
+  title: 'Албан тушаал',
+  titlePlaceholder: 'Жишээ нь: Зөөгч',
+  type: 'Ажлын төрөл',
+  description: 'Ажлын тухай',
+  descriptionPlaceholder: 'Юу хийх, юу сурах, ямар нөхцөлтэй вэ?',
+  requirements: 'Шаардлага',
+  addRequirement: 'Шаардлага нэмэх',
+  salary: {
+    title: 'Цалин',
+    period: 'Цалин тооцох хугацаа',
+    periods: { hour: 'Цагаар', day: 'Өдрөөр', month: 'Сараар' },
+    min: 'Доод дүн',
+    max: 'Дээд дүн',
+    hint: '9,000, 800 мянга, 1.5 сая гэж бичиж болно.',
+    shownAs: 'Зарт харагдах нь: {{salary}}',
+  },
+  schedule: {
+    title: 'Хуваарь',
+    weekdays: 'Ажлын өдөр',
+    shifts: 'Ээлж',
+    hint: 'Өдөр, ээлжээ сонговол чөлөөт цаг нь таарах оюутнууд зарыг тань олно.',
+  },
+  applications: 'Анкет хүлээн авах',
+  contact: 'Холбоо барих хүн',
+  contactHint: 'Оюутнууд энэ хүнтэй чатална.',
+  deadline: 'Эцсийн хугацаа',
+  noDeadline: 'Хугацаагүй',
+  preview: {
+    title: 'Урьдчилан харах',
+    card: 'Жагсаалтад ингэж харагдана',
+    details: 'Нээхэд ингэж харагдана',
+  },
+} as const;
