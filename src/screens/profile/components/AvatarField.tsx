@@ -8,6 +8,8 @@ import { Avatar } from '../../../components/Avatar';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Column';
+import { CompanyLogo } from '../../../components/CompanyLogo';
+import { getTileRadius } from '../../../components/IconTile';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Row';
 import { useServices } from '../../../context/ServicesContext';
@@ -22,6 +24,8 @@ interface AvatarFieldProps {
   photo: LocalPhoto | null;
   progress: number | null;
   isDisabled: boolean;
+  /** A company's square logo instead of a person's round avatar. */
+  isLogo?: boolean;
   onPick: (photo: LocalPhoto) => void;
   onRemove: () => void;
 }
@@ -32,12 +36,14 @@ export function AvatarField({
   photo,
   progress,
   isDisabled,
+  isLogo,
   onPick,
   onRemove,
 }: AvatarFieldProps): ReactElement {
   const { t } = useTranslation();
   const { photoPicker, fileStore, systemActions } = useServices();
   const [pickerError, setPickerError] = useState<unknown>(null);
+  const StoredImage = isLogo ? CompanyLogo : Avatar;
   const hasAvatar = photo !== null || mediaKey !== null;
   const isDenied = getErrorCode(pickerError) === 'photo_permission_denied';
   const settingsAction = {
@@ -62,10 +68,14 @@ export function AvatarField({
           <Image
             source={{ uri: fileStore.getUri(photo) }}
             accessibilityLabel={name}
-            style={{ width: AVATAR_SIZE, height: AVATAR_SIZE, borderRadius: AVATAR_SIZE / 2 }}
+            style={{
+              width: AVATAR_SIZE,
+              height: AVATAR_SIZE,
+              borderRadius: getTileRadius(AVATAR_SIZE, !isLogo),
+            }}
           />
         ) : (
-          <Avatar name={name} mediaKey={mediaKey} size={AVATAR_SIZE} />
+          <StoredImage name={name} mediaKey={mediaKey} size={AVATAR_SIZE} />
         )}
         <Row wrap justify="center">
           <Button
