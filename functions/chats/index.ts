@@ -1,1 +1,1 @@
-export {};
+export { onChatWritten } from './onChatWritten';

@@ -1,0 +1,72 @@
+import { MESSAGE_PAGE_SIZE, messageSchema, type Message } from '@garaa/domain/chats/message';
+import { withTimeout } from '@garaa/domain/common/async';
+import { AppError } from '@garaa/domain/common/errors';
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  serverTimestamp,
+  setDoc,
+  type CollectionReference,
+} from 'firebase/firestore';
+import { parseDocument, REQUEST_TIMEOUT_MS } from '../core/documents';
+import type { FirebaseHandles } from '../core/firebase';
+import { buildPageQuery, fetchPage, getPageCursor, type Page, type PageCursor } from '../core/pages';
+import { watchSnapshots, type Watch } from '../core/watch';
+import { getConversationReference } from './conversations';
+
+const PAGE_OPTIONS = { orderField: 'sentAt', pageSize: MESSAGE_PAGE_SIZE };
+
+function getMessageCollection(firebase: FirebaseHandles, peerId: string): CollectionReference {
+  return collection(getConversationReference(firebase, peerId), 'messages');
+}
+
+/** The newest page, newest first, without the writes that the server has yet to confirm. */
+export function watchLatestMessages(
+  firebase: FirebaseHandles,
+  peerId: string,
+): Watch<Page<Message>> {
+  const source = getMessageCollection(firebase, peerId);
+  return watchSnapshots(buildPageQuery(source, { ...PAGE_OPTIONS, cursor: null }), ({ docs }) => {
+    const lastOfFullPage = docs[MESSAGE_PAGE_SIZE - 1];
+    return {
+      items: docs
+        .filter(({ metadata }) => !metadata.hasPendingWrites)
+        .map((snapshot) => parseDocument(snapshot, messageSchema)),
+      nextCursor: lastOfFullPage ? getPageCursor(lastOfFullPage, PAGE_OPTIONS.orderField) : null,
+    };
+  });
+}
+
+export function fetchOlderMessages(
+  firebase: FirebaseHandles,
+  peerId: string,
+  cursor: PageCursor | null,
+): Promise<Page<Message>> {
+  const source = getMessageCollection(firebase, peerId);
+  return fetchPage(source, messageSchema, { ...PAGE_OPTIONS, cursor });
+}
+
+/** Rejects with `forbidden` if the message exists, since the rules allow no update. */
+export function writeMessage(
+  firebase: FirebaseHandles,
+  peerId: string,
+  { id, ...fields }: Omit<Message, 'sentAt'>,
+): Promise<void> {
+  const reference = doc(getMessageCollection(firebase, peerId), id);
+  const write = setDoc(reference, { ...fields, sentAt: serverTimestamp() });
+  return withTimeout(write, REQUEST_TIMEOUT_MS);
+}
+
+export async function isMessageStored(
+  firebase: FirebaseHandles,
+  peerId: string,
+  messageId: string,
+): Promise<boolean> {
+  const reference = doc(getMessageCollection(firebase, peerId), messageId);
+  const snapshot = await withTimeout(getDocFromServer(reference), REQUEST_TIMEOUT_MS);
+  if (snapshot.metadata.hasPendingWrites) {
+    throw new AppError('unavailable', `An earlier write of messageId=${messageId} is unanswered`);
+  }
+  return snapshot.exists();
+}
