@@ -50,7 +50,7 @@ export class Outbox {
     this.drain();
   }
 
-  /** Nothing is sent or stored afterwards; a send in flight is repeated after the next start. */
+  /** The result of a send in flight is ignored, so that it stores nothing after a sign-out. */
   stop(): void {
     this.isRunning = false;
     this.clearBackoffs();
@@ -108,7 +108,12 @@ export class Outbox {
       errorCode: null,
       uploadProgress: 0,
     };
-    await storage.save(entry);
+    try {
+      await storage.save(entry);
+    } catch (error) {
+      await storage.remove(entry).catch(this.options.reportError);
+      throw error;
+    }
     this.setEntries([...this.entries, entry]);
     this.drain();
   }

@@ -65,7 +65,9 @@ export function buildChatList(sources: ChatListSources): ChatListItem[] {
       status,
     });
   }
-  return [...itemsByPeerId.values()].sort((left, right) => right.lastMessageAt - left.lastMessageAt);
+  return [...itemsByPeerId.values()].sort(
+    (left, right) => right.lastMessageAt - left.lastMessageAt,
+  );
 }
 
 const FILTER_PREDICATES: Record<ChatFilter, (item: ChatListItem) => boolean> = {
@@ -83,5 +85,7 @@ export function filterChatList(
 ): ChatListItem[] {
   return items
     .filter(FILTER_PREDICATES[filter])
-    .filter(({ peer }) => matchesText(searchText, `${peer.displayName} ${peer.company?.name ?? ''}`));
+    .filter(({ peer }) =>
+      matchesText(searchText, `${peer.displayName} ${peer.company?.name ?? ''}`),
+    );
 }

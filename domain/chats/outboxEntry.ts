@@ -25,9 +25,7 @@ export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
 export type NewMessage = Pick<OutboxEntry, 'id' | 'peer' | 'vacancyId' | 'text' | 'photo'>;
 
 export type SendResult =
-  | { status: 'sent' }
-  | { status: 'interrupted' }
-  | { status: 'failed'; errorCode: ErrorCode };
+  { status: 'sent' } | { status: 'interrupted' } | { status: 'failed'; errorCode: ErrorCode };
 
 export interface OutboxTransport {
   /** Never rejects. Sending a message that the server already has resolves with `sent`. */

@@ -68,7 +68,9 @@ export async function refreshConversation(conversationId: string): Promise<ReadS
           }
         : null,
       lastMessageAt: message ? Timestamp.fromMillis(message.sentAt) : null,
-      unreadCounts: Object.fromEntries(readStates.map((state) => [state.userId, state.unreadCount])),
+      unreadCounts: Object.fromEntries(
+        readStates.map((state) => [state.userId, state.unreadCount]),
+      ),
       readUntil: Object.fromEntries(
         readStates.map((state) => [state.userId, Timestamp.fromMillis(state.readUntil)]),
       ),

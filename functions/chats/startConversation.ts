@@ -6,7 +6,12 @@ import { getDay, toTimeMs } from '@garaa/domain/common/dates';
 import { AppError } from '@garaa/domain/common/errors';
 import { vacancySchema } from '@garaa/domain/jobs/vacancy';
 import { getPairId, toUserSummary, type User } from '@garaa/domain/users/user';
-import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  Timestamp,
+  type DocumentData,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { firestore } from '../core/admin';
 import { defineCallable } from '../core/callable';
 import { findDocument } from '../core/documents';
@@ -31,16 +36,34 @@ async function canPinVacancy(vacancyId: string, members: User[]): Promise<boolea
   return members.some(({ companyId }) => companyId === vacancy?.companyId);
 }
 
+export async function buildConversationDocument(
+  creator: User,
+  peer: User,
+  vacancyId: string | null,
+): Promise<DocumentData> {
+  return {
+    memberIds: [creator.id, peer.id],
+    members: { [creator.id]: toUserSummary(creator), [peer.id]: toUserSummary(peer) },
+    companies: {
+      [creator.id]: await findCompanySummary(creator),
+      [peer.id]: await findCompanySummary(peer),
+    },
+    vacancyId,
+    lastMessage: null,
+    lastMessageAt: null,
+    unreadCounts: {},
+    readUntil: {},
+    creatorId: creator.id,
+    createdAt: FieldValue.serverTimestamp(),
+  };
+}
+
 export const startConversation = defineCallable(
   startConversationContract,
   {},
   async ({ userId, vacancyId }, sender) => {
     const peer = await requirePeer(sender, userId);
-    const [senderCompany, peerCompany, isPinned] = await Promise.all([
-      findCompanySummary(sender),
-      findCompanySummary(peer),
-      vacancyId !== null && canPinVacancy(vacancyId, [sender, peer]),
-    ]);
+    const isPinned = vacancyId !== null && (await canPinVacancy(vacancyId, [sender, peer]));
     const reference = getConversationReference(getPairId(sender.id, peer.id));
 
     await firestore.runTransaction(async (transaction) => {
@@ -49,18 +72,8 @@ export const startConversation = defineCallable(
         return;
       }
       await assertUnderDailyLimit(sender.id, transaction);
-      transaction.create(reference, {
-        memberIds: [sender.id, peer.id],
-        members: { [sender.id]: toUserSummary(sender), [peer.id]: toUserSummary(peer) },
-        companies: { [sender.id]: senderCompany, [peer.id]: peerCompany },
-        vacancyId: isPinned ? vacancyId : null,
-        lastMessage: null,
-        lastMessageAt: null,
-        unreadCounts: {},
-        readUntil: {},
-        creatorId: sender.id,
-        createdAt: FieldValue.serverTimestamp(),
-      });
+      const document = await buildConversationDocument(sender, peer, isPinned ? vacancyId : null);
+      transaction.create(reference, document);
     });
     return null;
   },

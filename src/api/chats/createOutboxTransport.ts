@@ -37,7 +37,8 @@ export function createOutboxTransport(
 
   /** A text goes straight to Firestore. A photo is not uploaded until the server agrees to it. */
   async function deliverEntry(entry: OutboxEntry, onProgress: ProgressHandler): Promise<void> {
-    if (entry.vacancyId !== null || entry.photo !== null) return writeEntry(entry, true, onProgress);
+    if (entry.vacancyId !== null || entry.photo !== null)
+      return writeEntry(entry, true, onProgress);
     try {
       await writeEntry(entry, false, onProgress);
     } catch (error) {

@@ -11,7 +11,13 @@ import {
 } from 'firebase/firestore';
 import { parseDocument, REQUEST_TIMEOUT_MS } from '../core/documents';
 import type { FirebaseHandles } from '../core/firebase';
-import { buildPageQuery, fetchPage, getPageCursor, type Page, type PageCursor } from '../core/pages';
+import {
+  buildPageQuery,
+  fetchPage,
+  getPageCursor,
+  type Page,
+  type PageCursor,
+} from '../core/pages';
 import { watchSnapshots, type Watch } from '../core/watch';
 import { getConversationReference } from './conversations';
 

@@ -14,6 +14,8 @@ export const chats = {
     emptyMessage: 'Найзтайгаа ярилцаж, ажил олгогчоос шууд асуугаарай.',
     emptyEmployerMessage: 'Ажил горилогчидтой шууд ярилцаж, асуултад нь хариулаарай.',
     start: 'Чат эхлүүлэх',
+    allReadTitle: 'Бүгдийг уншсан байна',
+    allReadMessage: 'Шинэ зурвас ирвэл энд харагдана.',
     noMatchesTitle: 'Тохирох чат олдсонгүй',
     noMatchesMessage: 'Өөр нэрээр хайх эсвэл шүүлтүүрээ цэвэрлэнэ үү.',
     showAll: 'Бүх чатыг харах',
@@ -35,17 +37,18 @@ export const chats = {
     emptyTitle: 'Яриагаа эхлүүлээрэй',
     emptyMessage: 'Мэндлээд, асуух зүйлээ бичээрэй.',
     blocked: 'Та энэ хүнийг блоклосон тул бие биедээ зурвас илгээх боломжгүй.',
+    unavailableTitle: 'Чатлах боломжгүй',
     deleted: 'Энэ хэрэглэгч бүртгэлээ устгасан тул хариу бичих боломжгүй.',
-    loadOlder: 'Өмнөх зурвасууд',
     scrollToLatest: 'Сүүлийн зурвас руу очих',
     pinnedVacancy: 'Ажлын байр: {{title}}',
     vacancyClosed: 'Хаагдсан',
   },
   composer: {
     placeholder: 'Зурвас бичих',
-    attachPhoto: 'Зураг илгээх',
+    attachPhoto: 'Зураг хавсаргах',
     privateNotice: 'Профайл тань нууц ч зурвас дээр нэр, зураг тань харагдана.',
-    confirmPhotoTitle: 'Энэ зургийг илгээх үү?',
+    attachedPhoto: 'Хавсаргасан зураг',
+    removePhoto: 'Зургийг хасах',
     openSettings: 'Тохиргоо',
   },
   message: {
@@ -66,7 +69,7 @@ export const chats = {
     failed: 'Илгээгдсэнгүй',
   },
   photoViewer: {
-    hint: 'Хоёр хуруугаараа эсвэл давхар товшиж томруулна',
+    label: 'Зураг. Хоёр хуруугаараа эсвэл давхар товшиж томруулна.',
   },
 } as const;
 

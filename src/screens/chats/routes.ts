@@ -1,4 +1,7 @@
-import type { RouteDefinition } from '../../navigation/defineRoute';
+import { defineRoute, type RouteDefinition } from '../../navigation/defineRoute';
+import { ConversationScreen } from './ConversationScreen';
+import { NewChatScreen } from './NewChatScreen';
+import { PhotoViewerScreen } from './PhotoViewerScreen';
 
 export type ChatsParamList = {
   /** `userId` is the other member; `vacancyId` pins that vacancy above the thread. */
@@ -7,4 +10,8 @@ export type ChatsParamList = {
   PhotoViewer: { mediaKey: string };
 };
 
-export const CHATS_ROUTES: RouteDefinition[] = [];
+export const CHATS_ROUTES: RouteDefinition[] = [
+  defineRoute('NewChat', 'chats/new', NewChatScreen),
+  defineRoute('Conversation', 'chats/:userId', ConversationScreen),
+  defineRoute('PhotoViewer', 'photos/:mediaKey', PhotoViewerScreen),
+];

@@ -1,0 +1,113 @@
+import type { ThreadItem } from '@garaa/domain/chats/thread';
+import { formatTime } from '@garaa/domain/common/dates';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
+import { Column } from '../../../components/Column';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
+import { Tag } from '../../../components/Tag';
+import { Touchable } from '../../../components/Touchable';
+import { formatRelativeDay } from '../../../i18n/relativeTime';
+import { joinFacts } from '../../../i18n/vacancyText';
+import { createStyles } from '../../../theme/createStyles';
+import { MessagePhoto } from './MessagePhoto';
+import { MessageText } from './MessageText';
+import { SendFailure } from './SendFailure';
+import { STATUS_ICONS } from './statusIcons';
+
+interface MessageRowProps {
+  item: ThreadItem;
+  peerName: string;
+  onOpenMenu: (item: ThreadItem) => void;
+}
+
+export function MessageRow({ item, peerName, onOpenMenu }: MessageRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { text, photoKey, status, errorCode } = item;
+  const isOwn = status !== null;
+  const isFailed = status === 'failed';
+  const isFilled = isOwn && !isFailed;
+  const isPhoto = text === null;
+  const time = formatTime(item.sentAt);
+  const statusLabel = status && t(`chats.status.${status}`);
+  const bubbleMetaColor = isFailed ? 'red' : 'secondary';
+  const metaColor = isFilled || isPhoto ? 'onPrimary' : bubbleMetaColor;
+
+  return (
+    <Column gap="xs" paddingY="xs" align={isOwn ? 'flex-end' : 'flex-start'}>
+      {item.isFirstOfDay && (
+        <Column style={styles.day}>
+          <Tag label={formatRelativeDay(item.sentAt)} tone="neutral" />
+        </Column>
+      )}
+      <Touchable
+        role={photoKey ? 'button' : 'article'}
+        accessibilityLabel={joinFacts([
+          isOwn ? t('chats.message.own') : peerName,
+          text ?? t('chats.message.photo'),
+          time,
+          statusLabel,
+        ])}
+        accessibilityActions={[{ name: 'longpress', label: t('chats.message.actions') }]}
+        onAccessibilityAction={() => onOpenMenu(item)}
+        onLongPress={() => onOpenMenu(item)}
+        onPress={() => photoKey && navigation.navigate('PhotoViewer', { mediaKey: photoKey })}
+        style={[
+          styles.bubble,
+          isOwn ? styles.own : styles.incoming,
+          isFailed && styles.failed,
+          isPhoto && styles.photo,
+        ]}
+      >
+        {isPhoto ? <MessagePhoto item={item} /> : <MessageText text={text} isFilled={isFilled} />}
+        <Row gap="xs" justify="flex-end" style={isPhoto && styles.photoMeta}>
+          <AppText variant="micro" weight="regular" color={metaColor}>
+            {status === 'sending' || isFailed ? statusLabel : time}
+          </AppText>
+          {status && <Icon name={STATUS_ICONS[status]} size={14} color={metaColor} />}
+        </Row>
+      </Touchable>
+      {errorCode && <SendFailure messageId={item.id} errorCode={errorCode} />}
+    </Column>
+  );
+}
+
+const TAIL_RADIUS = 4;
+
+const useStyles = createStyles(({ colors, radii, spacing, tones }) => ({
+  day: { alignSelf: 'center', marginVertical: spacing.xs },
+  bubble: {
+    maxWidth: '80%',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+  own: {
+    borderBottomRightRadius: TAIL_RADIUS,
+    borderColor: colors.primaryFill,
+    backgroundColor: colors.primaryFill,
+  },
+  incoming: {
+    borderBottomLeftRadius: TAIL_RADIUS,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  failed: { borderColor: tones.red.background, backgroundColor: tones.red.background },
+  photo: { paddingHorizontal: 0, paddingVertical: 0, borderWidth: 0 },
+  photoMeta: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radii.full,
+    backgroundColor: colors.backdrop,
+  },
+}));
