@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../context/CurrentUserContext';
 import { useUnreadChatCount } from '../queries/chats/useUnreadChatCount';
 import { usePrefetchVacancyIndex } from '../queries/jobs/vacancyIndex';
+import { useLessonCacheEviction } from '../queries/learning/useLessonCacheEviction';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
 import { ConsoleScreen } from '../screens/console/ConsoleScreen';
 import { FeedScreen } from '../screens/feed/FeedScreen';
@@ -26,6 +27,7 @@ export function MainTabs(): ReactElement {
   const unreadChatCount = useUnreadChatCount();
   usePushMessages();
   usePrefetchVacancyIndex();
+  useLessonCacheEviction();
 
   return (
     <Tabs.Navigator

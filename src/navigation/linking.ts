@@ -17,5 +17,10 @@ export function createLinking(routes: RouteDefinition[]): LinkingOptions<RootPar
   const screens = Object.fromEntries(
     routes.map(({ name, path }) => [name, name === 'Main' ? { screens: TAB_PATHS } : path]),
   );
-  return { prefixes: [LINK_PREFIX], config: { initialRouteName: routes[0]?.name, screens } };
+  return {
+    prefixes: [LINK_PREFIX],
+    // A parameter becomes a segment of a document path, so it must not hold a slash.
+    filter: (url) => !/%2f/i.test(url),
+    config: { initialRouteName: routes[0]?.name, screens },
+  };
 }

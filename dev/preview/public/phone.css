@@ -23,6 +23,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* A desktop browser's env(safe-area-inset-*) is 0; the element that measures it gets a phone's. */
 [style*='safe-area-inset-top'] {
   padding: 44px 0 20px !important;

@@ -16,6 +16,8 @@ export interface LiveQueryOptions<Data, Selected> {
   createWatch: () => Watch<Data>;
   select?: (data: Data) => Selected;
   enabled?: boolean;
+  staleTime?: number;
+  gcTime?: number;
   meta?: { isPersisted?: boolean };
 }
 

@@ -14,6 +14,7 @@ export interface PagedQueryOptions<Item, Cursor> {
   fetchPage: (cursor: Cursor | null) => Promise<Page<Item, Cursor>>;
   enabled?: boolean;
   staleTime?: number;
+  gcTime?: number;
   meta?: { isPersisted?: boolean };
 }
 
