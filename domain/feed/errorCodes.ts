@@ -1,1 +1,1 @@
-export const FEED_ERROR_CODES = [] as const;
+export const FEED_ERROR_CODES = ['club_not_joined'] as const;

@@ -1,1 +1,3 @@
-export {};
+export { onCommentWritten } from './onCommentWritten';
+export { onLikeWritten } from './onLikeWritten';
+export { onPostDeleted } from './onPostDeleted';

@@ -1,3 +1,16 @@
 import type { Area } from '../core/area';
+import { deleteDocuments } from '../core/documents';
+import { createReport } from './createReport';
+import { liftSuspension } from './liftSuspension';
+import { reports, suspensions } from './references';
+import { resolveReport } from './resolveReport';
 
-export const moderationArea: Area = { callables: [] };
+export const moderationArea: Area = {
+  callables: [createReport, resolveReport, liftSuspension],
+
+  // A report does not name its reporter, so only those about the user are personal data.
+  async deleteUserData({ userId }) {
+    await deleteDocuments(reports.where('content.authorId', '==', userId));
+    await suspensions.doc(userId).delete();
+  },
+};

@@ -1,1 +1,1 @@
-export {};
+export { onClubMembershipWritten } from './onClubMembershipWritten';

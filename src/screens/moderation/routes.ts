@@ -1,4 +1,6 @@
-import type { RouteDefinition } from '../../navigation/defineRoute';
+import { defineRoute, type RouteDefinition } from '../../navigation/defineRoute';
+import { ModerationScreen } from './ModerationScreen';
+import { ReportFormScreen } from './ReportFormScreen';
 
 export type ModerationParamList = {
   /** `parentId` is the post of a comment, or the conversation of a message. */
@@ -10,4 +12,7 @@ export type ModerationParamList = {
   Moderation: undefined;
 };
 
-export const MODERATION_ROUTES: RouteDefinition[] = [];
+export const MODERATION_ROUTES: RouteDefinition[] = [
+  defineRoute('ReportForm', 'report/:targetType/:targetId', ReportFormScreen),
+  defineRoute('Moderation', 'moderation', ModerationScreen),
+];

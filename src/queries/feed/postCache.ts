@@ -1,0 +1,47 @@
+import type { FeedItem } from '@garaa/domain/feed/feedItem';
+import type { ViewedPost } from '@garaa/domain/feed/post';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { updatePagedItems, type PagedData } from '../core/usePagedQuery';
+
+/** The prefix of every list of feed items: the feed itself and each club's posts. */
+export const FEED_KEY = ['feed'] as const;
+
+type FeedData = PagedData<FeedItem, unknown>;
+
+export function getPostKey(postId: string): QueryKey {
+  return ['post', postId];
+}
+
+function isPostItem(item: FeedItem, postId: string): item is Extract<FeedItem, { kind: 'post' }> {
+  return item.kind === 'post' && item.post.id === postId;
+}
+
+function updateLists(queryClient: QueryClient, update: (items: FeedItem[]) => FeedItem[]): void {
+  queryClient.setQueriesData<FeedData>({ queryKey: FEED_KEY }, (data) =>
+    updatePagedItems(data, update),
+  );
+}
+
+export function findListedPost(queryClient: QueryClient, postId: string): ViewedPost | undefined {
+  return queryClient
+    .getQueriesData<FeedData>({ queryKey: FEED_KEY })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((item) => isPostItem(item, postId))?.post;
+}
+
+/** Updates every cached copy of the post. Other items keep their identity and do not re-render. */
+export function updateCachedPost(
+  queryClient: QueryClient,
+  postId: string,
+  update: (post: ViewedPost) => ViewedPost,
+): void {
+  queryClient.setQueryData<ViewedPost>(getPostKey(postId), (post) => post && update(post));
+  updateLists(queryClient, (items) =>
+    items.map((item) => (isPostItem(item, postId) ? { ...item, post: update(item.post) } : item)),
+  );
+}
+
+export function removeListedPost(queryClient: QueryClient, postId: string): void {
+  updateLists(queryClient, (items) => items.filter((item) => !isPostItem(item, postId)));
+}

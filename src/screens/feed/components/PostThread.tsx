@@ -1,0 +1,67 @@
+import type { Comment } from '@garaa/domain/feed/comment';
+import type { ViewedPost } from '@garaa/domain/feed/post';
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { EmptyState } from '../../../components/EmptyState';
+import { PostCard } from '../../../components/feed/PostCard';
+import { PaginatedList } from '../../../components/PaginatedList';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { useComments } from '../../../queries/feed/comments';
+import { CommentBar } from './CommentBar';
+import { CommentRow } from './CommentRow';
+
+interface PostThreadProps {
+  post: ViewedPost;
+  refetchPost: () => unknown;
+}
+
+/** A post above its comments, and the field that adds one. */
+export function PostThread({ post, refetchPost }: PostThreadProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { query, items } = useComments(post.id);
+  const listRef = useRef<FlashListRef<Comment>>(null);
+  const inputRef = useRef<TextInput>(null);
+  const detail = {
+    onCommentsPress: () => inputRef.current?.focus(),
+    onDeleted: () => navigation.goBack(),
+  };
+
+  return (
+    <>
+      <PaginatedList
+        ref={listRef}
+        isGrouped
+        query={{ ...query, refetch: () => Promise.all([refetchPost(), query.refetch()]) }}
+        items={items}
+        keyExtractor={({ id }) => id}
+        renderItem={(comment) => <CommentRow postId={post.id} comment={comment} />}
+        header={
+          <>
+            <PostCard post={post} detail={detail} />
+            <SectionHeader title={t('feed.comment.title')} />
+          </>
+        }
+        empty={
+          <EmptyState
+            isCompact
+            icon="comment-text-outline"
+            title={t('feed.comment.emptyTitle')}
+            message={t('feed.comment.emptyMessage')}
+          />
+        }
+      />
+      <CommentBar
+        postId={post.id}
+        inputRef={inputRef}
+        // The new comment arrives as the first row.
+        onSent={() =>
+          listRef.current?.scrollToIndex({ index: 0, animated: true, viewPosition: 0.5 })
+        }
+      />
+    </>
+  );
+}

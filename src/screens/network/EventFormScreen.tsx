@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RouteProps } from '../../navigation/types';
+import { useEventQuery } from '../../queries/network/events';
+import { QueryScreen } from '../applications/components/QueryScreen';
+import { EditorOnly } from '../learn/editor/EditorOnly';
+import { EventForm } from './components/EventForm';
+
+function ExistingEventForm({ eventId }: { eventId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useEventQuery(eventId);
+  return (
+    <QueryScreen title={t('network.events.edit')} query={query}>
+      {(event) => <EventForm event={event} />}
+    </QueryScreen>
+  );
+}
+
+export function EventFormScreen({ route }: RouteProps<'EventForm'>): ReactElement {
+  const { t } = useTranslation();
+  const eventId = route.params?.eventId;
+  return (
+    <EditorOnly title={t('network.events.title')}>
+      {eventId ? <ExistingEventForm eventId={eventId} /> : <EventForm />}
+    </EditorOnly>
+  );
+}
