@@ -7,9 +7,11 @@ function pressButton(page: Page, name: string | RegExp) {
 }
 
 async function openLastPage(page: Page) {
-  const forwardButton = page.getByRole('button', { name: 'Дараах', exact: true });
-  await forwardButton.waitFor();
-  while (await forwardButton.isVisible()) await forwardButton.click();
+  const pageCount = Number((await page.getByText(/^1 \/ \d+$/).innerText()).slice('1 / '.length));
+  for (let pageNumber = 2; pageNumber <= pageCount; pageNumber += 1) {
+    await pressButton(page, 'Дараах');
+    await page.getByText(`${pageNumber} / ${pageCount}`, { exact: true }).waitFor();
+  }
 }
 
 function chooseFirstOption(page: Page, questionIndex: number) {
@@ -144,6 +146,7 @@ captureScreen('access-requests', {
           await grantButtons.nth(count - 1).waitFor({ state: 'detached' });
         }
         await page.getByText('Шинэ хүсэлт алга').waitFor();
+        await page.getByText('Сургалтыг нээлээ').waitFor({ state: 'hidden' });
       },
     },
   },

@@ -30,17 +30,18 @@ export function useStoredPageIndex(lessonId: string): StoredValue<number> {
   return useStoredValue(`lessonPage:${lessonId}`, z.int().min(0));
 }
 
-/** Takes the score. A vocabulary lesson's words join the daily review. */
+/** Takes the score; null keeps an earlier one. A vocabulary lesson's words join the review. */
 export function useCompleteLessonMutation(
   lesson: Lesson,
   body: LessonContent,
 ): AppMutation<number | null, void> {
   const { firebase } = useServices();
+  const previousScore = useLessonProgressQuery().data?.find(({ id }) => id === lesson.id)?.score;
   return useAppMutation({
     async mutationFn(score: number | null) {
       if (body.kind === 'vocabulary')
         await saveReviewCards(firebase, lesson.id, body.content.words);
-      await saveLessonProgress(firebase, lesson, score);
+      await saveLessonProgress(firebase, lesson, score ?? previousScore ?? null);
     },
     invalidates: [DUE_CARDS_KEY],
   });

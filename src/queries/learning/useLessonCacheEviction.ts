@@ -18,7 +18,8 @@ export function useLessonCacheEviction(): void {
     );
     queryClient.removeQueries({
       queryKey: LESSON_CONTENT_KEY,
-      predicate: ({ queryKey }) => !openIds.has(queryKey[LESSON_CONTENT_KEY.length]),
+      predicate: ({ queryKey, state }) =>
+        state.data !== undefined && !openIds.has(queryKey[LESSON_CONTENT_KEY.length]),
     });
   }, [courses, entitledIds, isEditor, queryClient]);
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { RowSkeleton } from '../../components/RowSkeleton';
@@ -31,6 +32,15 @@ function CourseOverview({ course }: { course: StudiedCourse }): ReactElement {
   const isEditor = useIsEditor();
   const chaptersQuery = useChaptersQuery(course.id);
   const { id: courseId, nextLessonId, progress } = course;
+  // One who has started comes for the lessons, so the description then follows them.
+  const isNewToUser = !isEditor && progress.completedCount === 0;
+  const description = (
+    <Card title={t('learning.course.about')} gap="xs">
+      <AppText variant="small" color="secondary">
+        {course.description}
+      </AppText>
+    </Card>
+  );
 
   function renderFooter(): ReactElement | null {
     if (isEditor) {
@@ -71,9 +81,7 @@ function CourseOverview({ course }: { course: StudiedCourse }): ReactElement {
             {progress.fraction === 1 && (
               <Banner tone="green" icon="trophy-outline" message={t('learning.course.finished')} />
             )}
-            <AppText variant="small" color="secondary">
-              {course.description}
-            </AppText>
+            {isNewToUser && description}
             {chapters.map((chapter, index) => (
               <ChapterSection
                 key={chapter.id}
@@ -83,6 +91,7 @@ function CourseOverview({ course }: { course: StudiedCourse }): ReactElement {
                 chapterCount={chapters.length}
               />
             ))}
+            {!isNewToUser && description}
             {chapters.length === 0 && (
               <EmptyState
                 icon="book-open-page-variant-outline"

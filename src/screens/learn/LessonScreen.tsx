@@ -1,7 +1,7 @@
 import type { Lesson } from '@garaa/domain/learning/course';
 import { canOpenLesson } from '@garaa/domain/learning/studiedCourse';
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/core/errors';
 import { EmptyState } from '../../components/EmptyState';
@@ -70,8 +70,11 @@ function UnavailableLesson(): ReactElement {
 
 function TestRedirect({ lesson: { id, title } }: { lesson: Lesson }): ReactElement {
   const navigation = useNavigation();
-  useEffect(() => {
-    navigation.dispatch(StackActions.replace('TestIntro', { lessonId: id }));
-  }, [id, navigation]);
+  // A grant can arrive while the request screen covers this one, which `replace` would close.
+  useFocusEffect(
+    useCallback(() => {
+      navigation.dispatch(StackActions.replace('TestIntro', { lessonId: id }));
+    }, [id, navigation]),
+  );
   return <Screen title={title} />;
 }

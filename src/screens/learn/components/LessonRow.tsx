@@ -21,7 +21,7 @@ export function LessonRow({ course, lesson, action }: LessonRowProps): ReactElem
   const isEditor = useIsEditor();
   const isLocked = !canOpenLesson(course, lesson.id);
   const isCompleted = course.completedIds.includes(lesson.id);
-  const hasFreeTag = isFreeLesson(lesson) && (isEditor || !course.isUnlocked);
+  const hasFreeTag = isEditor ? isFreeLesson(lesson) : !course.isUnlocked && !isLocked;
   const labelParts = [
     lesson.title,
     isCompleted && t('learning.course.completed'),

@@ -12,7 +12,9 @@ import type { GradientName } from '../../../theme/gradients';
 
 const FLIP_TIMING = { duration: 320 };
 const PERSPECTIVE = 1200;
+// Shorter words are drawn larger, so that the strokes of a single character are clear.
 const MAX_LARGE_WORD_LENGTH = 9;
+const MAX_HUGE_WORD_LENGTH = 3;
 
 interface FlipCardProps {
   word: VocabularyWord;
@@ -44,10 +46,17 @@ export function FlipCard({ word, gradient, isFlipped, onFlip }: FlipCardProps): 
       style={styles.card}
     >
       <Animated.View aria-hidden={!isFlipped} style={[styles.face, styles.back, backStyle]}>
-        <Column align="center" justify="center" gap="md" style={styles.grow}>
-          <AppText variant="reading" color="primary" align="center">
-            {[word.word, word.reading].filter(Boolean).join(' · ')}
-          </AppText>
+        <Column align="center" justify="center" gap="xl" style={styles.grow}>
+          <Column gap="xxs">
+            <AppText variant="title" color="primary" align="center">
+              {word.word}
+            </AppText>
+            {!!word.reading && (
+              <AppText color="secondary" align="center">
+                {word.reading}
+              </AppText>
+            )}
+          </Column>
           <AppText variant="display" align="center">
             {word.meaning}
           </AppText>
@@ -66,6 +75,7 @@ export function FlipCard({ word, gradient, isFlipped, onFlip }: FlipCardProps): 
           <Column align="center" justify="center" style={styles.grow}>
             <AppText
               variant={word.word.length > MAX_LARGE_WORD_LENGTH ? 'display' : 'score'}
+              style={word.word.length <= MAX_HUGE_WORD_LENGTH && styles.hugeWord}
               color="onPrimary"
               align="center"
             >
@@ -93,6 +103,7 @@ export function FlipCard({ word, gradient, isFlipped, onFlip }: FlipCardProps): 
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   card: { flexGrow: 1, minHeight: 280 },
   grow: { flexGrow: 1 },
+  hugeWord: { fontSize: 64, lineHeight: 80 },
   face: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, borderRadius: radii.sheet },
   front: { position: 'absolute', inset: 0 },
   back: {

@@ -95,7 +95,11 @@ function BookPage({ page }: { page: ReadingPage }): ReactElement {
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing, tones }) => ({
   bookText: { padding: spacing.xs, fontSize: 19, lineHeight: 32 },
-  word: { color: colors.primary, textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
+  word: {
+    textDecorationColor: colors.primary,
+    textDecorationLine: 'underline',
+    textDecorationStyle: 'dotted',
+  },
   selectedWord: { color: tones.blue.foreground, backgroundColor: tones.blue.background },
   translateButton: { marginVertical: -spacing.sm },
   definition: {
