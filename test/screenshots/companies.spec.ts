@@ -21,9 +21,8 @@ captureScreen('console', {
     empty: { account: 'newEmployer' },
     closed: { prepare: (page) => page.getByRole('tab', { name: /Хаагдсан/ }).click() },
     menu: { prepare: (page) => pressButton(page, 'Бариста: үйлдлүүд') },
-    expired: { account: undefined, userId: 'erch-fitness-owner' },
+    expired: { userId: 'erch-fitness-owner' },
     reopen: {
-      account: undefined,
       userId: 'erch-fitness-owner',
       path: '/console/vacancies/erch-fitness-promoter/reopen',
     },
@@ -75,7 +74,7 @@ captureScreen('company-team', {
   path: '/console/team',
   states: {
     default: {},
-    member: { account: undefined, userId: 'tuvshin' },
+    member: { userId: 'tuvshin' },
     join: { account: 'newEmployer', path: '/console/join' },
     invitation: {
       async prepare(page) {

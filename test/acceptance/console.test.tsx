@@ -1,0 +1,86 @@
+import { createInvitationContract, formatInvitationCode } from '@garaa/domain/companies/invitation';
+import { removeMemberContract } from '@garaa/domain/companies/team';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { invokeCallable } from '../../src/api/core/callables';
+import {
+  createTestEmployer,
+  createTestMember,
+  createTestOwner,
+  readVacancy,
+} from '../helpers/companyFactories';
+import { createTestUser } from '../helpers/createTestUser';
+import { createTestVacancy } from '../helpers/jobFactories';
+import { renderApp } from '../helpers/renderApp';
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const fillField = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test("a student's search finds the vacancy that an employer posts through the form", async () => {
+  const { owner } = await createTestOwner();
+  await renderApp({ user: owner, link: 'console' });
+  await pressButton('Зар нэмэх');
+  await fillField('Албан тушаал', 'Зөөгч');
+  await fillField('Ажлын тухай', 'Захиалга авч, үйлчилнэ.');
+  await pressButton('Сараар');
+  await fillField('Доод дүн', '1,5 сая');
+  await pressButton('Нийтлэх');
+  await screen.findByText('Нээлттэй · 1');
+  screen.unmount();
+
+  await renderApp({ user: await createTestUser(), link: 'jobs' });
+  await fillField('Ажил, компани хайх', 'zuugch');
+
+  expect(await screen.findByLabelText('Зөөгч, Өглөө Кофе, 1,500,000₮ / сар')).toBeOnTheScreen();
+});
+
+test('a new employer creates a company and reaches its console', async () => {
+  await renderApp({ user: await createTestEmployer(), link: 'console' });
+  await pressButton('Компани бүртгэх');
+  await fillField('Компанийн нэр', '<b>&" {{name}}');
+  await fillField('Танилцуулга', 'Талх, нарийн боов.');
+  await pressButton('Дүүрэг');
+  fireEvent.press(await screen.findByText('Баянгол'));
+  await fillField('Хаяг', 'Ард Аюушийн өргөн чөлөө 5');
+  await pressButton('Бүртгэх');
+
+  expect(await screen.findByRole('heading', { name: '<b>&" {{name}}' })).toBeOnTheScreen();
+});
+
+test('an invitation link admits an employer to the console', async () => {
+  const { owner } = await createTestOwner();
+  const { code } = await invokeCallable(owner.firebase, createInvitationContract, null);
+  await renderApp({
+    user: await createTestEmployer(),
+    link: `console/join?code=${formatInvitationCode(code)}`,
+  });
+  await pressButton('Нэгдэх');
+
+  expect(await screen.findByText('2 гишүүн')).toBeOnTheScreen();
+});
+
+test("a removed member's console closes without a reload", async () => {
+  const { owner, company } = await createTestOwner();
+  const member = await createTestMember(company);
+  await renderApp({ user: member, link: 'console' });
+  await screen.findByText('2 гишүүн');
+
+  await act(() => invokeCallable(owner.firebase, removeMemberContract, { userId: member.id }));
+
+  expect(await screen.findByText('Ажилтнаа эндээс олоорой')).toBeOnTheScreen();
+});
+
+test('reopening a vacancy past its deadline asks for a new one', async () => {
+  const { owner, company } = await createTestOwner();
+  const vacancy = await createTestVacancy(company, { status: 'closed', deadline: '2020-01-31' });
+  await renderApp({ user: owner, link: 'console' });
+  fireEvent.press(await screen.findByRole('tab', { name: 'Хаагдсан · 1' }));
+  await pressButton('Бариста: үйлдлүүд');
+  await pressButton('Дахин нээх');
+  await screen.findByText('Эцсийн хугацаа нь дууссан (2020.01.31). Шинэ хугацаа сонгоно уу.');
+
+  await pressButton('Нээх');
+
+  await screen.findByText('Нээлттэй · 1');
+  expect((await readVacancy(vacancy.id)).deadlineEndsAt).toBeGreaterThan(Date.now());
+});
