@@ -8,6 +8,7 @@ export const companiesConsole = {
   noDeadline: 'хугацаагүй',
   applicantCount: '{{count}} анкет',
   newCount: '{{count}} шинэ',
+  expiredNotice: '{{count}} зарын хугацаа дууссан тул хайлтад гарахгүй. Сунгах эсвэл хаана уу.',
   closedByModerator: 'Редактор хаасан',
   menu: {
     label: '{{title}}: үйлдлүүд',

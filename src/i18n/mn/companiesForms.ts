@@ -22,7 +22,7 @@ export const locationFields = {
   addPin: 'Цэг тэмдэглэх',
   movePin: 'Цэгийг өөрчлөх',
   removePin: 'Цэгийг хасах',
-  pickerHelp: 'Байгаа газар дээрээ дарж тэмдэглэнэ үү.',
+  pickerHelp: 'Ажлын байрны байршил дээр дарж тэмдэглэнэ үү.',
   confirmPin: 'Энэ цэгийг сонгох',
   locate: 'Миний байршил',
   noMap:

@@ -24,6 +24,8 @@ export function VacancyFormScreen({ route }: RouteProps<'VacancyForm'>): ReactEl
   if (!companyId) return <ForbiddenScreen title={title} />;
   return (
     <VacancyFormLoader
+      // A link can change the parameters of the open screen.
+      key={`${vacancyId}:${sourceVacancyId}`}
       title={title}
       companyId={companyId}
       sourceId={vacancyId ?? sourceVacancyId}

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UpcomingInterviews } from '../../../components/applications/UpcomingInterviews';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { PaginatedList } from '../../../components/PaginatedList';
@@ -66,6 +67,13 @@ export function CompanyConsole({ companyId }: { companyId: string }): ReactEleme
       </Row>
       <UpcomingInterviews companyId={companyId} />
       <SegmentedControl options={statusOptions} value={status} onChange={setStatus} />
+      {status === 'open' && !!counts?.expired && (
+        <Banner
+          tone="amber"
+          icon="clock-alert-outline"
+          message={t('companies.console.expiredNotice', { count: counts.expired })}
+        />
+      )}
     </>
   );
 

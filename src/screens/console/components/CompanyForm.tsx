@@ -85,6 +85,7 @@ export function CompanyForm({ company }: { company: Company | null }): ReactElem
       hasUnsavedInput={form.dirty || logo !== null}
     >
       <AvatarField
+        isLogo
         name={name}
         mediaKey={logoKey}
         photo={logo}

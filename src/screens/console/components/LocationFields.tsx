@@ -4,6 +4,7 @@ import {
   districtCodeSchema,
   DISTRICTS,
   type CityCode,
+  type DistrictCode,
 } from '@garaa/domain/common/locations';
 import type { LocationInput } from '@garaa/domain/companies/locationInput';
 import { MAX_ADDRESS_LENGTH } from '@garaa/domain/jobs/vacancy';
@@ -31,6 +32,13 @@ export function LocationFields(): ReactElement {
     if (city !== location.city) setValue({ ...location, city, district: null, pin: null });
   }
 
+  // A pin left in the previous district would give students a wrong distance.
+  function changeDistrict(district: DistrictCode): void {
+    if (location.district && district !== location.district) {
+      setValue({ ...location, district, pin: null });
+    }
+  }
+
   return (
     <FormSection icon="map-marker-outline" title={t('companies.location.title')}>
       <FormSelectField
@@ -44,6 +52,7 @@ export function LocationFields(): ReactElement {
           name="location.district"
           label={t('companies.location.district')}
           options={DISTRICT_OPTIONS}
+          onChange={changeDistrict}
         />
       )}
       <FormTextField
