@@ -38,7 +38,7 @@ export const POSTS: SeedPost[] = [
   {
     id: 'latte-art',
     authorId: 'saraa',
-    ageHours: 1.2,
+    ageHours: 2.5,
     drawing: COFFEE,
     likeCount: 41,
     text: 'Манай шинэ бариста хоёрхон долоо хоногийн дараа ийм латте хийж сурлаа. Туршлагагүй гэж бүү санаа зов, бид заагаад өгнө.',

@@ -82,7 +82,7 @@ const useStyles = createStyles(({ radii, spacing }) => ({
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,
-    paddingHorizontal: spacing.xxs,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.card,
   },
 }));

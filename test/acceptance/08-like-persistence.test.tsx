@@ -1,0 +1,97 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { getDocFromServer, getDocsFromServer } from 'firebase/firestore';
+import { buildLikesQuery } from '../../functions/feed/references';
+import { fetchFeedPage } from '../../src/api/feed/feed';
+import { PostCard } from '../../src/components/feed/PostCard';
+import { createTestPost, readField } from '../helpers/communityFactories';
+import { createTestUser } from '../helpers/createTestUser';
+import { renderApp } from '../helpers/renderApp';
+import { waitUntil } from '../helpers/waitUntil';
+
+// These wrap the real implementations, to count renders and reads.
+jest.mock('../../src/components/feed/PostCard', () => ({
+  PostCard: jest.fn(jest.requireActual('../../src/components/feed/PostCard').PostCard),
+}));
+jest.mock('firebase/firestore', () => {
+  const sdk = jest.requireActual('firebase/firestore');
+  return {
+    ...sdk,
+    getDocFromServer: jest.fn(sdk.getDocFromServer),
+    getDocsFromServer: jest.fn(sdk.getDocsFromServer),
+  };
+});
+
+async function findLikeButton(post) {
+  const card = await screen.findByTestId(`post-card-${post.id}`);
+  return within(card).getByLabelText(/^Таалагдлаа/);
+}
+
+async function renderFeed() {
+  const user = await createTestUser();
+  await createTestPost(user.user);
+  const post = await createTestPost(user.user);
+  const app = await renderApp({ user });
+  return { app, post, likeButton: await findLikeButton(post) };
+}
+
+const waitForLikeCount = (post, expectedCount) =>
+  waitUntil(async () => expect(await readField(post, 'likeCount')).toBe(expectedCount));
+
+it('keeps the mark and the count of 1 after a restart', async () => {
+  const { app, post, likeButton } = await renderFeed();
+  fireEvent.press(likeButton);
+  await waitForLikeCount(post, 1);
+  await app.restartApp();
+  expect(await screen.findByRole('button', { name: 'Таалагдлаа: 1', selected: true })).toBeTruthy();
+});
+
+it('re-renders only the liked card', async () => {
+  const { post, likeButton } = await renderFeed();
+  jest.mocked(PostCard).mockClear();
+  fireEvent.press(likeButton);
+  await waitForLikeCount(post, 1);
+  const renderedIds = jest.mocked(PostCard).mock.calls.map(([props]) => props.post.id);
+  expect([...new Set(renderedIds)]).toEqual([post.id]);
+});
+
+it.each([
+  [10, 0],
+  [11, 1],
+])('stores the last of %i fast taps', async (tapCount, expectedCount) => {
+  const { post, likeButton } = await renderFeed();
+  for (let index = 0; index < tapCount; index += 1) {
+    fireEvent.press(likeButton);
+    await waitUntil(() =>
+      expect(likeButton).toHaveAccessibleName(`Таалагдлаа: ${(index + 1) % 2}`),
+    );
+  }
+  await waitUntil(async () => {
+    expect((await buildLikesQuery(post.id).get()).size).toBe(expectedCount);
+    expect(await readField(post, 'countedAt.likeCount')).toBeDefined();
+    expect(await readField(post, 'likeCount')).toBe(expectedCount);
+  });
+});
+
+it('reverts a refused like with a toast', async () => {
+  const { post, likeButton } = await renderFeed();
+  await post.delete();
+  fireEvent.press(likeButton);
+  await screen.findByText('Танд энэ үйлдлийг хийх эрх алга.');
+  await waitUntil(() => expect(likeButton).toHaveAccessibleName('Таалагдлаа: 0'));
+});
+
+it('reverts a like while offline', async () => {
+  const { app, likeButton } = await renderFeed();
+  act(() => app.connectivityMonitor.setOnline(false));
+  fireEvent.press(likeButton);
+  await screen.findByText('Интернэтгүй байна. Холбогдоод дахин оролдоно уу.');
+  await waitUntil(() => expect(likeButton).not.toBeSelected());
+});
+
+it('reads a full page with four queries and none for a row', async () => {
+  const { firebase, user } = await createTestUser();
+  await Promise.all(Array.from({ length: 20 }, () => createTestPost(user)));
+  const reads = [getDocsFromServer, getDocFromServer].map((read) => jest.mocked(read).mockClear());
+  const { items } = await fetchFeedPage(firebase, null);
+  expect([items.length, ...reads.map(({ mock }) => mock.calls.length)]).toEqual([20, 4, 0]);
+});
