@@ -7,7 +7,7 @@ export const CLUBS = {
     category: 'speaking',
     description:
       'Монгол, англи хэлээр мэтгэлцэж, олны өмнө итгэлтэй ярьж сурна. Бямба гараг бүрийн 18:00 цагт Төв номын санд уулздаг. Туршлага шаардахгүй.',
-    memberCount: 86,
+    memberCount: 12,
     memberIds: ['anu', 'temuulen', 'anar', 'zolboo'],
   },
   coders: {
@@ -15,7 +15,7 @@ export const CLUBS = {
     category: 'technology',
     description:
       'Хамтдаа төсөл хийж, бие биеийнхээ кодыг хянаж, техникийн ярилцлагад бэлддэг. Сар бүр нэг хакатон зохион байгуулна.',
-    memberCount: 124,
+    memberCount: 14,
     memberIds: ['temuulen', 'bilguun', 'ulzii'],
   },
   hiking: {
@@ -23,7 +23,7 @@ export const CLUBS = {
     category: 'outdoors',
     description:
       'Ням гараг бүр хотын ойролцоох уулсаар алхана. Шинэхэн алхагчдад зориулсан хөнгөн маршрут үргэлж бий.',
-    memberCount: 57,
+    memberCount: 6,
     memberIds: ['anu', 'khulan', 'ulzii'],
   },
   design: {
@@ -31,7 +31,7 @@ export const CLUBS = {
     category: 'art',
     description:
       'График дизайн, гэрэл зураг, чимэглэл сонирхдог оюутнууд бүтээлээ үзүүлж, портфолиодоо зөвлөгөө авдаг.',
-    memberCount: 43,
+    memberCount: 5,
     memberIds: ['anu', 'nomin'],
   },
   korean: {
@@ -39,7 +39,7 @@ export const CLUBS = {
     category: 'language',
     description:
       'Лхагва гараг бүр зөвхөн солонгосоор ярилцана. TOPIK-т бэлдэж буй хүмүүс хамт давтлага хийдэг.',
-    memberCount: 68,
+    memberCount: 8,
     memberIds: ['enkhjin', 'khulan'],
   },
   startups: {
@@ -47,7 +47,7 @@ export const CLUBS = {
     category: 'business',
     description:
       'Санаагаа танилцуулж, багаа бүрдүүлж, бизнес эрхлэгчдээс зөвлөгөө аваарай. Хоёр долоо хоног тутам уулзана.',
-    memberCount: 39,
+    memberCount: 4,
     memberIds: ['munkherdene', 'dulguun', 'saraa'],
   },
   volunteers: {
@@ -55,7 +55,7 @@ export const CLUBS = {
     category: 'volunteering',
     description:
       'Мод тарих, Туулын эрэг цэвэрлэх, хүүхдүүдэд хичээл давтуулах сайн дурын ажлыг хамтдаа хийдэг.',
-    memberCount: 72,
+    memberCount: 8,
     memberIds: ['tsetsegmaa', 'anar'],
   },
   basketball: {
@@ -63,7 +63,7 @@ export const CLUBS = {
     category: 'sport',
     description:
       'Мягмар, баасан гарагийн орой заал авч тоглодог. Бүх түвшний тоглогчдыг урьж байна.',
-    memberCount: 31,
+    memberCount: 3,
     memberIds: ['ulzii', 'munkherdene'],
   },
 } satisfies Record<string, Omit<Club, 'id'> & { memberIds: PersonId[] }>;

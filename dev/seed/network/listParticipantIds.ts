@@ -1,10 +1,10 @@
-/**
- * `namedIds`, padded to `totalCount` with ids that have no account. Each counted like or
- * membership needs a document, or the first recount would lower the count.
- */
+import { PEOPLE } from '../users/people';
+
+// The main student's likes and clubs are named one by one, and the new accounts have none.
+const EXCLUDED_IDS = ['anu', 'maral', 'ganbat'];
+
+/** `namedIds`, padded with other seeded people. Each counted like or member needs a document. */
 export function listParticipantIds(namedIds: readonly string[], totalCount: number): string[] {
-  return Array.from(
-    { length: totalCount },
-    (_, index) => namedIds[index] ?? `participant-${index}`,
-  );
+  const otherIds = Object.keys(PEOPLE).filter((id) => !EXCLUDED_IDS.includes(id));
+  return [...new Set([...namedIds, ...otherIds])].slice(0, totalCount);
 }

@@ -30,6 +30,7 @@ export const feed = {
   comment: {
     title: 'Сэтгэгдэл',
     field: 'Сэтгэгдэл бичих',
+    loadEarlier: 'Өмнөхийг харах',
     emptyTitle: 'Сэтгэгдэл алга',
     emptyMessage: 'Анхны сэтгэгдлийг та бичээрэй.',
     privateNotice: 'Сэтгэгдэлд таны нэр, зураг харагдана.',
