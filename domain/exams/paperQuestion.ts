@@ -2,21 +2,34 @@ import { z } from 'zod';
 
 import { createLineSchema, createTextSchema } from '../common/fields';
 
+export const MAX_OPTION_COUNT = 5;
+/** Of a question's tiles, accepted answers or checklist. */
+export const MAX_LIST_LENGTH = 10;
+
 export const optionSchema = createLineSchema(1, 400);
+
+export const lettersSchema = z
+  .string()
+  .trim()
+  .max(15)
+  .regex(/^[A-Za-z]+$/, 'letters_only');
 
 export function createOptionsSchema(maxCount: number): z.ZodArray<z.ZodString> {
   return z
     .array(optionSchema)
     .min(2)
     .max(maxCount)
-    .refine((options) => new Set(options).size === options.length, 'options must be distinct');
+    .refine((options) => new Set(options).size === options.length, {
+      message: 'duplicate_item',
+      params: { description: 'options must be distinct' },
+    });
 }
 
 const basePaperSchema = z.object({ prompt: createTextSchema(1, 3000) });
 
 export const choicePaperSchema = basePaperSchema.extend({
   type: z.literal('choice'),
-  options: createOptionsSchema(5),
+  options: createOptionsSchema(MAX_OPTION_COUNT),
 });
 
 /** Answered with one of the group's `matchingOptions`. */
@@ -36,10 +49,7 @@ export const numberPaperSchema = basePaperSchema.extend({ type: z.literal('numbe
 /** The student types the `missingLetterCount` letters that follow `prefix`. */
 export const wordCompletionPaperSchema = basePaperSchema.extend({
   type: z.literal('wordCompletion'),
-  prefix: z
-    .string()
-    .trim()
-    .regex(/^[A-Za-z]{1,15}$/),
+  prefix: lettersSchema,
   missingLetterCount: z.int().min(1).max(15),
 });
 
@@ -47,7 +57,7 @@ export const wordCompletionPaperSchema = basePaperSchema.extend({
 export const sentenceBuildingPaperSchema = basePaperSchema.extend({
   type: z.literal('sentenceBuilding'),
   prefix: createLineSchema(1, 100).optional(),
-  tiles: z.array(createLineSchema(1, 40)).min(3).max(10),
+  tiles: z.array(createLineSchema(1, 40)).min(3).max(MAX_LIST_LENGTH),
   suffix: createLineSchema(1, 100).optional(),
 });
 
@@ -75,6 +85,10 @@ export const paperQuestionSchema = z.discriminatedUnion('type', [
   writingPaperSchema,
   speakingPaperSchema,
 ]);
+
+export const questionTypeSchema = z.enum(
+  paperQuestionSchema.options.map(({ shape }) => shape.type.value),
+);
 
 export type PaperQuestion = z.infer<typeof paperQuestionSchema>;
 export type QuestionType = PaperQuestion['type'];

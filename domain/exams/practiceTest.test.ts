@@ -18,12 +18,12 @@ describe('practiceTestSchema', () => {
   it('rejects a matching answer that its group does not offer', () => {
     const question = { type: 'matching', prompt: 'Prompt', answer: 'c', explanation: 'Тайлбар' };
     const test = buildTest([{ matchingOptions: ['a', 'b'], questions: [question] }]);
-    expect(listIssueMessages(test)).toEqual(['answer must be one of matchingOptions']);
+    expect(listIssueMessages(test)).toEqual(['answer_not_in_choices']);
   });
 
   it('rejects a skill of another exam', () => {
     const test = buildTest([{ questions: [buildChoice('a')] }], 'math');
-    expect(listIssueMessages(test)).toEqual(['skill math is not part of exam ielts']);
+    expect(listIssueMessages(test)).toEqual(['skill_not_in_exam']);
   });
 });
 

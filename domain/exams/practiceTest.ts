@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createLineSchema, createTextSchema } from '../common/fields';
+import { sumMinutes } from './items';
 import { createOptionsSchema } from './paperQuestion';
 import { questionSchema } from './question';
 
@@ -25,8 +26,15 @@ export const SKILLS_BY_EXAM: Record<Exam, readonly Skill[]> = {
   sat: ['readingWriting', 'math'],
 };
 
+export const MAX_SECTION_COUNT = 8;
+export const MAX_GROUP_COUNT = 60;
+export const MAX_GROUP_QUESTION_COUNT = 30;
+export const MAX_MATCHING_OPTION_COUNT = 12;
+/** The longest lesson. */
+const MAX_TEST_MINUTES = 240;
+
 export const figureSchema = z.object({
-  svg: createTextSchema(1, 20_000).regex(/^<svg[\s>][\s\S]*<\/svg>$/),
+  svg: createTextSchema(1, 20_000).regex(/^<svg[\s>][\s\S]*<\/svg>$/, 'figure_invalid'),
   /** Read by screen readers in place of the drawing. */
   description: createTextSchema(1, 1000),
 });
@@ -39,14 +47,14 @@ export const groupMaterialSchema = z.object({
   passage: createTextSchema(1, 10_000).optional(),
   figure: figureSchema.optional(),
   audioKey: createLineSchema(1, 300).optional(),
-  matchingOptions: createOptionsSchema(12).optional(),
+  matchingOptions: createOptionsSchema(MAX_MATCHING_OPTION_COUNT).optional(),
 });
 
 export const questionGroupSchema = groupMaterialSchema
   .extend({
     /** Part of the key: shown only in the review. */
     transcript: createTextSchema(1, 10_000).optional(),
-    questions: z.array(questionSchema).min(1).max(30),
+    questions: z.array(questionSchema).min(1).max(MAX_GROUP_QUESTION_COUNT),
   })
   .superRefine(({ questions, matchingOptions = [] }, context) => {
     questions.forEach((question, index) => {
@@ -54,7 +62,8 @@ export const questionGroupSchema = groupMaterialSchema
         context.addIssue({
           code: 'custom',
           path: ['questions', index, 'answer'],
-          message: 'answer must be one of matchingOptions',
+          message: 'answer_not_in_choices',
+          params: { description: 'answer must be one of matchingOptions' },
         });
       }
     });
@@ -69,7 +78,7 @@ export const sectionDetailsSchema = z.object({
 });
 
 export const testSectionSchema = sectionDetailsSchema.extend({
-  groups: z.array(questionGroupSchema).min(1).max(60),
+  groups: z.array(questionGroupSchema).min(1).max(MAX_GROUP_COUNT),
 });
 
 /** A test as an editor writes it, answer keys included. */
@@ -77,7 +86,12 @@ export const practiceTestSchema = z
   .object({
     exam: z.enum(EXAMS),
     format: z.enum(TEST_FORMATS),
-    sections: z.array(testSectionSchema).min(1).max(8),
+    sections: z.array(testSectionSchema).min(1).max(MAX_SECTION_COUNT),
+  })
+  .refine(({ sections }) => sumMinutes(sections) <= MAX_TEST_MINUTES, {
+    path: ['sections'],
+    message: 'test_too_long',
+    params: { description: `sections must not exceed ${MAX_TEST_MINUTES} minutes in all` },
   })
   .superRefine(({ exam, sections }, context) => {
     sections.forEach(({ skill }, index) => {
@@ -85,7 +99,8 @@ export const practiceTestSchema = z
         context.addIssue({
           code: 'custom',
           path: ['sections', index, 'skill'],
-          message: `skill ${skill} is not part of exam ${exam}`,
+          message: 'skill_not_in_exam',
+          params: { description: `skill ${skill} is not part of exam ${exam}` },
         });
       }
     });

@@ -3,7 +3,9 @@ import { z } from 'zod';
 import { createLineSchema, createTextSchema } from '../common/fields';
 import {
   choicePaperSchema,
+  lettersSchema,
   matchingPaperSchema,
+  MAX_LIST_LENGTH,
   numberPaperSchema,
   optionSchema,
   sentenceBuildingPaperSchema,
@@ -21,7 +23,7 @@ const explanation = createTextSchema(1, 1500);
 
 const selfAssessmentFields = {
   modelAnswer: createTextSchema(1, 5000),
-  checklist: z.array(createLineSchema(1, 200)).min(1).max(10),
+  checklist: z.array(createLineSchema(1, 200)).min(1).max(MAX_LIST_LENGTH),
   explanation,
 };
 
@@ -29,17 +31,18 @@ const selfAssessmentFields = {
 const numberAnswerSchema = z
   .string()
   .trim()
-  .regex(/^-?(?=.{1,5}$)(\d+|\d*\.\d+|\d+\/[1-9]\d*)$/);
+  .regex(/^-?(?=.{1,5}$)(\d+|\d*\.\d+|\d+\/[1-9]\d*)$/, 'number_answer_invalid');
 
 function createAcceptedAnswersSchema(answerSchema: z.ZodString): z.ZodArray<z.ZodString> {
-  return z.array(answerSchema).min(1).max(10);
+  return z.array(answerSchema).min(1).max(MAX_LIST_LENGTH);
 }
 
 const choiceQuestionSchema = choicePaperSchema
   .extend({ answer: optionSchema, explanation })
   .refine(({ options, answer }) => options.includes(answer), {
     path: ['answer'],
-    error: 'answer must be one of options',
+    message: 'answer_not_in_choices',
+    params: { description: 'answer must be one of options' },
   });
 
 const textQuestionSchema = textPaperSchema
@@ -47,16 +50,17 @@ const textQuestionSchema = textPaperSchema
   .refine(
     ({ acceptedAnswers, wordLimit }) =>
       acceptedAnswers.every((answer) => countWords(answer) <= wordLimit),
-    { path: ['acceptedAnswers'], error: 'acceptedAnswers must not exceed wordLimit' },
+    {
+      path: ['acceptedAnswers'],
+      message: 'answer_over_word_limit',
+      params: { description: 'acceptedAnswers must not exceed wordLimit' },
+    },
   );
 
 /** `answer` holds the missing letters only. */
 const wordCompletionQuestionSchema = wordCompletionPaperSchema
   .extend({
-    answer: z
-      .string()
-      .trim()
-      .regex(/^[A-Za-z]{1,15}$/),
+    answer: lettersSchema,
     explanation,
   })
   .refine(({ answer, missingLetterCount }) => answer.length === missingLetterCount, {
@@ -70,7 +74,11 @@ const sentenceBuildingQuestionSchema = sentenceBuildingPaperSchema
   .refine(
     ({ acceptedAnswers, tiles }) =>
       acceptedAnswers.every((answer) => canBuildSentence(answer, tiles)),
-    { path: ['acceptedAnswers'], error: 'acceptedAnswers must be sequences of tiles' },
+    {
+      path: ['acceptedAnswers'],
+      message: 'answer_not_from_tiles',
+      params: { description: 'acceptedAnswers must be sequences of tiles' },
+    },
   );
 
 /** One numbered item with its key. Writing and speaking are self-assessed; the rest score 1 point. */

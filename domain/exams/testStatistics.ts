@@ -1,3 +1,4 @@
+import { countItems } from './items';
 import type { PracticeTest } from './practiceTest';
 import type { Question } from './question';
 
@@ -9,7 +10,7 @@ export function listQuestions(test: PracticeTest): Question[] {
 
 /** Counts writing and speaking tasks as well as scored questions. */
 export function countQuestions(test: PracticeTest): number {
-  return listQuestions(test).length;
+  return countItems(test.sections);
 }
 
 /** The share (0 to 1) of four-option questions whose answer is at the most common index. */

@@ -3,18 +3,31 @@ import { paperSchema } from '@garaa/domain/exams/paper';
 import { practiceTestSchema, type PracticeTest } from '@garaa/domain/exams/practiceTest';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { firestore } from '../core/admin';
-import { deleteDocuments, requireDocument } from '../core/documents';
+import { findDocument, requireDocument } from '../core/documents';
 import { hashToId } from '../core/hash';
 
 // Leaves room for field names and overhead within Firestore's 1 MiB document limit.
 const MAX_TEST_BYTES = 800_000;
 
-export function getPaperReference(lessonId: string): DocumentReference {
+function getPaperReference(lessonId: string): DocumentReference {
   return firestore.doc(`testPapers/${lessonId}`);
 }
 
 function getVersionReference(lessonId: string, version: string): DocumentReference {
   return getPaperReference(lessonId).collection('versions').doc(version);
+}
+
+/** The version that new attempts use, or null if the lesson has no test. */
+export async function findCurrentVersion(
+  lessonId: string,
+  transaction?: Transaction,
+): Promise<string | null> {
+  const paper = await findDocument(
+    getPaperReference(lessonId),
+    paperSchema.pick({ version: true }),
+    transaction,
+  );
+  return paper?.version ?? null;
 }
 
 /** One version of a test with its answer keys. */
@@ -45,13 +58,5 @@ export function writePracticeTest(
 export function storePracticeTest(lessonId: string, test: PracticeTest): Promise<string> {
   return firestore.runTransaction(async (transaction) =>
     writePracticeTest(transaction, lessonId, test),
-  );
-}
-
-/** Removes the paper, every version and every attempt of a deleted lesson. */
-export async function deletePracticeTest(lessonId: string): Promise<void> {
-  await firestore.recursiveDelete(getPaperReference(lessonId));
-  await deleteDocuments(
-    firestore.collectionGroup('testAttempts').where('lessonId', '==', lessonId),
   );
 }

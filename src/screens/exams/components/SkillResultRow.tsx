@@ -1,0 +1,56 @@
+import type { SkillResult } from '@garaa/domain/exams/attempt';
+import { formatEstimate } from '@garaa/domain/exams/estimates';
+import type { Exam } from '@garaa/domain/exams/practiceTest';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
+import { Column } from '../../../components/Column';
+import { IconTile } from '../../../components/IconTile';
+import { Row } from '../../../components/Row';
+import { joinFacts } from '../../../i18n/examText';
+import { ChangeTag } from './ChangeTag';
+import { SKILL_STYLES } from './skillStyles';
+import { TallyBar } from './TallyBar';
+
+export function SkillResultRow({
+  exam,
+  result,
+}: {
+  exam: Exam;
+  result: SkillResult;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { skill, estimate, correctCount, questionCount, selfAssessedCount, sections } = result;
+  return (
+    <Column gap="md" paddingY="md">
+      <Row gap="md" align="flex-start">
+        <IconTile {...SKILL_STYLES[skill]} />
+        <Column flex gap="xxs">
+          <AppText variant="bodyStrong">{t(`exams.skills.${skill}`)}</AppText>
+          <AppText variant="footnote" color="secondary">
+            {joinFacts(
+              questionCount > 0 &&
+                t('exams.result.correct', { count: correctCount, total: questionCount }),
+              selfAssessedCount > 0 && t('exams.result.selfAssessed', { count: selfAssessedCount }),
+            )}
+          </AppText>
+          <ChangeTag result={result} />
+        </Column>
+        {estimate && (
+          <Column gap="none" align="flex-end">
+            <AppText variant="heading" color="primary">
+              {formatEstimate(exam, estimate)}
+            </AppText>
+            <AppText variant="caption" color="secondary">
+              {t('exams.result.estimateShort')}
+            </AppText>
+          </Column>
+        )}
+      </Row>
+      {sections.length > 1 &&
+        sections.map((tally, index) => (
+          <TallyBar key={index} label={t('exams.module', { number: index + 1 })} tally={tally} />
+        ))}
+    </Column>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FieldLabelProps } from '../../../components/form/FieldFrame';
+import { FormListField } from '../../../components/form/FormListField';
+import { FormTextField } from '../../../components/form/FormTextField';
+
+interface LinesFieldProps extends FieldLabelProps {
+  name: string;
+  itemLabel: string;
+  maxCount: number;
+}
+
+/** A list of one-line texts. */
+export function LinesField(props: LinesFieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormListField
+      {...props}
+      isCompact
+      addLabel={t('exams.form.addRow', { label: props.itemLabel })}
+      createItem={() => ''}
+      renderItem={(itemName, _index, rowLabel) => (
+        <FormTextField
+          name={itemName}
+          label={rowLabel}
+          placeholder={rowLabel}
+          isLabelHidden
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
+    />
+  );
+}
