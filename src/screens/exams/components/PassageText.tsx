@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { z } from 'zod';
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Column';
 import { createStyles } from '../../../theme/createStyles';

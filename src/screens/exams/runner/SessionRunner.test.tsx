@@ -120,7 +120,7 @@ describe('the question grid', () => {
     press('Асуултууд, 1 / 3');
     press('Хэсгийг дуусгах');
     expect(screen.getByText(/^2 асуултад хариулаагүй байна/)).toBeOnTheScreen();
-    await answerDialog('Дуусгах');
+    await act(() => answerDialog('Дуусгах'));
     expect(await screen.findByText('Хэсэг 2 / 2')).toBeOnTheScreen();
   });
 });
