@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../context/CurrentUserContext';
 import { useUnreadChatCount } from '../queries/chats/useUnreadChatCount';
+import { useSubmitFinishedTests } from '../queries/exams/submissions';
 import { usePrefetchVacancyIndex } from '../queries/jobs/vacancyIndex';
 import { useLessonCacheEviction } from '../queries/learning/useLessonCacheEviction';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
@@ -26,6 +27,7 @@ export function MainTabs(): ReactElement {
   const { role } = useCurrentUser();
   const unreadChatCount = useUnreadChatCount();
   usePushMessages();
+  useSubmitFinishedTests();
   usePrefetchVacancyIndex();
   useLessonCacheEviction();
 
