@@ -1,6 +1,8 @@
+import { AppError } from '@garaa/domain/common/errors';
 import { createInvitationContract, formatInvitationCode } from '@garaa/domain/companies/invitation';
 import { removeMemberContract } from '@garaa/domain/companies/team';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { requireCompany } from '../../functions/companies/membership';
 import { invokeCallable } from '../../src/api/core/callables';
 import {
   createTestEmployer,
@@ -45,6 +47,49 @@ test('a new employer creates a company and reaches its console', async () => {
   await pressButton('Бүртгэх');
 
   expect(await screen.findByRole('heading', { name: '<b>&" {{name}}' })).toBeOnTheScreen();
+});
+
+test('a failed logo upload keeps the form, and a retry saves the logo', async () => {
+  const { owner, company } = await createTestOwner();
+  const { mediaStore } = await renderApp({ user: owner, link: 'console/company' });
+  await pressButton('Зураг оруулах');
+  await screen.findByText('Зураг солих');
+  mediaStore.uploadError = new AppError('upload_failed', 'Simulated failure');
+  await pressButton('Хадгалах');
+  await screen.findByText('Файлыг илгээж чадсангүй. Дахин оролдоно уу.');
+
+  mediaStore.uploadError = null;
+  await pressButton('Хадгалах');
+
+  await screen.findByText('Хадгаллаа');
+  expect([...mediaStore.files.keys()]).toEqual([(await requireCompany(company.id)).logoKey]);
+});
+
+test("a tap on the map moves a vacancy's pin", async () => {
+  const { owner, company } = await createTestOwner();
+  const vacancy = await createTestVacancy(company, { lat: null, lng: null });
+  await renderApp({ user: owner, link: `console/vacancy?vacancyId=${vacancy.id}` });
+  await pressButton('Цэг тэмдэглэх');
+  fireEvent(await screen.findByTestId('vacancy-map'), 'mapPress', { lat: 47.92, lng: 106.93 });
+  await pressButton('Энэ цэгийг сонгох');
+  await pressButton('Хадгалах');
+
+  await screen.findByText('Хадгаллаа');
+  expect(await readVacancy(vacancy.id)).toMatchObject({ lat: 47.92, lng: 106.93 });
+});
+
+test('publishing a duplicate from its preview adds a vacancy and keeps the original', async () => {
+  const { owner, company } = await createTestOwner();
+  await createTestVacancy(company, { status: 'closed' });
+  await renderApp({ user: owner, link: 'console' });
+  fireEvent.press(await screen.findByRole('tab', { name: 'Хаагдсан · 1' }));
+  await pressButton('Бариста: үйлдлүүд');
+  await pressButton('Хуулж шинэ зар үүсгэх');
+  await pressButton('Урьдчилан харах');
+  await pressButton('Нийтлэх');
+
+  expect(await screen.findByText('Нээлттэй · 1')).toBeOnTheScreen();
+  expect(screen.getByText('Хаагдсан · 1')).toBeOnTheScreen();
 });
 
 test('an invitation link admits an employer to the console', async () => {

@@ -7,10 +7,10 @@ import {
 import type { Vacancy } from '@garaa/domain/jobs/vacancy';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createId } from '../../api/core/ids';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import type { RouteProps } from '../../navigation/types';
 import { useCompanyQuery } from '../../queries/companies/companies';
+import { useNewId } from '../../queries/core/useNewId';
 import { useVacancyQuery } from '../../queries/jobs/vacancies';
 import { ForbiddenScreen } from './components/ForbiddenScreen';
 import { FormLoader } from './components/FormLoader';
@@ -51,8 +51,7 @@ function VacancyFormLoader({
   const user = useCurrentUser();
   const companyQuery = useCompanyQuery(companyId);
   const sourceQuery = useVacancyQuery(sourceId);
-  // One id for the life of the screen, so that a retried save makes one vacancy.
-  const [newVacancyId] = useState(createId);
+  const newVacancyId = useNewId();
   const [openedAtMs] = useState(Date.now);
 
   function renderForm(company: Company, source?: Vacancy): ReactElement {

@@ -11,7 +11,6 @@ import type { LocalPhoto } from '@garaa/domain/media/media';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createId } from '../../../api/core/ids';
 import { Banner } from '../../../components/Banner';
 import { FormChipsField } from '../../../components/form/FormChipsField';
 import { FormScreen } from '../../../components/form/FormScreen';
@@ -20,15 +19,16 @@ import { useZodForm } from '../../../components/form/useZodForm';
 import { showToast } from '../../../components/toast';
 import { useCurrentUser } from '../../../context/CurrentUserContext';
 import { useSaveCompanyMutation } from '../../../queries/companies/companies';
+import { useNewId } from '../../../queries/core/useNewId';
 import { useMediaUpload } from '../../../queries/media/useMediaUpload';
 import { AvatarField } from '../../profile/components/AvatarField';
 import { LocationFields } from './LocationFields';
 
 const SIZE_OPTIONS = sizeRangeSchema.options.map((value) => ({ value, label: value }));
 
-function createBlankValues(city: CityCode): CompanyInput {
+function createBlankValues(companyId: string, city: CityCode): CompanyInput {
   return {
-    companyId: createId(),
+    companyId,
     name: '',
     description: '',
     sizeRange: '1-10',
@@ -56,12 +56,12 @@ export function CompanyForm({ company }: { company: Company | null }): ReactElem
   const { city } = useCurrentUser();
   const saveCompany = useSaveCompanyMutation();
   const { uploadFile, progress } = useMediaUpload('logo');
-  const [initialValues] = useState(() => (company ? toValues(company) : createBlankValues(city)));
+  const newCompanyId = useNewId();
   const [logo, setLogo] = useState<LocalPhoto | null>(null);
 
   const form = useZodForm({
     schema: companyInputSchema,
-    initialValues,
+    initialValues: company ? toValues(company) : createBlankValues(newCompanyId, city),
     async onSubmit(input) {
       const logoKey = logo ? await uploadFile(logo) : input.logoKey;
       await saveCompany.mutateAsync({ ...input, logoKey });

@@ -14,6 +14,7 @@ import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
 import { joinFacts } from '../../../i18n/vacancyText';
 import { spacing } from '../../../theme/metrics';
+import { useNowMs } from '../../network/components/useNowMs';
 
 interface ManagedVacancyCardProps {
   vacancy: ManagedVacancy;
@@ -29,9 +30,10 @@ export function ManagedVacancyCard({
   onMenuPress,
 }: ManagedVacancyCardProps): ReactElement {
   const { t } = useTranslation();
+  const nowMs = useNowMs();
   const navigation = useNavigation();
   const { id, title, type, deadline, status } = vacancy;
-  const isExpired = status === 'open' && !isVacancyOpen(vacancy, Date.now());
+  const isExpired = status === 'open' && !isVacancyOpen(vacancy, nowMs);
   const deadlineText = deadline
     ? t('companies.console.until', { day: formatDay(deadline) })
     : t('companies.console.noDeadline');

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../../components/ActionSheet';
+import { useNowMs } from '../../network/components/useNowMs';
 
 interface VacancyMenuProps {
   vacancy: ManagedVacancy;
@@ -12,6 +13,7 @@ interface VacancyMenuProps {
 
 export function VacancyMenu({ vacancy, onClose }: VacancyMenuProps): ReactElement {
   const { t } = useTranslation();
+  const nowMs = useNowMs();
   const navigation = useNavigation();
   const { id: vacancyId, status } = vacancy;
   const isEditable = !vacancy.isClosedByModerator;
@@ -37,7 +39,7 @@ export function VacancyMenu({ vacancy, onClose }: VacancyMenuProps): ReactElemen
           onPress: () => navigation.navigate('VacancyForm', { sourceVacancyId: vacancyId }),
         },
         isEditable &&
-          !isVacancyOpen(vacancy, Date.now()) && {
+          !isVacancyOpen(vacancy, nowMs) && {
             label: t(`companies.console.menu.${status === 'open' ? 'extend' : 'reopen'}`),
             icon: 'restore',
             onPress: () => navigation.navigate('ReopenVacancy', { vacancyId }),
