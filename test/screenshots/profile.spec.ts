@@ -14,7 +14,7 @@ function selectTab(page: Page, name: string) {
 }
 
 async function searchPeople(page: Page, text: string, expectedText: string) {
-  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill(text);
+  await page.getByPlaceholder('Хүн, клуб, компани хайх').fill(text);
   await page.getByText('Шинээр нэгдсэн оюутнууд').waitFor({ state: 'hidden' });
   await page.getByText(expectedText).waitFor();
 }

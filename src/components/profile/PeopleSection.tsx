@@ -32,7 +32,9 @@ export function PeopleSection({ searchText }: { searchText: string }): ReactElem
       items={people}
       header={header}
       keyExtractor={({ id }) => id}
-      renderItem={(user) => <PersonRow person={user} subtitle={getUserSubtitle(user)} />}
+      renderItem={(user) => (
+        <PersonRow person={user} subtitle={user.headline ?? getUserSubtitle(user)} />
+      )}
       empty={
         <EmptyState
           icon={isSearching ? 'account-search-outline' : 'account-group-outline'}
