@@ -103,3 +103,22 @@ test('an alert created from an exact search ignores similar spellings', () => {
   const vacancy = buildVacancy({ title: 'Масс' });
   expect(matchesVacancy(vacancy, filters, CONTEXT, search(filters).matchLevel)).toBe(false);
 });
+
+describe('a query that folds to the start of Улаанбаатар', () => {
+  const cityIndex = buildVacancyIndex([
+    buildVacancy({ id: 'first', title: 'Бариста', district: 'MN1119' }),
+    buildVacancy({ id: 'second', title: 'Зөөгч', district: 'MN1122' }),
+    buildVacancy({ id: 'third', title: 'Уулын инженер', district: 'MN1119' }),
+  ]);
+
+  test('уул finds only the vacancies with that word', () => {
+    expect(listTitles(search({ query: 'уул' }, { by: 'newest' }, cityIndex))).toEqual([
+      'Зөөгч',
+      'Уулын инженер',
+    ]);
+  });
+
+  test('улаа finds the whole city', () => {
+    expect(search({ query: 'улаа' }, { by: 'newest' }, cityIndex).vacancies).toHaveLength(3);
+  });
+});

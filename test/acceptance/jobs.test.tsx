@@ -1,0 +1,125 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getUserReference } from '../../functions/users/users';
+import { createTestUser } from '../helpers/createTestUser';
+import { buildCompany, createTestVacancy } from '../helpers/jobFactories';
+import { listCardIds, typeQuery } from '../helpers/jobScreens';
+import { renderApp } from '../helpers/renderApp';
+import { waitUntil } from '../helpers/waitUntil';
+
+beforeAll(async () => {
+  const company = buildCompany();
+  await createTestVacancy(company, { id: 'closed', title: 'Касс', status: 'closed' });
+  await createTestVacancy(company, { id: 'expired', deadline: '2020-01-01' });
+  await createTestVacancy(company, {
+    id: 'waiter',
+    title: 'Зөөгч',
+    district: 'MN1110',
+    weekdays: ['sat'],
+  });
+  await createTestVacancy(company, { id: 'barista', title: 'Бариста' });
+});
+
+async function renderJobs(services = {}) {
+  const user = await createTestUser();
+  const app = await renderApp({ user, link: 'jobs', services });
+  await screen.findByText('2 ажлын байр');
+  return { app, user };
+}
+
+const pressLabel = async (label) => fireEvent.press(await screen.findByLabelText(label));
+
+it('finds a vacancy as the query is typed in Latin letters', async () => {
+  await renderJobs();
+  typeQuery('zuu');
+  expect(listCardIds()).toEqual(['waiter']);
+});
+
+it('offers a submitted query again', async () => {
+  await renderJobs();
+  typeQuery('zuugch');
+  fireEvent(screen.getByLabelText('Ажил, компани хайх'), 'submitEditing');
+  typeQuery('');
+  await pressLabel('Сүүлд хайсан: zuugch');
+  expect(listCardIds()).toEqual(['waiter']);
+});
+
+it('counts the results of a filter in the sheet', async () => {
+  await renderJobs();
+  await pressLabel('Шүүлтүүр');
+  await pressLabel('Байршил');
+  await pressLabel('Баянзүрх');
+  expect(screen.getByText('1 ажил харах')).toBeOnTheScreen();
+});
+
+it('offers to remove the filter that hides every match', async () => {
+  await renderJobs();
+  typeQuery('бариста');
+  await pressLabel('Дадлага');
+  await pressLabel('Энэ нөхцөлийг хасах');
+  expect(listCardIds()).toEqual(['barista']);
+});
+
+it('asks for free time once, and then filters by it', async () => {
+  await renderJobs();
+  for (const label of ['Шүүлтүүр', 'Хуваарь', 'Чөлөөт цагт таарах', 'Бямба, Орой', 'Хадгалах'])
+    await pressLabel(label);
+  await waitFor(() => expect(listCardIds()).toEqual(['waiter']));
+});
+
+it('shows the card of a pressed map pin', async () => {
+  await renderJobs();
+  await pressLabel('Газрын зургаар харах');
+  fireEvent.press(screen.getByTestId('map-pin-waiter'));
+  expect(listCardIds()).toEqual(['waiter']);
+});
+
+it('explains a missing map and returns to the list', async () => {
+  await renderJobs({ VacancyMap: null });
+  await pressLabel('Газрын зургаар харах');
+  expect(screen.getByText('Газрын зураг боломжгүй')).toBeOnTheScreen();
+  await pressLabel('Жагсаалт руу буцах');
+  expect(listCardIds()).toEqual(['barista', 'waiter']);
+});
+
+it('lists a saved vacancy after a restart', async () => {
+  const { app, user } = await renderJobs();
+  await pressLabel('Зөөгч: хадгалах');
+  await waitUntil(
+    async () =>
+      (await getUserReference(user.id).collection('savedVacancies').doc('waiter').get()).exists,
+  );
+  await app.restartApp({ link: 'saved-jobs' });
+  await waitFor(() => expect(listCardIds()).toEqual(['waiter']));
+});
+
+it('reverts a save that fails', async () => {
+  const { app } = await renderJobs();
+  act(() => app.connectivityMonitor.setOnline(false));
+  await pressLabel('Зөөгч: хадгалах');
+  await screen.findByText('Интернэтгүй байна. Холбогдоод дахин оролдоно уу.');
+  expect(await screen.findByLabelText('Зөөгч: хадгалах')).toBeOnTheScreen();
+});
+
+it('marks a saved vacancy that has closed', async () => {
+  const user = await createTestUser();
+  await getUserReference(user.id)
+    .collection('savedVacancies')
+    .doc('closed')
+    .set({ savedAt: new Date() });
+  await renderApp({ user, link: 'saved-jobs' });
+  expect(await screen.findByText('Хаагдсан')).toBeOnTheScreen();
+});
+
+it('shares a vacancy with its deep link', async () => {
+  const app = await renderApp({ user: await createTestUser(), link: 'jobs/barista' });
+  await pressLabel('Бусад үйлдэл');
+  await pressLabel('Хуваалцах');
+  expect(app.systemActions.sharedTexts).toEqual([
+    'Бариста · Өглөө Кофе\n9,000–11,000₮ / цаг\ngaraa://jobs/barista',
+  ]);
+});
+
+it('explains a link with a malformed vacancy id', async () => {
+  await renderApp({ user: await createTestUser(), link: 'jobs/a%2Fb' });
+  expect(await screen.findByText('Ажлын байр олдсонгүй')).toBeOnTheScreen();
+});

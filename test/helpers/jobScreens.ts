@@ -1,0 +1,19 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+const CARD_ID_PREFIX = 'vacancy-card-';
+
+/** The ids of the visible vacancy cards, from the top. */
+export function listCardIds(): string[] {
+  return screen
+    .queryAllByTestId(new RegExp(`^${CARD_ID_PREFIX}`))
+    .map((card) => card.props.testID.slice(CARD_ID_PREFIX.length));
+}
+
+export async function selectSort(label: string): Promise<void> {
+  fireEvent.press(await screen.findByLabelText(/^Эрэмбэлэх: /));
+  fireEvent.press(await screen.findByRole('radio', { name: label }));
+}
+
+export function typeQuery(query: string): void {
+  fireEvent.changeText(screen.getByLabelText('Ажил, компани хайх'), query);
+}
