@@ -17,7 +17,7 @@ async function subscribeToInternships() {
   const user = await createTestUser();
   const pushService = createFirestorePushService(user.firebase);
   const app = await renderApp({ user, link: 'jobs', services: { pushService } });
-  fireEvent.press(await screen.findByRole('button', { name: 'Дадлага' }));
+  fireEvent.press(await screen.findByLabelText('Дадлага'));
   fireEvent.press(screen.getByLabelText('Ажлын мэдэгдэл'));
   fireEvent.press(await screen.findByLabelText('Ажлын мэдэгдэл үүсгэх'));
   await screen.findByText('Шинэ зар хүлээж байна');

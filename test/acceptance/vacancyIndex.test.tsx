@@ -70,7 +70,7 @@ it('reads nothing for a search, a filter or a sort', async () => {
   const { change } = await renderWithIndex(2);
   mockReadCollections.length = 0;
   typeQuery('зөөгч');
-  fireEvent.press(screen.getByRole('button', { name: 'Цагийн ажил' }));
+  fireEvent.press(screen.getByLabelText('Цагийн ажил'));
   await selectSort('Өндөр цалинтай');
   expect(listCardIds()).toEqual([change.id]);
   expect(countReads()).toEqual({ shardCount: 0, vacancyCount: 0 });

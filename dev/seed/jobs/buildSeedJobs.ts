@@ -28,6 +28,8 @@ const FIXED_VARIATIONS: Record<string, Variation> = {
   'ugluu-coffee-marketing-intern': { id: 'marketing-intern', ageMs: 9 * DAY_MS, deadlineDays: 14 },
   'ugluu-coffee-shift-lead': { id: 'shift-lead', ageMs: 2 * HOUR_MS },
   'ugluu-coffee-cashier': { id: 'cashier-closed', ageMs: 25 * DAY_MS, status: 'closed' },
+  'altan-tavag-waiter': { ageMs: 10 * MINUTE_MS, deadlineDays: 12 },
+  'tal-soft-analyst-intern': { ageMs: 30 * MINUTE_MS, deadlineDays: 25 },
   'tal-soft-frontend-intern': { id: 'frontend-intern', ageMs: 5 * DAY_MS, deadlineDays: 18 },
   'khangai-logistics-assistant-accountant': { id: 'assistant-accountant', ageMs: 12 * DAY_MS },
   'saran-cinema-cleaner': { ageMs: 20 * DAY_MS, status: 'closed' },

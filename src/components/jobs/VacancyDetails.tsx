@@ -3,21 +3,16 @@ import { CITIES, DISTRICTS } from '@garaa/domain/common/locations';
 import { getCoordinates, type Vacancy } from '@garaa/domain/jobs/vacancy';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useServices } from '../../context/ServicesContext';
 import { joinFacts } from '../../i18n/vacancyText';
-import { radii } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Column } from '../Column';
+import { PinMap } from '../companies/PinMap';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Row } from '../Row';
 import { VacancyFacts } from './VacancyFacts';
 import { VacancyHeading } from './VacancyHeading';
-
-const MAP_HEIGHT = 150;
-const MAP_ZOOM = 14;
 
 interface VacancyDetailsProps {
   vacancy: Vacancy;
@@ -71,23 +66,11 @@ export function VacancyDetails({
 
 function WorkplaceCard({ vacancy, action }: { vacancy: Vacancy; action: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const { VacancyMap } = useServices();
-  const { id, address, city, district, contactName } = vacancy;
-  const coordinates = getCoordinates(vacancy);
+  const { address, city, district, contactName } = vacancy;
   const area = joinFacts([CITIES[city].name, district && DISTRICTS[district].name]);
   return (
     <Card title={t('jobs.detail.workplace')}>
-      {VacancyMap && coordinates && (
-        <View style={{ height: MAP_HEIGHT, borderRadius: radii.control, overflow: 'hidden' }}>
-          <VacancyMap
-            accessibilityLabel={t('jobs.detail.map')}
-            center={coordinates}
-            zoom={MAP_ZOOM}
-            pins={[{ id, ...coordinates }]}
-            isInteractive={false}
-          />
-        </View>
-      )}
+      <PinMap pin={getCoordinates(vacancy)} accessibilityLabel={t('jobs.detail.map')} />
       <Column gap="none">
         <ListRow icon="map-marker-outline" title={area} subtitle={address} numberOfLines={8} />
         {!!contactName && (

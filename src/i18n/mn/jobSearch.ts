@@ -8,7 +8,7 @@ export const jobSearch = {
   clearRecent: 'Сүүлд хайсныг цэвэрлэх',
   sort: 'Эрэмбэлэх',
   sortLabel: 'Эрэмбэлэх: {{sort}}',
-  sorts: { newest: 'Шинэ нь эхэнд', nearest: 'Хамгийн ойр', salary: 'Өндөр цалинтай' },
+  sorts: { newest: 'Шинэ зар', nearest: 'Хамгийн ойр', salary: 'Өндөр цалинтай' },
   location: {
     pending: 'Байршлыг тань тогтоож байна…',
     denied: 'Байршил хаалттай тул зайг хотын төвөөс тооцлоо.',
@@ -49,7 +49,7 @@ export const jobSearch = {
     backToList: 'Жагсаалт руу буцах',
     showList: 'Жагсаалтаар харах',
     selectionCount: 'Энэ хаягт {{count}} ажлын байр',
-    withoutPinCount: 'Байршил заагаагүй {{count}} зар жагсаалтад бий',
+    withoutPinCount: '{{count}} зар байршлаа заагаагүй',
     unavailableTitle: 'Газрын зураг боломжгүй',
     unavailableMessage:
       'Аппын энэ хувилбарт газрын зургийн үйлчилгээг тохируулаагүй байна. Ойр ажлаа жагсаалтаас «Хамгийн ойр» эрэмбээр олоорой.',

@@ -4,7 +4,6 @@ import type { SortName } from '@garaa/domain/jobs/sortVacancies';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { Screen } from '../../components/Screen';
-import { useHeaderCollapse } from '../../components/useHeaderCollapse';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useServices } from '../../context/ServicesContext';
 import type { TabRouteProps } from '../../navigation/types';
@@ -28,7 +27,7 @@ export function JobsScreen({ navigation, route }: TabRouteProps<'Jobs'>): ReactE
   const [isMapVisible, setIsMapVisible] = useState(false);
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
   const searchFieldRef = useRef<TextInput>(null);
-  const { isCollapsed, onScroll } = useHeaderCollapse();
+  const [isListScrolled, setIsListScrolled] = useState(false);
   const { addQuery } = useRecentSearches();
 
   const { coordinates, requestPosition } = useDevicePosition();
@@ -41,6 +40,7 @@ export function JobsScreen({ navigation, route }: TabRouteProps<'Jobs'>): ReactE
 
   const changeSort = useStableCallback((nextSortName: SortName) => {
     setSortName(nextSortName);
+    setIsMapVisible(false);
     if (nextSortName === 'nearest') requestPosition();
   });
 
@@ -78,7 +78,7 @@ export function JobsScreen({ navigation, route }: TabRouteProps<'Jobs'>): ReactE
       header={
         <JobsHeader
           searchFieldRef={searchFieldRef}
-          isCollapsed={isCollapsed && !isMapVisible}
+          isCollapsed={isMapVisible || isListScrolled}
           filters={filters}
           onChange={setFilters}
           onSubmit={() => addQuery(filters.query)}
@@ -102,7 +102,7 @@ export function JobsScreen({ navigation, route }: TabRouteProps<'Jobs'>): ReactE
           controls={controls}
           cardProps={cardProps}
           onFiltersChange={setFilters}
-          onScroll={onScroll}
+          onScrolledChange={setIsListScrolled}
         />
       )}
       {isFilterSheetVisible && (

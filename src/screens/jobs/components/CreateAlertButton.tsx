@@ -22,7 +22,7 @@ export function useCreateAlert(filters: VacancyFilters): {
 interface CreateAlertButtonProps {
   filters: VacancyFilters;
   label: string;
-  variant: 'primary' | 'secondary' | 'tonal';
+  variant: 'primary' | 'secondary';
 }
 
 export function CreateAlertButton({

@@ -17,7 +17,7 @@ import { CreateAlertButton } from './CreateAlertButton';
 import { LocationPane, SalaryPane, SchedulePane, TypePane } from './FilterPanes';
 import type { FilterProps } from './filterProps';
 
-const HEIGHT_PERCENT = 78;
+const HEIGHT_PERCENT = 84;
 const PANE_NAMES = ['type', 'location', 'salary', 'schedule'] as const;
 type PaneName = (typeof PANE_NAMES)[number];
 

@@ -45,6 +45,7 @@ export function NoResults({ filters, onChange }: FilterProps): ReactElement {
       };
   return (
     <EmptyState
+      isCompact
       icon="briefcase-search-outline"
       title={t('jobs.search.noMatches.title')}
       {...help}

@@ -8,7 +8,7 @@ import { Banner } from '../../../components/Banner';
 import { Column } from '../../../components/Column';
 import { VacancyCard } from '../../../components/jobs/VacancyCard';
 import { PaginatedList } from '../../../components/PaginatedList';
-import type { ScrollHandler } from '../../../components/useHeaderCollapse';
+import { useHeaderCollapse } from '../../../components/useHeaderCollapse';
 import { spacing } from '../../../theme/metrics';
 import { CreateAlertButton } from './CreateAlertButton';
 import { LocationBanner } from './LocationBanner';
@@ -18,7 +18,7 @@ import type { ResultProps } from './resultProps';
 interface ResultListProps extends ResultProps {
   sortName: SortName;
   onFiltersChange: (filters: VacancyFilters) => void;
-  onScroll: ScrollHandler;
+  onScrolledChange: (isScrolled: boolean) => void;
 }
 
 export function ResultList({
@@ -28,11 +28,15 @@ export function ResultList({
   controls,
   cardProps,
   onFiltersChange,
-  onScroll,
+  onScrolledChange,
 }: ResultListProps): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<VacancySummary>>(null);
   const { vacancies = [], matchLevel = 'exact' } = search.data ?? {};
+
+  const { isCollapsed, onScroll } = useHeaderCollapse();
+
+  useEffect(() => onScrolledChange(isCollapsed), [isCollapsed, onScrolledChange]);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -65,7 +69,7 @@ export function ResultList({
           <CreateAlertButton
             filters={filters}
             label={t('jobs.search.noMatches.createAlert')}
-            variant="tonal"
+            variant="secondary"
           />
         )
       }

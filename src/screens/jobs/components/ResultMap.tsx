@@ -56,7 +56,7 @@ export function ResultMap({
       {VacancyMap ? (
         <QueryContent query={search} skeleton={<Skeleton height={SKELETON_HEIGHT} />}>
           {({ vacancies }) => (
-            <PinMap VacancyMap={VacancyMap} vacancies={vacancies} {...mapProps} />
+            <VacancyPinMap VacancyMap={VacancyMap} vacancies={vacancies} {...mapProps} />
           )}
         </QueryContent>
       ) : (
@@ -74,12 +74,17 @@ export function ResultMap({
   );
 }
 
-interface PinMapProps extends Pick<ResultProps, 'filters' | 'cardProps'> {
+interface VacancyPinMapProps extends Pick<ResultProps, 'filters' | 'cardProps'> {
   VacancyMap: ComponentType<VacancyMapProps>;
   vacancies: VacancySummary[];
 }
 
-function PinMap({ VacancyMap, vacancies, filters, cardProps }: PinMapProps): ReactElement {
+function VacancyPinMap({
+  VacancyMap,
+  vacancies,
+  filters,
+  cardProps,
+}: VacancyPinMapProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { city } = useCurrentUser();
