@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '../../../components/ErrorState';
-import { Screen } from '../../../components/Screen';
-import { ScrollContent } from '../../../components/ScrollContent';
 import { useCurrentUser } from '../../../context/CurrentUserContext';
+import { ForbiddenScreen } from '../../console/components/ForbiddenScreen';
 import { QueryScreen, type QueryScreenProps } from './QueryScreen';
 
 /** A `QueryScreen` for a vacancy or an application that only its company's members may manage. */
@@ -12,11 +10,5 @@ export function MemberScreen<Data extends { companyId: string }>(
   const { companyId } = useCurrentUser();
   const { data } = props.query;
   if (!data || data.companyId === companyId) return <QueryScreen {...props} />;
-  return (
-    <Screen title={props.title}>
-      <ScrollContent>
-        <ErrorState code="forbidden" />
-      </ScrollContent>
-    </Screen>
-  );
+  return <ForbiddenScreen title={props.title} />;
 }
