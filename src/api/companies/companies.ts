@@ -18,14 +18,15 @@ export async function fetchCompany(
   return fetchDocument(doc(firestore, 'companies', companyId), companySchema);
 }
 
-/** The companies whose name matches `text`, newest first. A blank `text` lists them all. */
+/** The companies whose name matches `text`, oldest first. A blank `text` lists them all. */
 export async function searchCompanies(
   { firestore }: FirebaseHandles,
   text: string,
   cursor: PageCursor | null,
 ): Promise<Page<Company>> {
   const companies = collection(firestore, 'companies');
-  const options = { orderField: 'createdAt', cursor };
+  // Registering a company must not be a way to the top of the list.
+  const options = { orderField: 'createdAt', direction: 'asc', cursor } as const;
   const page = await (text === ''
     ? fetchPage(companies, companySchema, options)
     : fetchNameMatches(companies, companySchema, {

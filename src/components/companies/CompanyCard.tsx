@@ -1,19 +1,16 @@
-import { getLocationName } from '@garaa/domain/common/locations';
 import type { Company } from '@garaa/domain/companies/company';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { formatCompanyFacts } from '../../i18n/companyText';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Column } from '../Column';
 import { CompanyLogo } from '../CompanyLogo';
 import { Icon } from '../Icon';
-import { IconLabel } from '../IconLabel';
 import { Row } from '../Row';
 import { VerifiedMark } from '../VerifiedMark';
 
 export function CompanyCard({ company }: { company: Company }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Card
@@ -29,16 +26,9 @@ export function CompanyCard({ company }: { company: Company }): ReactElement {
             </AppText>
             {company.isVerified && <VerifiedMark />}
           </Row>
-          <Row wrap>
-            <IconLabel
-              icon="map-marker-outline"
-              label={getLocationName(company.city, company.district)}
-            />
-            <IconLabel
-              icon="account-group-outline"
-              label={t('companies.employeeCount', { range: company.sizeRange })}
-            />
-          </Row>
+          <AppText variant="footnote" color="secondary">
+            {formatCompanyFacts(company)}
+          </AppText>
         </Column>
         <Icon name="chevron-right" />
       </Row>

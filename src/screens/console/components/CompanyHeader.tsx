@@ -1,4 +1,3 @@
-import { getLocationName } from '@garaa/domain/common/locations';
 import type { Company } from '@garaa/domain/companies/company';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -13,7 +12,7 @@ import { Tag } from '../../../components/Tag';
 import { showErrorToast } from '../../../components/toast';
 import { useCurrentUser } from '../../../context/CurrentUserContext';
 import { useServices } from '../../../context/ServicesContext';
-import { joinFacts } from '../../../i18n/vacancyText';
+import { formatCompanyFacts } from '../../../i18n/companyText';
 import { buildDeepLink } from '../../../navigation/links';
 
 function CompanyActions({ company }: { company: Company }): ReactElement {
@@ -62,10 +61,7 @@ export function CompanyHeader({ company }: { company: Company | undefined }): Re
             {name}
           </AppText>
           <AppText variant="footnote" color="onPrimary">
-            {joinFacts([
-              getLocationName(company.city, company.district),
-              t('companies.employeeCount', { range: company.sizeRange }),
-            ])}
+            {formatCompanyFacts(company)}
           </AppText>
           <Tag
             tone="onGradient"
