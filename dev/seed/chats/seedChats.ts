@@ -1,5 +1,5 @@
 import type { Message } from '@garaa/domain/chats/message';
-import { MINUTE_MS } from '@garaa/domain/common/dates';
+import { DAY_MS, getDay, MINUTE_MS, toTimeMs } from '@garaa/domain/common/dates';
 import { Timestamp } from 'firebase-admin/firestore';
 import { getReceiptReference } from '../../../functions/chats/conversations';
 import { refreshConversation } from '../../../functions/chats/refreshConversation';
@@ -13,6 +13,12 @@ import {
 } from './sampleConversations';
 import { writeConversation, writeMessages } from './writeConversation';
 
+/** Messages are dated back from this time, so that none is sent in the night. */
+function getLatestDaytimeMs(nowMs: number): number {
+  const isEarly = nowMs < toTimeMs(getDay(nowMs), '10:00');
+  return Math.min(nowMs, toTimeMs(getDay(isEarly ? nowMs - DAY_MS : nowMs), '14:38'));
+}
+
 async function buildMessage(
   [senderId, ageMinutes, text]: SampleMessage,
   index: number,
@@ -24,7 +30,7 @@ async function buildMessage(
     text,
     photoKey: isPhoto ? await seedPhoto(senderId, 'chat', SAMPLE_PHOTO_SVG) : null,
     photoAspectRatio: isPhoto ? SAMPLE_PHOTO_ASPECT_RATIO : null,
-    sentAt: Date.now() - ageMinutes * MINUTE_MS,
+    sentAt: getLatestDaytimeMs(Date.now()) - ageMinutes * MINUTE_MS,
   };
 }
 

@@ -10,8 +10,6 @@ import { firestore } from '../../../functions/core/admin';
 import { requireDocument } from '../../../functions/core/documents';
 import { getUserReference } from '../../../functions/users/users';
 
-const BATCH_SIZE = 500;
-
 /** Writes an empty conversation of two existing users, and resolves with its id. */
 export async function writeConversation(
   [creatorId, peerId]: [string, string],
@@ -27,12 +25,10 @@ export async function writeConversation(
 }
 
 export async function writeMessages(conversationId: string, messages: Message[]): Promise<void> {
-  for (let start = 0; start < messages.length; start += BATCH_SIZE) {
-    const batch = firestore.batch();
-    for (const { id, sentAt, ...fields } of messages.slice(start, start + BATCH_SIZE)) {
-      const reference = getMessageCollection(conversationId).doc(id);
-      batch.set(reference, { ...fields, sentAt: Timestamp.fromMillis(sentAt) });
-    }
-    await batch.commit();
+  const batch = firestore.batch();
+  for (const { id, sentAt, ...fields } of messages) {
+    const reference = getMessageCollection(conversationId).doc(id);
+    batch.set(reference, { ...fields, sentAt: Timestamp.fromMillis(sentAt) });
   }
+  await batch.commit();
 }

@@ -34,6 +34,7 @@ export function MessageRow({ item, peerName, onOpenMenu }: MessageRowProps): Rea
   const isPhoto = text === null;
   const time = formatTime(item.sentAt);
   const statusLabel = status && t(`chats.status.${status}`);
+  const openMenu = (): void => onOpenMenu(item);
   const bubbleMetaColor = isFailed ? 'red' : 'secondary';
   const metaColor = isFilled || isPhoto ? 'onPrimary' : bubbleMetaColor;
 
@@ -53,8 +54,8 @@ export function MessageRow({ item, peerName, onOpenMenu }: MessageRowProps): Rea
           statusLabel,
         ])}
         accessibilityActions={[{ name: 'longpress', label: t('chats.message.actions') }]}
-        onAccessibilityAction={() => onOpenMenu(item)}
-        onLongPress={() => onOpenMenu(item)}
+        onAccessibilityAction={openMenu}
+        onLongPress={openMenu}
         onPress={() => photoKey && navigation.navigate('PhotoViewer', { mediaKey: photoKey })}
         style={[
           styles.bubble,
@@ -63,7 +64,11 @@ export function MessageRow({ item, peerName, onOpenMenu }: MessageRowProps): Rea
           isPhoto && styles.photo,
         ]}
       >
-        {isPhoto ? <MessagePhoto item={item} /> : <MessageText text={text} isFilled={isFilled} />}
+        {isPhoto ? (
+          <MessagePhoto item={item} />
+        ) : (
+          <MessageText text={text} isFilled={isFilled} onLongPress={openMenu} />
+        )}
         <Row gap="xs" justify="flex-end" style={isPhoto && styles.photoMeta}>
           <AppText variant="micro" weight="regular" color={metaColor}>
             {status === 'sending' || isFailed ? statusLabel : time}

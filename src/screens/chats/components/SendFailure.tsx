@@ -34,7 +34,7 @@ export function SendFailure({ messageId, errorCode }: SendFailureProps): ReactEl
       <AppText role="alert" variant="caption" color="red" align="right">
         {t(`errors.${errorCode}`)}
       </AppText>
-      <Row wrap justify="flex-end">
+      <Row wrap gap="xl" justify="flex-end">
         <Button
           variant="text"
           size="small"
