@@ -16,6 +16,7 @@ import { Divider } from '../Divider';
 import { IconLabel } from '../IconLabel';
 import { Row } from '../Row';
 import { Tag } from '../Tag';
+import { useNowMs } from '../useNowMs';
 import { VerifiedMark } from '../VerifiedMark';
 import { SaveVacancyButton } from './SaveVacancyButton';
 import { VacancyTypeTag } from './VacancyTypeTag';
@@ -57,8 +58,9 @@ export function VacancyCardPreview({ vacancy }: { vacancy: VacancySummary }): Re
 
 function CardContent({ vacancy, origin }: VacancyCardProps): ReactElement {
   const { t } = useTranslation();
+  const nowMs = useNowMs();
   const { company, shifts } = vacancy;
-  const isOpen = isVacancyOpen(vacancy, Date.now());
+  const isOpen = isVacancyOpen(vacancy, nowMs);
   const salaryRange = formatSalaryRange(vacancy);
   const location = joinFacts([
     getLocationName(vacancy.city, vacancy.district),

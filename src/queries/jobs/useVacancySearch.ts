@@ -1,17 +1,16 @@
-import { MINUTE_MS } from '@garaa/domain/common/dates';
 import type { Coordinates } from '@garaa/domain/common/geo';
 import type { FilterContext, VacancyFilters } from '@garaa/domain/jobs/filters';
 import { searchVacancies, type SearchResult } from '@garaa/domain/jobs/searchVacancies';
 import type { SortName } from '@garaa/domain/jobs/sortVacancies';
 import { useMemo } from 'react';
 import type { QueryState } from '../../components/queryState';
+import { useNowMs } from '../../components/useNowMs';
 import { useAccountQuery } from '../users/account';
 import { useVacancyIndexQuery } from './vacancyIndex';
 
 export function useFilterContext(): FilterContext {
   const availability = useAccountQuery().data?.availability ?? null;
-  // Deadlines end on a whole minute, so a finer time would only repeat searches.
-  const nowMs = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+  const nowMs = useNowMs();
   return useMemo(() => ({ nowMs, availability }), [nowMs, availability]);
 }
 

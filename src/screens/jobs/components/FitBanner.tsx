@@ -4,18 +4,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
+import { useNowMs } from '../../../components/useNowMs';
 import { useCurrentUser } from '../../../context/CurrentUserContext';
 import { useAccountQuery } from '../../../queries/users/account';
 
 /** Whether an open vacancy's schedule fits a student's free time. */
 export function FitBanner({ vacancy }: { vacancy: VacancySummary }): ReactElement | null {
   const { t } = useTranslation();
+  const nowMs = useNowMs();
   const navigation = useNavigation();
   const { role } = useCurrentUser();
   const { data: account } = useAccountQuery();
   const hasSchedule = vacancy.weekdays.length > 0 && vacancy.shifts.length > 0;
-  if (role !== 'student' || !account || !hasSchedule || !isVacancyOpen(vacancy, Date.now()))
-    return null;
+  if (role !== 'student' || !account || !hasSchedule || !isVacancyOpen(vacancy, nowMs)) return null;
 
   const openAvailability = (): void => navigation.navigate('Availability');
   if (!account.availability) {

@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApplyButton } from '../../../components/applications/ApplyButton';
 import { Button } from '../../../components/Button';
+import { useNowMs } from '../../../components/useNowMs';
 import { useCurrentUser } from '../../../context/CurrentUserContext';
 
 export function JobDetailActions({ vacancy }: { vacancy: Vacancy }): ReactElement {
   const { t } = useTranslation();
+  const nowMs = useNowMs();
   const navigation = useNavigation();
   const { role, companyId } = useCurrentUser();
   const vacancyId = vacancy.id;
@@ -30,7 +32,7 @@ export function JobDetailActions({ vacancy }: { vacancy: Vacancy }): ReactElemen
         icon="chat-outline"
         label={t('jobs.detail.message')}
         accessibilityLabel={t('jobs.detail.messageLabel')}
-        isDisabled={!isVacancyOpen(vacancy, Date.now())}
+        isDisabled={!isVacancyOpen(vacancy, nowMs)}
         onPress={() =>
           navigation.navigate('Conversation', { userId: vacancy.contactUserId, vacancyId })
         }

@@ -6,15 +6,17 @@ import { StageTag } from '../../../components/applications/StageTag';
 import { Banner } from '../../../components/Banner';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { useNowMs } from '../../../components/useNowMs';
 import { useLatestApplication } from '../../../queries/applications/ownApplications';
 
 /** Says when the vacancy takes no applications, and where the user's own application stands. */
 export function VacancyStatus({ vacancy }: { vacancy: VacancySummary }): ReactElement {
   const { t } = useTranslation();
+  const nowMs = useNowMs();
   const { data: application } = useLatestApplication(vacancy.id);
   return (
     <>
-      {!isVacancyOpen(vacancy, Date.now()) && (
+      {!isVacancyOpen(vacancy, nowMs) && (
         <Banner
           tone="amber"
           icon="lock-outline"
