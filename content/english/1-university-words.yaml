@@ -72,4 +72,4 @@ content:
       reading: /ˈɡrædʒueɪt/
       meaning: сургууль төгсөх
       example: Most students graduate in June.
-      exampleTranslation: Ихэнх оюутан зургаадугаар сард төгсдөг.
+      exampleTranslation: Ихэнх оюутан зургадугаар сард төгсдөг.

@@ -1,5 +1,5 @@
 kind: vocabulary
-title: Ажлын зар, CV-ний үгс
+title: Ажлын зар, CV-гийн үгс
 durationMinutes: 8
 content:
   words:
@@ -17,7 +17,7 @@ content:
       reading: /ˈɪntɜːnʃɪp/
       meaning: дадлага
       example: She did a summer internship at a bank.
-      exampleTranslation: Тэр зун банканд дадлага хийсэн.
+      exampleTranslation: Тэр зуны амралтаараа банканд дадлага хийсэн.
     - word: part-time
       reading: /ˌpɑːt ˈtaɪm/
       meaning: цагийн, хагас цагийн
@@ -62,7 +62,7 @@ content:
       reading: /streŋθ/
       meaning: давуу тал
       example: My main strength is that I learn quickly.
-      exampleTranslation: Миний гол давуу тал бол хурдан сурдаг.
+      exampleTranslation: Хурдан сурдаг нь миний гол давуу тал.
     - word: reliable
       reading: /rɪˈlaɪəbl/
       meaning: найдвартай

@@ -83,7 +83,7 @@ content:
       choices:
         - Өдөр бүр
         - Багийн хурлын үеэр
-        - Эхний долоо хоногт
+        - Зөвхөн эхний долоо хоногт
         - Харилцагч дээр очихдоо
       answer: Харилцагч дээр очихдоо
       explanation: «Only when we visit a client». Оффист «you don't have to» буюу албагүй.

@@ -54,8 +54,8 @@ content:
     - prompt: Даргаасаа тусламж хүсэх хамгийн эелдэг хэлбэр аль нь вэ?
       choices:
         - Could you help me, please?
-        - Help me now.
-        - You must help me.
+        - Help me with this right now.
+        - You must help me with this.
         - You should help me.
       answer: Could you help me, please?
       explanation: Could you…? нь хүсэлт. Бусад нь тушаал, шаардлага, зөвлөгөө болно.
@@ -64,7 +64,7 @@ content:
         - mustn't
         - don't have to
         - have to
-        - can't
+        - aren't allowed to
       answer: don't have to
       explanation: Optional нь «сайн дурын» гэсэн үг. Ирэх албагүй ч ирж болно.
     - prompt: You ___ smoke here. It is against the law.

@@ -219,5 +219,4 @@ content:
                 - a pipeline made the nets unnecessary.
               answer: local people were not prepared for running it.
               explanation: >-
-                “The real weakness” нь оршин суугчдыг засвар, санхүүд бэлтгээгүй явдал. Хоолойг
-                зөвхөн хүсэж байсан, бариагүй.
+                “The real weakness” нь оршин суугчдыг засвар, санхүүд бэлтгээгүй явдал. Хоолой татахыг шаардсан ч татсан гэж эхэд хэлээгүй.

@@ -355,7 +355,7 @@ content:
                 - digging clay.
               answer: digging clay.
               explanation: >-
-                “A brick company dug clay here right up until the reserve was created” гэсэн. Хонь
+                “A brick company dug clay here, right up until the reserve was created” гэсэн. Хонь
                 түүнээс өмнө бэлчдэг байсан, хогийн цэгийн төлөвлөгөө хэрэгжээгүй.
             - type: choice
               prompt: Most of the reserve’s income now comes from
@@ -365,8 +365,8 @@ content:
                 - sales in the café.
               answer: membership fees.
               explanation: >-
-                “Well over half comes from the yearly payments of our members” гэсэн нь
-                гишүүнчлэлийн хураамж. Хотын тэтгэлэг урьд нь гол орлого байсан.
+                “Well over half of our money comes from the yearly payments of our members” гэсэн нь
+                гишүүнчлэлийн хураамж. Орон нутгийн захиргааны санхүүжилт урьд нь гол орлого байсан.
             - type: choice
               prompt: What surprised the staff this year?
               options:
@@ -385,7 +385,7 @@ content:
                 - eat beside the paths.
               answer: feed the birds.
               explanation: >-
-                “Please don’t share it with the ducks and swans” гэсэн. Нохойг хөтөлж явж, хоолоо
+                “Please don’t share it with the ducks and swans” гэсэн. Нохойгоо дагуулж, хоолоо
                 хаана ч идэж болно.
             - type: choice
               prompt: What must visitors do if they want to join the evening walk?
@@ -417,7 +417,7 @@ content:
               prompt: The Dragonfly Pond
               answer: It lends equipment to visitors.
               explanation: >-
-                “You can borrow nets and magnifying glasses” гэсэн. Хүүхдэд зориулаагүй, бүх
+                “You can borrow nets and magnifying glasses” гэсэн. Зөвхөн хүүхдэд биш, бүх
                 насныханд нээлттэй.
             - type: matching
               prompt: Willow Island
@@ -1108,14 +1108,13 @@ content:
               prompt: Paragraph E
               answer: Questioning a common belief about safety
               explanation: >-
-                Гэрэл их байх тусам аюулгүй гэдэг итгэлийг “the evidence is less straightforward”
+                Гэрэл их байх тусам аюулгүй гэдэг үзэлд “the evidence is less straightforward”
                 гэж эргэлзсэн.
             - type: matching
               prompt: Paragraph F
               answer: Simple measures with immediate results
               explanation: >-
-                Хаалт, цаг тохируулагч зэрэг энгийн аргыг нэрлээд бохирдол “ends the moment” гэрлийг
-                унтраахад гэж дүгнэсэн.
+                Хаалт, цаг тохируулагч зэрэг энгийн аргыг нэрлээд, гэрлийг унтраамагц бохирдол арилдаг (“ends the moment”) гэж дүгнэсэн.
             - type: text
               prompt: Young turtles normally find the sea by moving towards the brightest ______.
               wordLimit: 2
@@ -1335,7 +1334,7 @@ content:
               prompt: The butchers in the competition made better estimates than the farmers.
               answer: notGiven
               explanation: >-
-                Махчид, фермерүүд оролцсоныг дурдсан боловч хэн нь илүү оновчтой байсныг
+                Махны худалдаачид, фермерүүд оролцсоныг дурдсан боловч хэн нь илүү оновчтой байсныг
                 харьцуулаагүй.
             - type: trueFalseNotGiven
               prompt: >-
@@ -1375,13 +1374,13 @@ content:
               prompt: A meeting at which the senior person speaks first
               answer: wastes the variety of opinion that is available.
               explanation: >-
-                Ахлах нь эхэлж ярьвал “a dozen independent judgements are reduced to one” гэж олон
+                Ахлах нь эхэлж яривал “a dozen independent judgements are reduced to one” гэж олон
                 янзын санал алдагддагийг хэлсэн.
     - skill: writing
       title: Бичих
       minutes: 60
       instructions: >-
-        Эхний даалгаварт 20 минутад 150-аас доошгүй, хоёр дахьд 40 минутад 250-аас доошгүй үг бичнэ.
+        Эхний даалгаварт 20 минутад 150-аас доошгүй, хоёр дахь даалгаварт 40 минутад 250-аас доошгүй үг бичнэ.
         Дууссаны дараа жишиг хариулттай харьцуулж өөрийгөө үнэлээрэй.
       groups:
         - title: Task 1
@@ -1470,7 +1469,7 @@ content:
                 - Графикт байхгүй шалтгаан, хувийн санал нэмээгүй
                 - 150-аас доошгүй үгтэй
               explanation: >-
-                Тоймд машин тэргүүлсэн хэвээр ч галт тэрэг, дугуй өссөнийг заавал дурд. 52%-аас 34%
+                Тоймд машин тэргүүлсэн хэвээр ч галт тэрэг, дугуй өссөнийг заавал дурд. 52%-иас 34%
                 болсныг “18 percentage points” гэнэ, 18% гэвэл өөр утгатай.
         - title: Task 2
           instructions: Spend about 40 minutes on this task. Write at least 250 words.
@@ -1530,7 +1529,7 @@ content:
                 - Нийлмэл өгүүлбэр, сэдвийн үгсийг зөв хэрэглэсэн
                 - 250-аас доошгүй үгтэй
               explanation: >-
-                “Discuss both views and give your own opinion” гурван зүйл шаардана. Жишиг эссэ тал
+                “Discuss both views and give your own opinion” гурван зүйл шаардана. Жишиг эсээ тал
                 бүрд нэг догол мөр зориулж, дараа нь аль үндэслэл яагаад давуу болохыг хэлсэн.
     - skill: speaking
       title: Ярих
@@ -1577,7 +1576,7 @@ content:
                 miss our blue skies.
               checklist:
                 - Асуулт бүрд шууд хариулж, шалтгаан эсвэл жишээ нэмсэн
-                - Асуултын цагтай тохирсон цаг хэрэглэсэн
+                - Үйл үгийн цагийг асуулттай нь тохируулсан
                 - Цээжилсэн мэт бус, энгийн ярианы өнгөөр хэлсэн
               explanation: >-
                 Нэг үгээр бүү хариул. “Has it changed” гэхэд used to, “Would you like” гэхэд I’d

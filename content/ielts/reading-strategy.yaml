@@ -52,7 +52,7 @@ content:
       explanation: Хэдэн жилд барихаар төлөвлөснийг хэлээгүй тул харьцуулах боломжгүй.
     - prompt: “Few residents objected” гэдэгтэй аль нь ижил утгатай вэ?
       choices:
-        - Many people complained.
+        - A lot of local people complained.
         - Nobody was consulted.
         - There was little opposition.
       answer: There was little opposition.

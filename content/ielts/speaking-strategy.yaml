@@ -36,7 +36,7 @@ content:
       choices:
         - Yes, I do like reading. I like it very much.
         - Yes, especially crime novels, as they help me relax.
-        - Reading is a vital aspect of modern society.
+        - Reading is a vital aspect of life in our modern society.
       answer: Yes, especially crime novels, as they help me relax.
       explanation: >-
         Шууд хариулаад төрөл, шалтгаанаа нэмсэн. Бусад нь давталт эсвэл цээжилсэн мэт ерөнхий үг.

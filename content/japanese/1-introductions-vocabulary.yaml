@@ -42,7 +42,7 @@ content:
       reading: намаэ
       meaning: нэр
       example: いぬの なまえは バンハルです。
-      exampleTranslation: Нохойны нэр Банхар.
+      exampleTranslation: Нохойн нэр Банхар.
     - word: がくせい
       reading: гакүсээ
       meaning: оюутан

@@ -51,8 +51,8 @@ content:
     - word: 働きます
       reading: はたらきます · хатаракимас
       meaning: ажиллах
-      example: あねは ぎんこうで 働きます。
-      exampleTranslation: Эгч банкинд ажиллана.
+      example: あねは あしたも ぎんこうで 働きます。
+      exampleTranslation: Эгч маргааш ч бас банканд ажиллана.
     - word: 今日
       reading: きょう · кёо
       meaning: өнөөдөр

@@ -74,7 +74,7 @@ content:
               answer: belies
               explanation: >-
                 Шүлэг энгийн харагддаг нь цаана нь байгаа их хөдөлмөрийг далдалж, буруу сэтгэгдэл төрүүлнэ.
-                Belie яг энэ утгатай. Advertise (ил зарлах) бол уншигчид андуурахгүй байх байсан.
+                Belie яг энэ утгатай. Advertise (ил зарлах) нь эсрэг утгатай.
         - passage: |-
             The following text is from a short story. Saraa has just returned to her childhood home.
 
@@ -256,7 +256,7 @@ content:
                 - expect trees near springs to have the most variable rings.
               answer: favor trees that grow far from any constant source of water.
               explanation: >-
-                Булгийн дэргэдэх мод бороо орсон эсэхээс үл хамааран устай тул цагираг нь хур тунадасыг тусгахгүй.
+                Булгийн дэргэдэх мод бороо орсон эсэхээс үл хамааран устай тул цагираг нь хур тунадсыг тусгахгүй.
                 Иймээс байнгын уснаас хол модыг сонгоно.
         - passage: >-
             A historian studying a medieval port found that most surviving records of business partnerships
@@ -961,7 +961,7 @@ content:
                 - In May, audiences will have a chance to hear Temuulen Bold give a khöömii concert.
               answer: Khöömii is a Mongolian singing style in which one voice produces two pitches at once.
               explanation: >-
-                Огт мэдэхгүй хүнд эхлээд юу болохыг нь тодорхойлно. Нэг хоолойгоор хоёр өнгө гаргадаг монгол
+                Огт мэдэхгүй хүнд эхлээд юу болохыг нь тодорхойлно. Нэг хоолойгоор өндөр, нам хоёр авиаг зэрэг гаргадаг монгол
                 дуулах арга гэсэн өгүүлбэр л тодорхойлолт өгч байна.
         - passage: |-
             While researching a topic, a student has taken the following notes:

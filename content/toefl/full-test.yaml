@@ -83,7 +83,7 @@ content:
               prefix: wh
               missingLetterCount: 3
               answer: ile
-              explanation: While нь өргөн ба нарийн цагирагийг эсрэгцүүлж байна.
+              explanation: While нь өргөн ба нарийн цагиргийг эсрэгцүүлж байна.
         - title: 'Complete the Words: Early money'
           instructions: Fill in the missing letters in the paragraph.
           passage: >-
@@ -500,7 +500,7 @@ content:
                 - It developed outside formal lessons.
                 - It was first used by the parents.
               answer: It developed outside formal lessons.
-              explanation: Багш нар уруул уншихыг зааж байхад систем “on buses and playgrounds” үүссэн.
+              explanation: Багш нар уруулын хөдөлгөөнөөр ойлгохыг зааж байхад систем “on buses and playgrounds” үүссэн.
             - type: choice
               prompt: The word “discrete” in the passage is closest in meaning to
               options:
@@ -1418,7 +1418,7 @@ content:
                 - Why critics admired the Impressionists
                 - Why oil paint replaced other materials
               answer: How an invention influenced painting
-              explanation: “Take the paint tube” гээд будгийн тюбик уран зурагт хэрхэн нөлөөлснийг ярьсан.
+              explanation: “Take the paint tube” гээд будгийн шахдаг сав уран зурагт хэрхэн нөлөөлснийг ярьсан.
             - type: choice
               prompt: What was the problem with the older paint containers?
               options:
@@ -1451,8 +1451,8 @@ content:
       title: Бичих
       minutes: 23
       instructions: >-
-        Эхлээд 6 орчим минутад 10 өгүүлбэр бүтээнэ. Дараа нь 7 минутад имэйл, 10 минутад
-        хэлэлцүүлгийн хариу бичнэ. Имэйл, хэлэлцүүлгээ жишиг хариулттай харьцуулж өөрөө үнэлээрэй.
+        Эхлээд 6 орчим минутад 10 өгүүлбэр бүтээнэ. Дараа нь 7 минутад и-мэйл, 10 минутад
+        хэлэлцүүлгийн хариу бичнэ. И-мэйл, хэлэлцүүлгээ жишиг хариулттай харьцуулж өөрөө үнэлээрэй.
       groups:
         - title: Build a Sentence
           instructions: >-
@@ -1648,7 +1648,7 @@ content:
                 - Тодорхой, эелдэг хүсэлт тавьсан
                 - Мэндчилгээ, төгсгөл, өнгө аяс нь хүлээн авагчид тохирсон
               explanation: >-
-                Гурван санаа бүрд нэг богино догол мөр зориул. Дахин үйлчлүүлэх тул буруутгахын
+                Гурван санаа тус бүрд нэг богино догол мөр зориул. Дахин үйлчлүүлэх тул буруутгахын
                 оронд “would it be possible to” гэж хүс.
         - title: Write for an Academic Discussion
           instructions: You have 10 minutes. An effective response contains at least 100 words.
@@ -1885,7 +1885,7 @@ content:
                 - 45 секундийг бараг бүтэн ашиглаж, жигд ярьсан
               explanation: >-
                 Асуулт хоёр хэсэгтэй. Хэвшсэн үйлийг одоо цагаар хэлээд, хэзээ өөр байдгийг нэмбэл
-                хариулт баяжина.
+                хариулт баяжна.
         - title: Take an Interview
           instructions: >-
             You have agreed to take part in a research interview about how people travel in cities.

@@ -86,7 +86,7 @@ content:
                 - Thanks for doing that for me.
               answer: Let me check my calendar first.
               explanation: >-
-                “Cover my shift” нь ээлжинд орлож гарах. Хуваариа харъя гэдэг нь хүсэлтэд өгөх зүй
+                “Cover my shift” нь ээлжид орлож гарах. Хуваариа харъя гэдэг нь хүсэлтэд өгөх зүй
                 ёсны хариу.
         - title: Listen to a Conversation
           instructions: Listen, then answer the questions.
@@ -134,7 +134,7 @@ content:
                 - Ask to attend a later lab session
                 - Wear the coat she bought yesterday
               answer: Borrow a coat from the department
-              explanation: Тэнхим “keeps a few to lend” гэсэн саналыг зөвшөөрсөн. Дунд размер 20-нд ирнэ.
+              explanation: Тэнхим “keeps a few to lend” гэсэн саналыг зөвшөөрсөн. Дунд хэмжээтэй нь 20-нд ирнэ.
         - title: Listen to an Announcement
           instructions: Listen, then answer the questions.
           audio:

@@ -93,8 +93,7 @@ content:
                 - Save, work-ийн v, w авиаг ялгасан
                 - Урт завсарлагагүй, ойлгомжтой хэлсэн
               explanation: >-
-                “Remember to save your work” ба “before logging out” гэж хоёр хуваа. W-г уруулаа
-                цорвойж хэлнэ.
+                “Remember to save your work” ба “before logging out” гэж хоёр хуваа. W-г уруулаа цорвойлгож хэлнэ.
         - title: Listen and Repeat
           instructions: >-
             You are training to work at the campus computer lab. Repeat what your supervisor says.

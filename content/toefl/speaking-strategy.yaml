@@ -13,7 +13,7 @@ content:
         үгээр солилгүй, өргөлт, аялгыг нь дуурайж хэл. Нэг үг мартсан ч өгүүлбэрээ дуусга.
       examples:
         - text: Before you leave, / return your key / to the front desk.
-          translation: Явахаасаа өмнө / түлхүүрээ / хүлээн авахад өгнө үү.
+          translation: Явахаасаа өмнө / түлхүүрээ / хүлээн авах хэсэгт өгнө үү.
     - heading: 45 секундийн бүтэц
       body: >-
         Эхний 5 секундэд шууд хариул. Дараагийн 15 секундэд шалтгаанаа, 20 секундэд нэг жишээгээ
@@ -38,7 +38,7 @@ content:
     - prompt: “Do you prefer cities or small towns?” Аль эхлэл илүү вэ?
       choices:
         - There are many cities and towns in the world.
-        - This question has been debated for many years.
+        - This question has been debated by people for many years.
         - I prefer cities, mainly for the job opportunities.
       answer: I prefer cities, mainly for the job opportunities.
       explanation: Сонголт, шалтгаанаа шууд хэлбэл жишээндээ цаг үлдэнэ.

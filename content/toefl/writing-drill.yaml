@@ -1,5 +1,5 @@
 kind: test
-title: 'Бичих дасгал: өгүүлбэр, имэйл, хэлэлцүүлэг'
+title: 'Бичих дасгал: өгүүлбэр, и-мэйл, хэлэлцүүлэг'
 durationMinutes: 23
 content:
   exam: toefl
@@ -9,8 +9,8 @@ content:
       title: Бичих
       minutes: 23
       instructions: >-
-        Эхлээд 6 орчим минутад 10 өгүүлбэр бүтээнэ. Дараа нь 7 минутад имэйл, 10 минутад
-        хэлэлцүүлгийн хариу бичнэ. Имэйл, хэлэлцүүлгээ жишиг хариулттай харьцуулж өөрөө үнэлээрэй.
+        Эхлээд 6 орчим минутад 10 өгүүлбэр бүтээнэ. Дараа нь 7 минутад и-мэйл, 10 минутад
+        хэлэлцүүлгийн хариу бичнэ. И-мэйл, хэлэлцүүлгээ жишиг хариулттай харьцуулж өөрөө үнэлээрэй.
       groups:
         - title: Build a Sentence
           instructions: >-
@@ -61,7 +61,7 @@ content:
               acceptedAnswers:
                 - asked me if I could work
               explanation: >-
-                He asked me if I could work on weekends. Тийм, үгүй гэсэн дам асуултыг if-ээр
+                He asked me if I could work on weekends. Тийм, үгүйгээр хариулах дам асуултыг if-ээр
                 холбоно.
             - type: sentenceBuilding
               prompt: You speak Korean very well.
@@ -93,8 +93,7 @@ content:
               acceptedAnswers:
                 - too big to fit in
               explanation: >-
-                It was too big to fit in my room. Too + тэмдэг нэр + to нь хэтэрхий учраас
-                боломжгүйг заана.
+                It was too big to fit in my room. Too + тэмдэг нэр + to нь «хэт … тул болохгүй» гэсэн утгатай.
             - type: sentenceBuilding
               prompt: Where did you get these notes?
               prefix: The student

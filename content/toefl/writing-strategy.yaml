@@ -40,11 +40,11 @@ content:
     - prompt: Багшаас хугацаа сунгахыг хүсэхэд аль нь тохирох вэ?
       choices:
         - Could I possibly have two more days?
-        - You must give me two more days.
+        - You must give me two more days for this.
         - Hey, I need a couple more days.
       answer: Could I possibly have two more days?
       explanation: Could I possibly нь эелдэг хүсэлт. Бусад нь тушаасан эсвэл хэт дотно өнгөтэй.
-    - prompt: Хэлэлцүүлгийн хариуг юу хамгийн сайн болгох вэ?
+    - prompt: Хэлэлцүүлгийн хариунд юу хамгийн чухал вэ?
       choices:
         - Хоёр оюутны саналын хураангуй
         - Жишээтэй шинэ үндэслэл
