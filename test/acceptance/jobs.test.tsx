@@ -120,6 +120,6 @@ it('shares a vacancy with its deep link', async () => {
 });
 
 it('explains a link with a malformed vacancy id', async () => {
-  await renderApp({ user: await createTestUser(), link: 'jobs/a%2Fb' });
+  await renderApp({ user: await createTestUser(), link: 'jobs/barista.' });
   expect(await screen.findByText('Ажлын байр олдсонгүй')).toBeOnTheScreen();
 });
