@@ -8,7 +8,7 @@ import { resolveReport } from './resolveReport';
 export const moderationArea: Area = {
   callables: [createReport, resolveReport, liftSuspension],
 
-  // A report does not name its reporter, so only those about the user are personal data.
+  // The reports that the user sent stay in the queue; they store no reporter's name.
   async deleteUserData({ userId }) {
     await deleteDocuments(reports.where('content.authorId', '==', userId));
     await suspensions.doc(userId).delete();

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 import { buildLikesQuery } from '../../functions/feed/references';
 import { fetchFeedPage } from '../../src/api/feed/feed';
@@ -61,9 +61,8 @@ it.each([
   const { post, likeButton } = await renderFeed();
   for (let index = 0; index < tapCount; index += 1) {
     fireEvent.press(likeButton);
-    await waitUntil(() =>
-      expect(likeButton).toHaveAccessibleName(`Таалагдлаа: ${(index + 1) % 2}`),
-    );
+    const expectedName = `Таалагдлаа: ${(index + 1) % 2}`;
+    await waitFor(() => expect(likeButton).toHaveAccessibleName(expectedName), { interval: 1 });
   }
   await waitUntil(async () => {
     expect((await buildLikesQuery(post.id).get()).size).toBe(expectedCount);

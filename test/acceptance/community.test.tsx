@@ -108,7 +108,7 @@ it('takes a report from the form to its removal by an editor', async () => {
   screen.unmount();
 
   await renderApp({ user: await createTestUser({ role: 'editor' }), link: 'moderation' });
-  await pressButton('Арга хэмжээ авах');
+  await pressButton('Зөрчилтэй');
   await pressButton('Агуулгыг устгах');
   await answerDialog('Агуулгыг устгах');
   await screen.findByText('Бүгдийг шалгасан');

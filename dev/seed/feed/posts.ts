@@ -19,7 +19,7 @@ export const POSTS: SeedPost[] = [
   {
     id: 'debate-night',
     authorId: 'temuulen',
-    ageHours: 0.4,
+    ageHours: 0.1,
     clubId: 'debate',
     drawing: DEBATE,
     likeCount: 12,

@@ -8,17 +8,17 @@ export const moderation = {
     message: 'Зурвас',
   },
   reasons: {
-    scam: { title: 'Залилан', description: 'Мөнгө, бичиг баримт нэхсэн, худал зар' },
+    scam: { title: 'Залилан', description: 'Мөнгө нэхсэн, худал зар' },
     harassment: { title: 'Доромжлол', description: 'Заналхийлсэн, дарамталсан' },
     inappropriate: { title: 'Зохисгүй агуулга', description: 'Садар самуун, хүчирхийлэл' },
-    spam: { title: 'Спам', description: 'Давтагдсан, хамааралгүй сурталчилгаа' },
+    spam: { title: 'Спам', description: 'Хамааралгүй сурталчилгаа' },
     other: { title: 'Бусад', description: 'Шалтгаанаа доор бичээрэй' },
   },
   form: {
     reason: 'Ямар зөрчил байна вэ?',
     note: 'Тайлбар',
     notice: 'Редактор шалгана. Таны нэрийг хэнд ч харуулахгүй.',
-    messageNotice: 'Редактор зөвхөн энэ зурвасыг харна. Таны нэрийг хэнд ч харуулахгүй.',
+    messageNotice: 'Редактор зөвхөн энэ зурвасыг харна. Бусад зурвас тань нууц хэвээр үлдэнэ.',
     sent: 'Мэдээлсэнд баярлалаа. Редактор шалгах болно.',
   },
   queue: {
@@ -28,7 +28,7 @@ export const moderation = {
     note: 'Тайлбар: {{note}}',
     emptyTitle: 'Бүгдийг шалгасан',
     emptyMessage: 'Хэрэглэгчдийн мэдээлсэн агуулга энд ирнэ.',
-    takeAction: 'Арга хэмжээ авах',
+    takeAction: 'Зөрчилтэй',
     resolved: 'Шийдвэрлэлээ',
   },
   actions: {

@@ -12,6 +12,7 @@ export const network = {
     joinNamed: '{{name}}: нэгдэх',
     joined: 'Гишүүн',
     leave: 'Гарах',
+    leaveLabel: 'Клубээс гарах',
     about: 'Клубын тухай',
     posts: 'Нийтлэлүүд',
     noPostsTitle: 'Нийтлэл алга',

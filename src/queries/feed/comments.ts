@@ -1,4 +1,5 @@
 import type { Comment } from '@garaa/domain/feed/comment';
+import type { ViewedPost } from '@garaa/domain/feed/post';
 import { useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { createId } from '../../api/core/ids';
@@ -7,7 +8,7 @@ import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAppMutation, type AppMutation } from '../core/useAppMutation';
 import { usePagedQuery } from '../core/usePagedQuery';
-import { updateCachedPost } from './postCache';
+import { getPostKey, updateCachedPost } from './postCache';
 import { useUnblockedItems, type FilteredList } from './useUnblockedItems';
 
 function getCommentsKey(postId: string): QueryKey {
@@ -20,10 +21,9 @@ function getAuthorId({ authorId }: Comment): string {
 
 /** A refetch right after a write could still return the count from before the trigger. */
 function adjustCommentCount(queryClient: QueryClient, postId: string, change: number): void {
-  updateCachedPost(queryClient, postId, (post) => ({
-    ...post,
-    commentCount: Math.max(0, post.commentCount + change),
-  }));
+  const openPost = queryClient.getQueryData<ViewedPost>(getPostKey(postId));
+  const commentCount = Math.max(0, (openPost?.commentCount ?? 0) + change);
+  updateCachedPost(queryClient, postId, (post) => ({ ...post, commentCount }));
 }
 
 /** Newest first. */

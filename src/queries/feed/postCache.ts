@@ -16,10 +16,25 @@ function isPostItem(item: FeedItem, postId: string): item is Extract<FeedItem, {
   return item.kind === 'post' && item.post.id === postId;
 }
 
+/**
+ * Applies an idempotent `update` now, and again after each fetch in flight, whose result was read
+ * before the change and would overwrite it.
+ */
+function updateQueries<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (data: Data | undefined) => Data | undefined,
+): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    const applyUpdate = (): unknown => queryClient.setQueryData<Data>(query.queryKey, update);
+    applyUpdate();
+    // A failed fetch replaces nothing, and its query reports the error.
+    if (query.state.fetchStatus !== 'idle') query.promise?.then(applyUpdate, () => undefined);
+  }
+}
+
 function updateLists(queryClient: QueryClient, update: (items: FeedItem[]) => FeedItem[]): void {
-  queryClient.setQueriesData<FeedData>({ queryKey: FEED_KEY }, (data) =>
-    updatePagedItems(data, update),
-  );
+  updateQueries<FeedData>(queryClient, FEED_KEY, (data) => updatePagedItems(data, update));
 }
 
 export function findListedPost(queryClient: QueryClient, postId: string): ViewedPost | undefined {
@@ -30,13 +45,13 @@ export function findListedPost(queryClient: QueryClient, postId: string): Viewed
     .find((item) => isPostItem(item, postId))?.post;
 }
 
-/** Updates every cached copy of the post. Other items keep their identity and do not re-render. */
+/** Applies an idempotent `update` to each copy of the post. Other items keep their identity. */
 export function updateCachedPost(
   queryClient: QueryClient,
   postId: string,
   update: (post: ViewedPost) => ViewedPost,
 ): void {
-  queryClient.setQueryData<ViewedPost>(getPostKey(postId), (post) => post && update(post));
+  updateQueries<ViewedPost>(queryClient, getPostKey(postId), (post) => post && update(post));
   updateLists(queryClient, (items) =>
     items.map((item) => (isPostItem(item, postId) ? { ...item, post: update(item.post) } : item)),
   );

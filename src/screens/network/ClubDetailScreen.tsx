@@ -52,6 +52,7 @@ export function ClubDetailScreen({ navigation, route }: RouteProps<'ClubDetail'>
       <Button
         variant="secondary"
         label={t('network.clubs.leave')}
+        accessibilityLabel={t('network.clubs.leaveLabel')}
         onPress={() => setJoined(clubId, false)}
       />
       <Button

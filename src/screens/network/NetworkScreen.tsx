@@ -36,7 +36,9 @@ export function NetworkScreen({ navigation, route }: TabRouteProps<'Network'>): 
             variant="outlined"
             badgeCount={requestCount}
             accessibilityLabel={t('network.openConnections')}
-            onPress={() => navigation.navigate('Connections')}
+            onPress={() =>
+              navigation.navigate('Connections', requestCount ? { tab: 'requests' } : undefined)
+            }
           />
           <ProfileButton />
         </>

@@ -41,7 +41,7 @@ export function PostThread({ post, refetchPost }: PostThreadProps): ReactElement
   };
   const detail = {
     onCommentsPress: () => inputRef.current?.focus(),
-    onDeleted: () => navigation.goBack(),
+    onDeleted: () => navigation.isFocused() && navigation.goBack(),
   };
 
   return (
