@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@garaa/domain/common/dates';
+import { DAY_MS, getDay, MINUTE_MS, toTimeMs } from '@garaa/domain/common/dates';
 import type { Answers } from '@garaa/domain/exams/answers';
 import { listItems, selectSections } from '@garaa/domain/exams/items';
 import type { PracticeTest, Skill } from '@garaa/domain/exams/practiceTest';
@@ -90,7 +90,7 @@ export async function seedExams(): Promise<void> {
     const version = await findCurrentVersion(lessonId);
     if (!version) throw new Error(`lessonId=${lessonId} has no test`);
     const answers = buildAnswers(await requirePracticeTest(lessonId, version), attempt);
-    const finishedAtMs = Date.now() - attempt.daysAgo * DAY_MS;
+    const finishedAtMs = toTimeMs(getDay(Date.now() - attempt.daysAgo * DAY_MS), '19:40');
     const durationMs = attempt.minutes * MINUTE_MS;
     const submission = {
       id,

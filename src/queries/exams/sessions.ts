@@ -39,11 +39,14 @@ export function useSessionCommands(lessonId: string): SessionCommands {
   const storage = useAccountStorage();
   const queryClient = useQueryClient();
   return {
-    startSession: (setup) =>
-      replaceSession(
+    async startSession(setup) {
+      const startedAt = Date.now();
+      await replaceSession(
         storage,
-        createSession({ ...setup, lessonId, attemptId: createId(), startedAt: Date.now() }),
-      ),
+        createSession({ ...setup, lessonId, attemptId: createId(), startedAt }),
+      );
+      void queryClient.invalidateQueries({ queryKey: SESSIONS_KEY });
+    },
     async discardSession() {
       await removeSession(storage, lessonId);
       await queryClient.invalidateQueries({ queryKey: SESSIONS_KEY });

@@ -1,4 +1,5 @@
 import { withTimeout } from '@garaa/domain/common/async';
+import { SECOND_MS } from '@garaa/domain/common/dates';
 import { submitTestContract, type TestAttempt } from '@garaa/domain/exams/attempt';
 import { buildSubmission, type TestSession } from '@garaa/domain/exams/session';
 import {
@@ -10,15 +11,18 @@ import {
 } from '@tanstack/react-query';
 import { invokeCallable } from '../../api/core/callables';
 import { REQUEST_TIMEOUT_MS } from '../../api/core/documents';
+import { isTransientError } from '../../api/core/errors';
 import { useAccountStorage } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import { readFinishedSessions, readSession, removeSession } from '../../storage/testSessions';
 import { SESSIONS_KEY, STORAGE_QUERY_OPTIONS } from './sessions';
 import { getAttemptKey, getAttemptsKey } from './tests';
 
+const RETRY_INTERVAL_MS = 30 * SECOND_MS;
+
 /**
  * Submitting is idempotent, so it is a query: it waits for a connection, is shared by every screen
- * that shows it, and after a failure runs again on a reconnect or a return to the foreground.
+ * that shows it, and runs again after a failure.
  */
 function useSubmissionOptions(): (session: TestSession) => UseQueryOptions<TestAttempt> {
   const { firebase } = useServices();
@@ -44,6 +48,7 @@ function useSubmissionOptions(): (session: TestSession) => UseQueryOptions<TestA
     queryKey: ['testSubmission', session.setup.attemptId],
     queryFn: () => submitSession(session),
     staleTime: Infinity,
+    refetchInterval: ({ state }) => isTransientError(state.error) && RETRY_INTERVAL_MS,
     meta: { isPersisted: false },
   });
 }

@@ -1,10 +1,10 @@
 import { formatDate } from '@garaa/domain/common/dates';
 import type { TestAttempt } from '@garaa/domain/exams/attempt';
-import { formatEstimate } from '@garaa/domain/exams/estimates';
 import { getOverallEstimate } from '@garaa/domain/exams/scoring';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListGroup } from '../../../components/ListGroup';
@@ -12,9 +12,9 @@ import { ListRow } from '../../../components/ListRow';
 import { QueryContent } from '../../../components/QueryContent';
 import { RowSkeleton } from '../../../components/RowSkeleton';
 import { Section } from '../../../components/Section';
-import { Tag } from '../../../components/Tag';
 import { joinFacts } from '../../../i18n/examText';
 import { useAttemptsQuery } from '../../../queries/exams/tests';
+import { EstimateLabel } from './EstimateLabel';
 import { SKILL_STYLES } from './skillStyles';
 
 function AttemptRow({ attempt }: { attempt: TestAttempt }): ReactElement {
@@ -22,8 +22,10 @@ function AttemptRow({ attempt }: { attempt: TestAttempt }): ReactElement {
   const navigation = useNavigation();
   const { id, lessonId, exam, skill, score, result } = attempt;
   const estimate = getOverallEstimate(attempt);
-  const percent = score === null ? null : `${score}%`;
-  const scoreLabel = estimate ? `≈ ${formatEstimate(exam, estimate)}` : percent;
+  const percentLabel =
+    score === null ? undefined : (
+      <AppText variant="subheading" color="primary">{`${score}%`}</AppText>
+    );
   const title = skill ? t(`exams.skills.${skill}`) : t('exams.intro.allSkills');
   return (
     <ListRow
@@ -34,7 +36,8 @@ function AttemptRow({ attempt }: { attempt: TestAttempt }): ReactElement {
         score !== null &&
           t('exams.result.correct', { count: result.correctCount, total: result.questionCount }),
       )}
-      trailing={scoreLabel ? <Tag tone="blue" label={scoreLabel} /> : undefined}
+      trailing={estimate ? <EstimateLabel exam={exam} estimate={estimate} /> : percentLabel}
+      accessibilityLabel={joinFacts(title, formatDate(attempt.finishedAt))}
       onPress={() => navigation.navigate('TestResult', { lessonId, attemptId: id })}
     />
   );

@@ -5,6 +5,7 @@ import { SvgXml } from 'react-native-svg';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { lightColors } from '../../../theme/colors';
+import { fonts } from '../../../theme/typography';
 
 const VIEW_BOX_PATTERN = /viewBox=["'][-\d.]+[ ,]+[-\d.]+[ ,]+([\d.]+)[ ,]+([\d.]+)["']/;
 const DEFAULT_ASPECT_RATIO = 4 / 3;
@@ -28,6 +29,7 @@ export function FigureView({ figure }: { figure: Figure }): ReactElement {
           xml={figure.svg}
           width="100%"
           height="100%"
+          fontFamily={fonts.regular}
           fallback={<Banner message={figure.description} />}
         />
       </View>

@@ -1,4 +1,4 @@
-import type { Item } from '@garaa/domain/exams/items';
+import { isSelfAssessed, type Item } from '@garaa/domain/exams/items';
 import type { PaperGroup } from '@garaa/domain/exams/paper';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -100,7 +100,9 @@ export function QuestionLayout({
               </AppText>
             ) : (
               <Card>
-                <AppText variant="reading">{question.prompt}</AppText>
+                <AppText variant={isSelfAssessed(question) ? 'body' : 'reading'}>
+                  {question.prompt}
+                </AppText>
               </Card>
             )}
             {children}

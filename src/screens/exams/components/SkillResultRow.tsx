@@ -1,5 +1,4 @@
 import type { SkillResult } from '@garaa/domain/exams/attempt';
-import { formatEstimate } from '@garaa/domain/exams/estimates';
 import type { Exam } from '@garaa/domain/exams/practiceTest';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
 import { joinFacts } from '../../../i18n/examText';
 import { ChangeTag } from './ChangeTag';
+import { EstimateLabel } from './EstimateLabel';
 import { SKILL_STYLES } from './skillStyles';
 import { TallyBar } from './TallyBar';
 
@@ -36,16 +36,7 @@ export function SkillResultRow({
           </AppText>
           <ChangeTag result={result} />
         </Column>
-        {estimate && (
-          <Column gap="none" align="flex-end">
-            <AppText variant="heading" color="primary">
-              {formatEstimate(exam, estimate)}
-            </AppText>
-            <AppText variant="caption" color="secondary">
-              {t('exams.result.estimateShort')}
-            </AppText>
-          </Column>
-        )}
+        {estimate && <EstimateLabel exam={exam} estimate={estimate} />}
       </Row>
       {sections.length > 1 &&
         sections.map((tally, index) => (

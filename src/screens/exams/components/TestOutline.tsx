@@ -47,7 +47,7 @@ export function TestOutline({ paper, skill, onSkillChange }: TestOutlineProps): 
   return (
     <Section title={t('exams.intro.sections')}>
       {onSkillChange && skills.length > 1 && (
-        <ChipRow wrap>
+        <ChipRow>
           {[null, ...skills].map((option) => (
             <Chip
               key={option}

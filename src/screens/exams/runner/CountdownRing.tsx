@@ -9,6 +9,7 @@ interface CountdownRingProps {
   totalMs: number;
   caption: string;
   tone?: Tone;
+  isCompact?: boolean;
 }
 
 export function CountdownRing({
@@ -16,16 +17,18 @@ export function CountdownRing({
   totalMs,
   caption,
   tone,
+  isCompact,
 }: CountdownRingProps): ReactElement {
   const time = formatCountdown(remainingMs);
   return (
     <ProgressRing
       progress={remainingMs / totalMs}
+      size={isCompact ? 112 : 176}
       color={tone}
       accessibilityLabel={`${caption}: ${time}`}
     >
       <AppText
-        variant="display"
+        variant={isCompact ? 'title' : 'display'}
         maxFontSizeMultiplier={1.1}
         style={{ fontVariant: ['tabular-nums'] }}
       >

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Column';
+import { Row } from '../../../components/Row';
 import { useSessionValue, type SessionStore } from '../../../queries/exams/sessionStore';
 import { CountdownRing } from './CountdownRing';
 
@@ -46,23 +47,26 @@ export function SpeakingTask({ store, itemId, question }: SpeakingTaskProps): Re
   const count = question.preparationSeconds;
   const startLabel = count > 0 ? t('exams.speaking.prepare', { count }) : t('exams.speaking.start');
   return (
-    <Card gap="md">
-      <Column align="center">
+    <Card>
+      <Row gap="md">
         <CountdownRing
           {...countdown}
+          isCompact
           tone={PHASE_TONES[phase]}
           caption={t(`exams.speaking.phases.${phase}`)}
         />
-        <AppText variant="footnote" color="secondary" align="center">
-          {t('exams.speaking.note')}
-        </AppText>
-      </Column>
-      <Button
-        variant="tonal"
-        icon={phase === 'ready' ? 'microphone-outline' : 'replay'}
-        label={phase === 'ready' ? startLabel : t('exams.speaking.restart')}
-        onPress={() => store.dispatch({ type: 'startSpeaking', itemId })}
-      />
+        <Column flex>
+          <AppText variant="footnote" color="secondary">
+            {t('exams.speaking.note')}
+          </AppText>
+          <Button
+            variant="tonal"
+            size="small"
+            label={phase === 'ready' ? startLabel : t('exams.speaking.restart')}
+            onPress={() => store.dispatch({ type: 'startSpeaking', itemId })}
+          />
+        </Column>
+      </Row>
     </Card>
   );
 }
