@@ -18,7 +18,7 @@ import type { EventStatusProps } from './components/EventTag';
 import { formatSeats } from './components/eventText';
 import { RegistrationButton } from './components/RegistrationButton';
 import { SeatBar } from './components/SeatBar';
-import { useNowMs } from './components/useNowMs';
+import { useNowMs } from '../../components/useNowMs';
 
 const NOTICE_TONES = { full: 'amber', past: 'neutral', cancelled: 'red' } as const;
 

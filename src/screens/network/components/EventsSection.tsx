@@ -13,7 +13,7 @@ import { useEventsQuery } from '../../../queries/network/events';
 import { EventCard } from './EventCard';
 import { FeaturedEventCard } from './FeaturedEventCard';
 import { NoMatches } from './NoMatches';
-import { useNowMs } from './useNowMs';
+import { useNowMs } from '../../../components/useNowMs';
 
 export function EventsSection({ searchText }: { searchText: string }): ReactElement {
   const { t } = useTranslation();
