@@ -20,7 +20,7 @@ const NOTIFICATIONS: SeedNotification[] = [
   ['anu', 2, 'job_alert', 'Өглөө Кофе', 'Маркетингийн дадлагажигч', 'jobs/marketing-intern'],
   ['anu', 5, 'application_viewed', 'Тал Софт', 'Frontend хөгжүүлэгч', 'applications'],
   ['anu', 20, 'application_interview', 'Өглөө Кофе', 'Бариста', 'applications'],
-  ['anu', 30, 'connection_requested', 'Н.Хулан', '', 'connections'],
+  ['anu', 30, 'connection_requested', 'Н.Хулан', '', 'connections?tab=requests'],
   ['anu', 75, 'application_shortlisted', 'Өглөө Кофе', 'Бариста', 'applications'],
   ['anu', 100, 'cv_viewed', 'Хангай Ложистик', '', 'cv/views'],
   [
