@@ -5,6 +5,8 @@ import { salaryPeriodSchema } from '../jobs/vacancy';
 
 // Far below any wage: it only catches hourly pay that was entered as monthly.
 const MIN_PLAUSIBLE_MONTHLY_AMOUNT = 50_000;
+// About 180,000₮ an hour: it only catches monthly pay that was entered as hourly or daily.
+const MAX_PLAUSIBLE_CONVERTED_AMOUNT = 30_000_000;
 
 const amountSchema = z.int().min(MIN_SALARY).max(MAX_SALARY).nullable();
 
@@ -13,10 +15,11 @@ function isOrderedRange({ salaryMin, salaryMax }: Salary): boolean {
 }
 
 function isPlausibleForPeriod({ salaryMin, salaryMax, salaryPeriod }: Salary): boolean {
+  const maxAmount = salaryPeriod === 'month' ? MAX_SALARY : MAX_PLAUSIBLE_CONVERTED_AMOUNT;
   return [salaryMin, salaryMax]
     .filter((amount) => amount !== null)
     .map((amount) => toMonthlyAmount(amount, salaryPeriod))
-    .every((amount) => amount >= MIN_PLAUSIBLE_MONTHLY_AMOUNT && amount <= MAX_SALARY);
+    .every((amount) => amount >= MIN_PLAUSIBLE_MONTHLY_AMOUNT && amount <= maxAmount);
 }
 
 export const salaryInputSchema = z

@@ -34,6 +34,8 @@ it.each([
   ['1.5', '', 'month', 'salary.salaryMin: salary_ambiguous'],
   ['2 сая', '1 сая', 'month', 'salary.salaryMax: salary_range_reversed'],
   ['1.5 сая', '', 'hour', 'salary.salaryPeriod: salary_period_mismatch'],
+  ['500 мянга', '', 'hour', 'salary.salaryPeriod: salary_period_mismatch'],
+  ['2.5 сая', '', 'day', 'salary.salaryPeriod: salary_period_mismatch'],
   ['9000', '', 'month', 'salary.salaryPeriod: salary_period_mismatch'],
 ])('refuses the salary %j to %j per %s', (salaryMin, salaryMax, period, expectedIssue) => {
   expect(listIssues(buildSalary(salaryMin, salaryMax, period))).toEqual([expectedIssue]);

@@ -4,6 +4,7 @@ import { createInvitation } from './createInvitation';
 import { deleteMembership } from './deleteMembership';
 import { getTeam } from './getTeam';
 import { leaveCompany } from './leaveCompany';
+import { deleteAbandonedLogos } from './logos';
 import { removeMember } from './removeMember';
 import { reopenVacancy } from './reopenVacancy';
 import { revokeInvitations } from './revokeInvitations';
@@ -26,5 +27,9 @@ export const companiesArea: Area = {
     transferOwnership,
     leaveCompany,
   ],
-  deleteUserData: deleteMembership,
+
+  async deleteUserData(account) {
+    await deleteMembership(account);
+    await deleteAbandonedLogos(account.userId);
+  },
 };

@@ -11,20 +11,22 @@ import { queryByCompany } from './references';
 type CopiedFields = Pick<Vacancy, 'company' | 'contactUserId' | 'contactName' | 'status'>;
 
 function getCopiedFields(vacancy: Vacancy, company: Company, members: User[]): CopiedFields {
+  const activeMembers = members.filter(({ isSuspended }) => !isSuspended);
   const contact =
-    members.find(({ id }) => id === vacancy.contactUserId) ??
+    activeMembers.find(({ id }) => id === vacancy.contactUserId) ??
     members.find(({ id }) => id === company.ownerId);
   return {
     company: toCompanySummary(company),
     contactUserId: contact?.id ?? vacancy.contactUserId,
     contactName: (contact ?? DELETED_USER_SUMMARY).displayName,
-    status: members.length === 0 ? 'closed' : vacancy.status,
+    status: activeMembers.length === 0 ? 'closed' : vacancy.status,
   };
 }
 
 /**
  * Brings the company summary and the contact on each of its vacancies up to date, and writes only
- * those that differ. A former member's vacancies pass to the owner; with no member left, they close.
+ * those that differ. A former or suspended member's vacancies pass to the owner; with no active
+ * member left, they close.
  */
 export function refreshVacancyCopies(companyId: string): Promise<void> {
   return forEachPage(queryByCompany('vacancies', companyId).select(), (page) =>

@@ -10,8 +10,8 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { firestore } from '../core/admin';
 import { defineCallable } from '../core/callable';
 import { findDocument } from '../core/documents';
-import { deleteMedia } from '../media/mediaStorage';
 import { getUserReference, requireCompanyMember } from '../users/users';
+import { deleteUnusedLogo } from './logos';
 import { assertNoCompany, reloadUser } from './membership';
 import { getCompanyReference } from './references';
 import { refreshVacancyCopies } from './refreshVacancyCopies';
@@ -48,12 +48,6 @@ async function writeCompany(
     });
   }
   return previous;
-}
-
-/** An uploader who has changed company could name the same key in both. */
-async function deleteUnusedLogo(logoKey: string): Promise<void> {
-  const query = firestore.collection('companies').where('logoKey', '==', logoKey).limit(1);
-  if ((await query.get()).empty) await deleteMedia(logoKey);
 }
 
 export const saveCompany = defineCallable(

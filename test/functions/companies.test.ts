@@ -5,6 +5,7 @@ import {
 } from '@garaa/domain/companies/companyInput';
 import { toLocationInput } from '@garaa/domain/companies/locationInput';
 import { buildMediaKey } from '@garaa/domain/media/media';
+import { companiesArea } from '../../functions/companies/area';
 import { requireCompany } from '../../functions/companies/membership';
 import { findMedia, storeMedia } from '../../functions/media/mediaStorage';
 import { findUser, getUserReference } from '../../functions/users/users';
@@ -30,6 +31,8 @@ const saveCompany = (user, company, overrides = {}) =>
   });
 const buildNewCompany = (overrides = {}) => buildCompany({ id: randomUUID(), ...overrides });
 const createLogoKey = (user) => buildMediaKey(user.id, 'logo', randomUUID());
+const storeLogo = (logoKey) =>
+  storeMedia(logoKey, null, { contentType: 'image/jpeg', variants: { full: Buffer.of(1) } });
 
 describe('saveCompany', () => {
   it('makes the creator the owner and only member', async () => {
@@ -100,14 +103,20 @@ describe('saveCompany', () => {
     ['deletes', false],
   ])("%s a colleague's logo when isKept=%p", async (_verb, isKept) => {
     const logoKey = createLogoKey({ id: 'colleague' });
-    await storeMedia(logoKey, null, {
-      contentType: 'image/jpeg',
-      variants: { full: Buffer.of(1) },
-    });
+    await storeLogo(logoKey);
     const { owner, company } = await createTestOwner({ logoKey });
     await saveCompany(owner, company, { logoKey: isKept ? logoKey : createLogoKey(owner) });
     expect((await findMedia(logoKey)) !== null).toBe(isKept);
   });
+});
+
+it("deletes only those of a deleted account's logos that no company uses", async () => {
+  const logoKeys = ['leaver', 'leaver', 'leaver2'].map((id) => createLogoKey({ id }));
+  await Promise.all(logoKeys.map(storeLogo));
+  await createTestOwner({ logoKey: logoKeys[0] });
+  await companiesArea.deleteUserData({ userId: 'leaver', companyId: null });
+  const storedLogos = await Promise.all(logoKeys.map(findMedia));
+  expect(storedLogos.map(Boolean)).toEqual([true, false, true]);
 });
 
 describe('setCompanyVerified', () => {

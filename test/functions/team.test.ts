@@ -1,4 +1,5 @@
 import { openApplicationContract } from '@garaa/domain/applications/contracts';
+import { createInvitationContract } from '@garaa/domain/companies/invitation';
 import {
   getTeamContract,
   leaveCompanyContract,
@@ -8,6 +9,8 @@ import {
 import { doc, getDoc } from 'firebase/firestore';
 import { deleteMembership } from '../../functions/companies/deleteMembership';
 import { requireCompany } from '../../functions/companies/membership';
+import { queryByCompany } from '../../functions/companies/references';
+import { suspendUser } from '../../functions/moderation/suspendUser';
 import { findUser, getUserReference } from '../../functions/users/users';
 import { invokeCallable } from '../../src/api/core/callables';
 import { createTestApplication } from '../helpers/applicationFactories';
@@ -89,6 +92,13 @@ describe('a company with an owner and a member', () => {
     await waitForVacancy(vacancy, { contactUserId: member.id, contactName: 'Б.Түвшинбаяр' });
   });
 
+  it("passes a suspended owner's company and vacancies to the member", async () => {
+    const vacancy = await createTestVacancy(company);
+    await suspendUser(owner.id, 'other');
+    await waitForVacancy(vacancy, { contactUserId: member.id, status: 'open' });
+    expect((await requireCompany(company.id)).ownerId).toBe(member.id);
+  });
+
   it('lets a member leave', async () => {
     await leaveCompany(member);
     expect((await findUser(member.id)).companyId).toBeNull();
@@ -152,6 +162,22 @@ describe('a company with one member', () => {
     const { owner, company } = await createTestOwner({ isVerified: true });
     await leaveCompany(owner);
     expect(await requireCompany(company.id)).toMatchObject({ memberCount: 0, isVerified: false });
+  });
+
+  it('has its vacancies closed when they are suspended', async () => {
+    const { owner, company } = await createTestOwner();
+    const vacancy = await createTestVacancy(company);
+    await suspendUser(owner.id, 'other');
+    await waitForVacancy(vacancy, { status: 'closed' });
+  });
+
+  it('has its invitations revoked when they are suspended', async () => {
+    const { owner, company } = await createTestOwner();
+    await invokeCallable(owner.firebase, createInvitationContract, null);
+    await suspendUser(owner.id, 'other');
+    await waitUntil(async () =>
+      expect((await queryByCompany('invitations', company.id).get()).size).toBe(0),
+    );
   });
 
   it('keeps no name and no open vacancy of a deleted account', async () => {
