@@ -8,7 +8,8 @@ export const MAX_BLOCK_COUNT = 500;
 /** `users/{blockerId}/blocks/{blockedId}`. */
 export const blockSchema = z.object({
   blockedId: idSchema,
-  blocked: userSummarySchema,
+  /** Null for a private user whose name the blocker could not see. */
+  blocked: userSummarySchema.nullable(),
   createdAt: timestampSchema,
 });
 export type Block = z.infer<typeof blockSchema>;

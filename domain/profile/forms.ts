@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { createLineSchema, createTextSchema, daySchema } from '../common/fields';
 import { cityCodeSchema } from '../common/locations';
-import { mediaKeySchema } from '../media/media';
 import { phoneInputSchema } from '../users/phone';
 import { displayNameSchema, MAX_HEADLINE_LENGTH } from '../users/user';
 import { MAX_CV_DESCRIPTION_LENGTH, MAX_CV_TITLE_LENGTH, skillLevelSchema } from './cv';
@@ -15,7 +14,6 @@ export const profileFormSchema = z.object({
   headline: createLineSchema(0, MAX_HEADLINE_LENGTH).transform(toNullIfEmpty),
   city: cityCodeSchema,
   phone: phoneInputSchema,
-  avatarKey: mediaKeySchema.nullable(),
 });
 
 const cvTitleSchema = createLineSchema(1, MAX_CV_TITLE_LENGTH);

@@ -4,7 +4,12 @@ import { answerConnectionContract } from '@garaa/domain/profile/connection';
 import { FieldValue } from 'firebase-admin/firestore';
 import { firestore } from '../core/admin';
 import { defineCallable } from '../core/callable';
-import { findConnection, getConnectionReference, notifyOfConnection } from './connections';
+import {
+  deleteConnectionNotifications,
+  findConnection,
+  getConnectionReference,
+  notifyOfConnection,
+} from './connections';
 
 export const answerConnection = defineCallable(
   answerConnectionContract,
@@ -22,6 +27,7 @@ export const answerConnection = defineCallable(
         status,
         updatedAt: FieldValue.serverTimestamp(),
       });
+      if (status === 'declined') deleteConnectionNotifications(connection, transaction);
     });
     if (status === 'accepted') await notifyOfConnection('connection_accepted', addressee, userId);
     return null;

@@ -29,7 +29,7 @@ export const profileArea: Area = {
   listSummaryCopies: (userId) => [
     { query: connections.where('requesterId', '==', userId), field: 'requester' },
     { query: connections.where('addresseeId', '==', userId), field: 'addressee' },
-    { query: buildBlockedByQuery(userId), field: 'blocked' },
+    { query: buildBlockedByQuery(userId).where('hasSummary', '==', true), field: 'blocked' },
   ],
 
   async deleteUserData({ userId }) {

@@ -1,13 +1,14 @@
 import { HOUR_MS } from '@garaa/domain/common/dates';
 import { AppError } from '@garaa/domain/common/errors';
 import { blockUserContract, MAX_BLOCK_COUNT } from '@garaa/domain/profile/block';
-import { userSummarySchema } from '@garaa/domain/users/user';
+import { toUserSummary, userSchema } from '@garaa/domain/users/user';
 import { FieldValue } from 'firebase-admin/firestore';
 import { firestore } from '../core/admin';
 import { defineCallable } from '../core/callable';
 import { requireDocument } from '../core/documents';
 import { getBlockReference, getUserReference } from '../users/users';
-import { findConnection, getConnectionReference } from './connections';
+import { canSeeSummary } from './canSeeSummary';
+import { deleteConnection, findConnection } from './connections';
 
 export const blockUser = defineCallable(
   blockUserContract,
@@ -21,21 +22,20 @@ export const blockUser = defineCallable(
     }
 
     await firestore.runTransaction(async (transaction) => {
+      const isRetry = (await transaction.get(reference)).exists;
+      if (isRetry) return;
       const connection = await findConnection(blocker.id, userId, transaction);
-      const blocked = await requireDocument(
-        getUserReference(userId),
-        userSummarySchema,
-        transaction,
-      );
-      transaction.set(reference, {
+      const user = await requireDocument(getUserReference(userId), userSchema, transaction);
+      // Anyone can block any id, so a block must not disclose whose private profile it is.
+      const hasSummary = await canSeeSummary(blocker.id, user);
+      transaction.create(reference, {
         blockedId: userId,
-        blocked,
+        blocked: hasSummary ? toUserSummary(user) : null,
+        hasSummary,
         createdAt: FieldValue.serverTimestamp(),
       });
       // A declined request stays, or blocking and unblocking would end its cooldown.
-      if (connection?.status !== 'declined') {
-        transaction.delete(getConnectionReference(blocker.id, userId));
-      }
+      if (connection && connection.status !== 'declined') deleteConnection(connection, transaction);
     });
     return null;
   },

@@ -1,9 +1,12 @@
 import { connectionSchema, type Connection } from '@garaa/domain/profile/connection';
 import { getPairId, type User } from '@garaa/domain/users/user';
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { firestore } from '../core/admin';
 import { findDocument } from '../core/documents';
 import { pushService } from '../notifications/pushService';
+import { getUserReference } from '../users/users';
+
+type NotificationKind = 'connection_requested' | 'connection_accepted';
 
 export function getConnectionReference(
   firstUserId: string,
@@ -21,14 +24,35 @@ export function findConnection(
   return findDocument(reference, connectionSchema, transaction);
 }
 
-/** The id names only the actor, so cancelling and repeating a request notifies nobody again. */
+/** Names only the actor, so cancelling and repeating a request notifies nobody again. */
+function getNotificationId(kind: NotificationKind, actorId: string): string {
+  return `${kind}_${actorId}`;
+}
+
+/** Frees the ids of an answered request's notifications, so that a later request notifies again. */
+export function deleteConnectionNotifications(
+  { requesterId, addresseeId }: Connection,
+  transaction: Transaction,
+): void {
+  const getInbox = (userId: string): CollectionReference =>
+    getUserReference(userId).collection('notifications');
+  transaction
+    .delete(getInbox(addresseeId).doc(getNotificationId('connection_requested', requesterId)))
+    .delete(getInbox(requesterId).doc(getNotificationId('connection_accepted', addresseeId)));
+}
+
+export function deleteConnection(connection: Connection, transaction: Transaction): void {
+  transaction.delete(getConnectionReference(connection.requesterId, connection.addresseeId));
+  if (connection.status === 'accepted') deleteConnectionNotifications(connection, transaction);
+}
+
 export function notifyOfConnection(
-  kind: 'connection_requested' | 'connection_accepted',
+  kind: NotificationKind,
   actor: User,
   recipientId: string,
 ): Promise<void> {
   return pushService.send({
-    id: `${kind}_${actor.id}`,
+    id: getNotificationId(kind, actor.id),
     recipientId,
     kind,
     actorId: actor.id,

@@ -1,7 +1,7 @@
 import { companySummarySchema } from '@garaa/domain/companies/company';
 import { getCvViewId } from '@garaa/domain/profile/cvView';
 import { Timestamp } from 'firebase-admin/firestore';
-import { firestore } from '../core/admin';
+import { getCompanyReference } from '../companies/references';
 import { createOnce, requireDocument } from '../core/documents';
 import { pushService } from '../notifications/pushService';
 import { getCvReference } from './cvs';
@@ -21,10 +21,7 @@ export async function recordCvView({
   viewerId,
   shouldNotify,
 }: NewCvView): Promise<void> {
-  const company = await requireDocument(
-    firestore.doc(`companies/${companyId}`),
-    companySummarySchema,
-  );
+  const company = await requireDocument(getCompanyReference(companyId), companySummarySchema);
   const viewedAt = Timestamp.now();
   const reference = getCvReference(cvId)
     .collection('views')

@@ -1,7 +1,7 @@
 import { getConnectionState, removeConnectionContract } from '@garaa/domain/profile/connection';
 import { firestore } from '../core/admin';
 import { defineCallable } from '../core/callable';
-import { findConnection, getConnectionReference } from './connections';
+import { deleteConnection, findConnection } from './connections';
 
 export const removeConnection = defineCallable(
   removeConnectionContract,
@@ -9,11 +9,10 @@ export const removeConnection = defineCallable(
   async ({ userId }, user) => {
     await firestore.runTransaction(async (transaction) => {
       const connection = await findConnection(user.id, userId, transaction);
+      if (!connection) return;
       const state = getConnectionState(connection, user.id, Date.now());
       // A declined request stays, or removing it would end its cooldown.
-      if (state === 'connected' || state === 'outgoing') {
-        transaction.delete(getConnectionReference(user.id, userId));
-      }
+      if (state === 'connected' || state === 'outgoing') deleteConnection(connection, transaction);
     });
     return null;
   },

@@ -1,4 +1,6 @@
 import { CITIES } from '@garaa/domain/common/locations';
+import type { Block } from '@garaa/domain/profile/block';
+import type { Person } from '@garaa/domain/profile/connection';
 import type { CvEntry } from '@garaa/domain/profile/cv';
 import type { User } from '@garaa/domain/users/user';
 import { i18n } from '.';
@@ -10,6 +12,11 @@ export function getUserSubtitle({
   city,
 }: Pick<User, 'headline' | 'role' | 'city'>): string {
   return `${headline ?? i18n.t(`auth.roles.${role}`)} · ${CITIES[city].name}`;
+}
+
+export function getBlockedPerson({ blockedId, blocked }: Block): Person {
+  const summary = blocked ?? { displayName: i18n.t('profile.user.privateTitle'), avatarKey: null };
+  return { id: blockedId, ...summary };
 }
 
 function formatMonth(day: string): string {

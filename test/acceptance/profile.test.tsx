@@ -1,9 +1,11 @@
 import { AppError } from '@garaa/domain/common/errors';
+import { buildMediaKey } from '@garaa/domain/media/media';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { FakePhotoPicker } from '../../dev/fakes/FakePhotoPicker';
 import { readCvEntries } from '../../functions/profile/cvs';
-import { findUser, getAccountReference } from '../../functions/users/users';
+import { findUser, getAccountReference, getUserReference } from '../../functions/users/users';
 import { changeConnection } from '../../src/api/profile/connections';
 import { fetchCvViews, saveCvEntry } from '../../src/api/profile/cv';
 import { answerDialog } from '../helpers/answerDialog';
@@ -51,6 +53,19 @@ describe('profile form', () => {
     expect((await getAccountReference(user.id).get()).get('phone')).toBe('+97699112233');
   });
 
+  it('does not restore an avatar that is removed while the form is open', async () => {
+    const user = await createTestUser();
+    const avatarKey = buildMediaKey(user.id, 'avatar', randomUUID());
+    await getUserReference(user.id).update({ avatarKey });
+    await renderApp({ user, link: 'profile/edit' });
+    await screen.findByText('Зураг солих');
+    await getUserReference(user.id).update({ avatarKey: null });
+    await screen.findByText('Зураг оруулах');
+    await pressButton('Хадгалах');
+    await screen.findByText('Хадгаллаа');
+    expect((await findUser(user.id)).avatarKey).toBeNull();
+  });
+
   it('names the cause when the picker refuses a photo', async () => {
     const photoPicker = new FakePhotoPicker(new AppError('photo_too_large', 'Injected failure'));
     await renderApp({
@@ -84,6 +99,17 @@ describe('CV editor', () => {
     expect(await readCvEntries(user.id)).toEqual([]);
   });
 
+  it('offers no form for a twenty-first entry', async () => {
+    const user = await createTestUser();
+    await Promise.all(
+      Array.from({ length: 20 }, (_, index) =>
+        saveCvEntry(user.firebase, buildCvEntry({ id: `entry-${index}` })),
+      ),
+    );
+    await renderApp({ user, link: 'cv/entries/experience' });
+    expect(await screen.findByText(/хамгийн ихдээ 20 мэдээлэл/)).toBeOnTheScreen();
+  });
+
   it('exports the CV under the name of its owner', async () => {
     const user = await createUserWithCv({ displayName: 'Г.Ану' });
     const app = await renderApp({ user, link: 'cv/preview' });
@@ -105,6 +131,18 @@ describe("another user's CV", () => {
     await screen.findByText('Кассчин');
     await changeConnection(owner.firebase, viewer.id, 'remove');
     await screen.findByText('Холбогдсоны дараа CV харагдана');
+    expect(screen.queryByText('Кассчин')).toBeNull();
+  });
+
+  it('is gone on a return to a profile that became private meanwhile', async () => {
+    const owner = await createUserWithCv({ visibility: 'public' });
+    await renderApp({ user: await createTestUser(), link: `people/${owner.id}` });
+    await screen.findByText('Кассчин');
+    await pressButton('Бусад үйлдэл');
+    await pressButton('Мэдээлэх');
+    await getUserReference(owner.id).update({ visibility: 'private' });
+    await pressButton(/^(Буцах|Хаах)$/);
+    await screen.findByText('Нууц профайл');
     expect(screen.queryByText('Кассчин')).toBeNull();
   });
 

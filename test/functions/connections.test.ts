@@ -1,5 +1,6 @@
 import { DAY_MS } from '@garaa/domain/common/dates';
 import { Timestamp } from 'firebase-admin/firestore';
+import { posts } from '../../functions/feed/references';
 import { profileArea } from '../../functions/profile/area';
 import { findConnection, getConnectionReference } from '../../functions/profile/connections';
 import { refreshSummaryCopies } from '../../functions/users/refreshSummaryCopies';
@@ -74,6 +75,18 @@ describe('requests', () => {
     expect(await readNotificationKinds(addressee.id)).toEqual(['connection_requested']);
   });
 
+  it('notifies again of a request that follows a removed connection', async () => {
+    await connectUsers();
+    await getUserReference(addressee.id)
+      .collection('notifications')
+      .doc(`connection_requested_${requester.id}`)
+      .update({ isRead: true });
+    await actAsAddressee('remove');
+    await actAsRequester('request');
+    const { docs } = await getUserReference(addressee.id).collection('notifications').get();
+    expect(docs.map((notification) => notification.get('isRead'))).toEqual([false]);
+  });
+
   it('refuses a request to oneself', () =>
     expectErrorCode(
       changeConnection(requester.firebase, requester.id, 'request'),
@@ -99,6 +112,10 @@ describe('a declined request', () => {
   beforeEach(async () => {
     await actAsRequester('request');
     await actAsAddressee('decline');
+  });
+
+  it("leaves the addressee's inbox", async () => {
+    expect(await readNotificationKinds(addressee.id)).toEqual([]);
   });
 
   it('cannot be repeated, even after cancelling it', async () => {
@@ -143,6 +160,35 @@ describe('blocks', () => {
     await setUserBlocked(addressee.firebase, requester.id, true);
     await setUserBlocked(requester.firebase, addressee.id, false);
     expect((await getBlockReference(addressee.id, requester.id).get()).exists).toBe(true);
+  });
+});
+
+describe('a block of a private user', () => {
+  beforeEach(() => getUserReference(requester.id).update({ visibility: 'private' }));
+
+  const blockRequester = () => setUserBlocked(addressee.firebase, requester.id, true);
+  const readStoredName = async () =>
+    (await getBlockReference(addressee.id, requester.id).get()).get('blocked.displayName');
+
+  it("holds no stranger's name, also after a refresh of the copies", async () => {
+    await blockRequester();
+    await refreshSummaryCopies(requester.id);
+    expect(await readStoredName()).toBeUndefined();
+  });
+
+  it("holds a requester's name, also after a retry", async () => {
+    await actAsRequester('request');
+    await blockRequester();
+    await blockRequester();
+    expect(await readStoredName()).toBe('Н.Хулан');
+  });
+
+  it("follows the name of a post's author", async () => {
+    await posts.add({ authorId: requester.id });
+    await blockRequester();
+    await getUserReference(requester.id).update({ displayName: 'Н.Хулангоо' });
+    await refreshSummaryCopies(requester.id);
+    expect(await readStoredName()).toBe('Н.Хулангоо');
   });
 });
 

@@ -65,7 +65,7 @@ export const CVS: Partial<Record<PersonId, SeedCvEntry[]>> = {
     buildDatedEntry(
       'project',
       'Монгол бичгийн хуанли',
-      'Курсын ажил',
+      'Курсийн ажил',
       [9, 8],
       'Арван хоёр жилийн амьтдыг уран бичлэгээр дүрсэлсэн.',
     ),
@@ -86,7 +86,7 @@ export const CVS: Partial<Record<PersonId, SeedCvEntry[]>> = {
     ...buildSkills({ Математик: 4, Excel: 2 }),
   ],
   zolboo: [
-    buildDegree('Эрх зүй', HUMANITIES_SCHOOL, 4, 'Мэтгэлцээний клубын ахлагч.'),
+    buildDegree('Эрх зүй', HUMANITIES_SCHOOL, 4, 'Мэтгэлцээний клубийн ахлагч.'),
     buildDatedEntry(
       'experience',
       'Хуулийн туслах',

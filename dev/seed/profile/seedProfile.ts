@@ -3,6 +3,7 @@ import { companySummarySchema } from '@garaa/domain/companies/company';
 import type { Connection } from '@garaa/domain/profile/connection';
 import { getCvViewId } from '@garaa/domain/profile/cvView';
 import { Timestamp } from 'firebase-admin/firestore';
+import { getCompanyReference } from '../../../functions/companies/references';
 import { firestore } from '../../../functions/core/admin';
 import { requireDocument } from '../../../functions/core/documents';
 import { getConnectionReference } from '../../../functions/profile/connections';
@@ -64,7 +65,7 @@ export async function seedProfile(): Promise<void> {
   }
 
   for (const [cvId, companyId, viewerId, ageMs] of CV_VIEWS) {
-    const companyReference = firestore.doc(`companies/${companyId}`);
+    const companyReference = getCompanyReference(companyId);
     const company = await requireDocument(companyReference, companySummarySchema);
     const viewedAt = getPastTimestamp(ageMs);
     const viewId = getCvViewId(companyId, viewedAt.toMillis());
@@ -75,6 +76,7 @@ export async function seedProfile(): Promise<void> {
   batch.set(getBlockReference('anu', 'batbayar'), {
     blockedId: 'batbayar',
     blocked: getPersonSummary('batbayar'),
+    hasSummary: true,
     createdAt: getPastTimestamp(9 * DAY_MS),
   });
   await batch.commit();

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinFacts } from '../../i18n/vacancyText';
+import { useRefetchOnFocus } from '../../queries/core/useRefetchOnFocus';
 import {
   useConnectionCountQuery,
   useConnectionRequestsQuery,
@@ -12,17 +14,18 @@ import { ListRow } from '../ListRow';
 export function ConnectionsRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const connectionCount = useConnectionCountQuery().data;
+  const { data: count, refetch } = useConnectionCountQuery();
+  useRefetchOnFocus(refetch);
   const requestCount = useConnectionRequestsQuery().data?.incoming.length ?? 0;
   const facts = [
-    connectionCount !== undefined && t('profile.connections.count', { count: connectionCount }),
-    requestCount > 0 && t('profile.connections.requestCount', { count: requestCount }),
+    count === undefined ? null : t('profile.connections.count', { count }),
+    requestCount > 0 ? t('profile.connections.requestCount', { count: requestCount }) : null,
   ];
   return (
     <ListRow
       icon="account-multiple-outline"
       title={t('profile.connections.title')}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joinFacts(facts)}
       trailing={requestCount > 0 ? <CountBadge count={requestCount} /> : undefined}
       onPress={() =>
         navigation.navigate('Connections', { tab: requestCount > 0 ? 'requests' : 'connected' })

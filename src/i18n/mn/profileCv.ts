@@ -7,7 +7,7 @@ export const profileCv = {
   editEntry: '{{title}}: засах',
   deleteEntry: '{{title}}: устгах',
   deleteTitle: 'CV-гээс устгах уу?',
-  deleteMessage: '«{{title}}» таны CV-гээс устна.',
+  deleteMessage: '«{{title}}» таны CV-гээс устана.',
   deleted: 'Устгалаа',
   levels: {
     level1: 'Анхан',
@@ -79,7 +79,7 @@ export const profileCv = {
       summary: '{{count}} төсөл',
       add: 'Төсөл нэмэх',
       emptyTitle: 'Хийсэн зүйлээ харуулаарай',
-      emptyMessage: 'Курсын ажил, тэмцээн, хувийн төсөл таныг бусдаас ялгаруулна.',
+      emptyMessage: 'Курсийн ажил, тэмцээн, хувийн төсөл таныг бусдаас ялгаруулна.',
       titleLabel: 'Төслийн нэр',
       titlePlaceholder: 'Оюутны номын солилцоо',
       organisationLabel: 'Байгууллага, баг',

@@ -1,11 +1,10 @@
 import type { CvEntry } from '@garaa/domain/profile/cv';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
-import { createId } from '../../api/core/ids';
 import { deleteCvEntry, fetchCvEntries, saveCvEntry } from '../../api/profile/cv';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAppMutation, type AppMutation } from '../core/useAppMutation';
+import { useNewId } from '../core/useNewId';
 import { REVOCABLE_QUERY_OPTIONS } from './revocableQuery';
 
 type CvEntryFields = Omit<CvEntry, 'id'>;
@@ -27,7 +26,8 @@ export function useCvEntriesQuery(userId: string): UseQueryResult<CvEntry[]> {
 
 /** Without `entryId` it adds an entry, whose id is chosen once so that a retry adds no second. */
 export function useSaveCvEntryMutation(entryId?: string): AppMutation<CvEntryFields, void> {
-  const [id] = useState(() => entryId ?? createId());
+  const newEntryId = useNewId();
+  const id = entryId ?? newEntryId;
   const { firebase } = useServices();
   const queryClient = useQueryClient();
   const cvKey = getCvKey(useCurrentUser().id);

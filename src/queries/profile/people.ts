@@ -10,6 +10,7 @@ import { fetchVisibleUser, searchPeople } from '../../api/profile/people';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useServices } from '../../context/ServicesContext';
 import { updatePagedItems, usePagedQuery, type PagedData } from '../core/usePagedQuery';
+import { useRefetchOnFocus } from '../core/useRefetchOnFocus';
 import { useBlockedUserIds } from './blocks';
 import { REVOCABLE_QUERY_OPTIONS } from './revocableQuery';
 
@@ -35,6 +36,7 @@ export function usePeopleSearchQuery(text: string): PeopleSearch {
     queryKey: [...SEARCH_KEY, text.trim()],
     fetchPage: (cursor: PageCursor | null) => searchPeople(firebase, text, cursor),
   });
+  useRefetchOnFocus(query.refetch);
   const people = (query.data ?? []).filter(({ id }) => id !== user.id && !blockedUserIds.has(id));
   return { query, people };
 }

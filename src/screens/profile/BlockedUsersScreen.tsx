@@ -8,6 +8,7 @@ import { PaginatedList } from '../../components/PaginatedList';
 import { PersonRow } from '../../components/profile/PersonRow';
 import { useBlockActions } from '../../components/profile/useBlockActions';
 import { Screen } from '../../components/Screen';
+import { getBlockedPerson } from '../../i18n/profileText';
 import type { RouteProps } from '../../navigation/types';
 import { useBlocksQuery } from '../../queries/profile/blocks';
 import { Footnote } from './components/Footnote';
@@ -15,16 +16,17 @@ import { Footnote } from './components/Footnote';
 function BlockedUserRow({ block }: { block: Block }): ReactElement {
   const { t } = useTranslation();
   const { unblockUser, isPending } = useBlockActions();
+  const person = getBlockedPerson(block);
   return (
     <PersonRow
-      person={{ id: block.blockedId, ...block.blocked }}
+      person={person}
       subtitle={t('profile.blocks.since', { date: formatDate(block.createdAt) })}
       action={
         <Button
           size="small"
           variant="tonal"
           label={t('profile.blocks.unblockShort')}
-          accessibilityLabel={`${block.blocked.displayName}: ${t('profile.blocks.unblock.label')}`}
+          accessibilityLabel={`${person.displayName}: ${t('profile.blocks.unblock.label')}`}
           isLoading={isPending}
           onPress={() => unblockUser(block.blockedId)}
         />

@@ -1,8 +1,15 @@
-import { cvSectionSchema, listSectionEntries } from '@garaa/domain/profile/cv';
-import { useState, type ReactElement } from 'react';
+import {
+  cvSectionSchema,
+  listSectionEntries,
+  MAX_SECTION_ENTRY_COUNT,
+  type CvEntry,
+} from '@garaa/domain/profile/cv';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { QueryContent } from '../../components/QueryContent';
+import { FormLoader } from '../../components/form/FormLoader';
+import { CV_SECTION_STYLES } from '../../components/profile/cvSectionStyles';
 import { Screen } from '../../components/Screen';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import type { RouteProps } from '../../navigation/types';
@@ -14,17 +21,36 @@ export function CvEntryFormScreen({ route }: RouteProps<'CvEntryForm'>): ReactEl
   const { entryId } = route.params;
   const section = cvSectionSchema.safeParse(route.params.section).data;
   const query = useCvEntriesQuery(useCurrentUser().id);
-  // Kept from the first load, so that the form stays on screen while it closes after a deletion.
-  const [initialEntries, setInitialEntries] = useState(query.data);
-  if (!initialEntries && query.data) setInitialEntries(query.data);
-
-  if (section && initialEntries) {
-    const entry = listSectionEntries(initialEntries, section).find(({ id }) => id === entryId);
-    if (entry || !entryId) return <CvEntryForm section={section} entry={entry} />;
-  }
-  return (
-    <Screen title={t('profile.cv.title')}>
-      <QueryContent query={query}>{() => <ErrorState code="not_found" />}</QueryContent>
+  const title = t('profile.cv.title');
+  const notFoundScreen = (
+    <Screen title={title}>
+      <ErrorState code="not_found" />
     </Screen>
+  );
+
+  function renderForm(cvEntries: CvEntry[]): ReactElement {
+    if (!section) return notFoundScreen;
+    const entries = listSectionEntries(cvEntries, section);
+    if (entryId) {
+      const entry = entries.find(({ id }) => id === entryId);
+      return entry ? <CvEntryForm section={section} entry={entry} /> : notFoundScreen;
+    }
+    if (entries.length < MAX_SECTION_ENTRY_COUNT) return <CvEntryForm section={section} />;
+    return (
+      <Screen title={title}>
+        <EmptyState
+          {...CV_SECTION_STYLES[section]}
+          title={t(`profile.cv.sections.${section}.title`)}
+          message={t('profile.cv.sectionFull', { count: MAX_SECTION_ENTRY_COUNT })}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    // A link can change the parameters of the open screen.
+    <FormLoader key={`${section}:${entryId}`} title={title} backIcon="arrow-left" query={query}>
+      {renderForm}
+    </FormLoader>
   );
 }

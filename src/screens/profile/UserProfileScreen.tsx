@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import type { RouteProps } from '../../navigation/types';
+import { useRefetchOnFocus } from '../../queries/core/useRefetchOnFocus';
 import { useBlocksQuery } from '../../queries/profile/blocks';
 import { useVisibleUserQuery } from '../../queries/profile/people';
 import { useRefreshProfile } from '../../queries/profile/useRefreshProfile';
@@ -18,6 +19,7 @@ function UnblockedProfile({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useVisibleUserQuery(userId);
   const refreshProfile = useRefreshProfile(userId);
+  useRefetchOnFocus(refreshProfile);
   return (
     <QueryContent query={query}>
       {(user) => (

@@ -19,6 +19,7 @@ import {
   useCompanyVacanciesQuery,
   useVacancyCountsQuery,
 } from '../../../queries/companies/vacancies';
+import { useRefetchOnFocus } from '../../../queries/core/useRefetchOnFocus';
 import { ConsoleHeader } from './ConsoleHeader';
 import { ManagedVacancyCard } from './ManagedVacancyCard';
 import { VacancyMenu } from './VacancyMenu';
@@ -36,6 +37,7 @@ export function CompanyConsole({ companyId }: { companyId: string }): ReactEleme
 
   const refetch = (): Promise<unknown> =>
     Promise.all([vacanciesQuery.refetch(), refetchCounts(), companyQuery.refetch()]);
+  useRefetchOnFocus(refetch);
   const stats = {
     open: counts && counts.open - counts.expired,
     new: applicantCounts?.newCount,

@@ -16,12 +16,12 @@ import { FormChipsField } from '../../../components/form/FormChipsField';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useZodForm } from '../../../components/form/useZodForm';
+import { AvatarField } from '../../../components/profile/AvatarField';
 import { showToast } from '../../../components/toast';
 import { useCurrentUser } from '../../../context/CurrentUserContext';
 import { useSaveCompanyMutation } from '../../../queries/companies/companies';
 import { useNewId } from '../../../queries/core/useNewId';
 import { useMediaUpload } from '../../../queries/media/useMediaUpload';
-import { AvatarField } from '../../profile/components/AvatarField';
 import { LocationFields } from './LocationFields';
 
 const SIZE_OPTIONS = sizeRangeSchema.options.map((value) => ({ value, label: value }));

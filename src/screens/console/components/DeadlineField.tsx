@@ -2,7 +2,7 @@ import { getDay } from '@garaa/domain/common/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDateField } from '../../../components/form/FormDateField';
-import { useNowMs } from '../../network/components/useNowMs';
+import { useNowMs } from '../../../components/useNowMs';
 
 export function DeadlineField(): ReactElement {
   const { t } = useTranslation();

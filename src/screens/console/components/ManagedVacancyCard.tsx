@@ -14,7 +14,7 @@ import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
 import { joinFacts } from '../../../i18n/vacancyText';
 import { spacing } from '../../../theme/metrics';
-import { useNowMs } from '../../network/components/useNowMs';
+import { useNowMs } from '../../../components/useNowMs';
 
 interface ManagedVacancyCardProps {
   vacancy: ManagedVacancy;

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../../components/ActionSheet';
-import { useNowMs } from '../../network/components/useNowMs';
+import { useNowMs } from '../../../components/useNowMs';
 
 interface VacancyMenuProps {
   vacancy: ManagedVacancy;

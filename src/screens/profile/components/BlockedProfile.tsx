@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { useBlockActions } from '../../../components/profile/useBlockActions';
 import { ScrollContent } from '../../../components/ScrollContent';
+import { getBlockedPerson } from '../../../i18n/profileText';
 import { ProfileIdentity } from './ProfileIdentity';
 
 export function BlockedProfile({ block }: { block: Block }): ReactElement {
@@ -13,7 +14,7 @@ export function BlockedProfile({ block }: { block: Block }): ReactElement {
   return (
     <ScrollContent>
       <Card>
-        <ProfileIdentity person={block.blocked} />
+        <ProfileIdentity person={getBlockedPerson(block)} />
       </Card>
       <Card>
         <EmptyState

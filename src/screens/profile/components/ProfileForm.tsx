@@ -10,11 +10,11 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { FormSelectField } from '../../../components/form/FormSelectField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useZodForm } from '../../../components/form/useZodForm';
+import { AvatarField } from '../../../components/profile/AvatarField';
 import { showToast } from '../../../components/toast';
 import { useCurrentUser } from '../../../context/CurrentUserContext';
 import { useMediaUpload } from '../../../queries/media/useMediaUpload';
 import { useUpdateAccountMutation, useUpdateUserMutation } from '../../../queries/users/account';
-import { AvatarField } from './AvatarField';
 
 export function ProfileForm({ savedPhone }: { savedPhone: string | null }): ReactElement {
   const { t } = useTranslation();
@@ -25,6 +25,9 @@ export function ProfileForm({ savedPhone }: { savedPhone: string | null }): Reac
   const { uploadFile, progress } = useMediaUpload('avatar');
   // Uploaded on save, so that a discarded form leaves no file on the server.
   const [photo, setPhoto] = useState<LocalPhoto | null>(null);
+  const [isAvatarRemoved, setIsAvatarRemoved] = useState(false);
+  // Not a form value: an avatar replaced meanwhile is deleted, so its key must not be written back.
+  const keptAvatarKey = isAvatarRemoved ? null : user.avatarKey;
 
   const form = useZodForm({
     schema: profileFormSchema,
@@ -33,10 +36,9 @@ export function ProfileForm({ savedPhone }: { savedPhone: string | null }): Reac
       headline: user.headline ?? '',
       city: user.city,
       phone: savedPhone ? formatPhone(savedPhone) : '',
-      avatarKey: user.avatarKey,
     },
     async onSubmit({ phone, ...changes }) {
-      const avatarKey = photo ? await uploadFile(photo) : changes.avatarKey;
+      const avatarKey = photo ? await uploadFile(photo) : keptAvatarKey;
       await updateUser.mutateAsync({ ...changes, avatarKey });
       await updateAccount.mutateAsync({ phone });
       showToast(t('common.saved'));
@@ -49,18 +51,18 @@ export function ProfileForm({ savedPhone }: { savedPhone: string | null }): Reac
       form={form}
       title={t('profile.edit')}
       submitLabel={t('common.save')}
-      hasUnsavedInput={form.dirty || photo !== null}
+      hasUnsavedInput={form.dirty || photo !== null || isAvatarRemoved}
     >
       <AvatarField
         name={form.values.displayName || user.displayName}
-        mediaKey={form.values.avatarKey}
+        mediaKey={keptAvatarKey}
         photo={photo}
         progress={progress}
         isDisabled={form.isSubmitting}
         onPick={setPhoto}
         onRemove={() => {
           setPhoto(null);
-          void form.setFieldValue('avatarKey', null);
+          setIsAvatarRemoved(true);
         }}
       />
       <FormTextField

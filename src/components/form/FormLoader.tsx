@@ -1,26 +1,33 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { DetailSkeleton } from '../../../components/DetailSkeleton';
-import { QueryFallback } from '../../../components/QueryFallback';
-import { Screen } from '../../../components/Screen';
-import { ScrollContent } from '../../../components/ScrollContent';
+import { DetailSkeleton } from '../DetailSkeleton';
+import { QueryFallback } from '../QueryFallback';
+import { Screen, type ScreenProps } from '../Screen';
+import { ScrollContent } from '../ScrollContent';
 
 interface FormLoaderProps<Data> {
   title: string;
+  /** The icon of the form that follows. */
+  backIcon?: ScreenProps['backIcon'];
   query: UseQueryResult<Data>;
   children: (data: Data) => ReactElement;
 }
 
 /**
  * Shows a form once the data that it starts from is current: saving a form made from a stale copy
- * would undo a colleague's edit. The data then stays fixed, so no refetch can discard the input.
+ * would undo an edit from another phone. The data then stays fixed, so no refetch can discard the input.
  */
-export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Data>): ReactElement {
+export function FormLoader<Data>({
+  title,
+  backIcon = 'close',
+  query,
+  children,
+}: FormLoaderProps<Data>): ReactElement {
   const [data, setData] = useState<Data>();
   if (data !== undefined) return children(data);
   if (query.data !== undefined && !query.isFetching) setData(query.data);
   return (
-    <Screen title={title} backIcon="close">
+    <Screen title={title} backIcon={backIcon}>
       <ScrollContent>
         <QueryFallback query={query} skeleton={<DetailSkeleton />} />
       </ScrollContent>
