@@ -22,8 +22,8 @@ export const conversationSchema = z.object({
   lastMessage: messageSchema.pick({ id: true, senderId: true, text: true }).nullable(),
   lastMessageAt: timestampSchema.nullable(),
   unreadCounts: z.record(z.string(), z.number()),
-  /** Copies of the read receipts, so that a list reads no receipt. */
-  readUntil: z.record(z.string(), timestampSchema),
+  /** Copies of the read receipts in epoch milliseconds, so that a list reads no receipt. */
+  readUntil: z.record(z.string(), z.number()),
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 

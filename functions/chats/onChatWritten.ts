@@ -1,13 +1,13 @@
-import { MAX_UNREAD_COUNT } from '@garaa/domain/chats/conversation';
+import { conversationSchema, getPeer, MAX_UNREAD_COUNT } from '@garaa/domain/chats/conversation';
 import { messageSchema, toPreviewText, type Message } from '@garaa/domain/chats/message';
 import { onDocumentWritten } from 'firebase-functions/firestore';
-import { TRIGGER_OPTIONS } from '../core/admin';
+import { firestore, TRIGGER_OPTIONS } from '../core/admin';
 import { parseDocument } from '../core/documents';
 import { deleteMedia } from '../media/mediaStorage';
 import { pushService } from '../notifications/pushService';
-import { findUser, getUserReference } from '../users/users';
-import { findMessage, getMemberIds } from './conversations';
-import { refreshConversation } from './refreshConversation';
+import { getUserReference } from '../users/users';
+import { getConversationReference, getMemberIds, getMessageCollection } from './conversations';
+import { isRefreshedAfter, refreshConversation } from './refreshConversation';
 
 function getPushId({ senderId, id }: Message): string {
   return `message_${senderId}_${id}`;
@@ -17,18 +17,31 @@ export async function handleMessageCreated(
   conversationId: string,
   messageId: string,
 ): Promise<void> {
-  const readStates = await refreshConversation(conversationId);
+  const [conversationSnapshot, messageSnapshot] = await firestore.getAll(
+    getConversationReference(conversationId),
+    getMessageCollection(conversationId).doc(messageId),
+  );
   // A late event may concern a message that has since been removed.
-  const message = await findMessage(conversationId, messageId);
-  const sender = message && (await findUser(message.senderId));
-  const recipient = readStates.find(({ userId }) => userId !== sender?.id);
-  if (!message || !sender || !recipient) return;
+  if (!conversationSnapshot?.exists || !messageSnapshot?.createTime) return;
+  const conversation = parseDocument(conversationSnapshot, conversationSchema);
+  const message = parseDocument(messageSnapshot, messageSchema);
+  const recipientId = getPeer(conversation, message.senderId).id;
+  const sender = getPeer(conversation, recipientId);
+
+  // One refresh serves a whole burst, such as an outbox that drains.
+  const { readUntil, unreadCounts } = isRefreshedAfter(
+    conversationSnapshot,
+    messageSnapshot.createTime,
+  )
+    ? conversation
+    : await refreshConversation(conversationId);
+  if ((readUntil[recipientId] ?? 0) >= message.sentAt) return;
   // Rules cannot limit the rate of messages, so pushes stop until the recipient reads them.
-  if (recipient.readUntil >= message.sentAt || recipient.unreadCount >= MAX_UNREAD_COUNT) return;
+  if ((unreadCounts[recipientId] ?? 0) >= MAX_UNREAD_COUNT) return;
 
   await pushService.send({
     id: getPushId(message),
-    recipientId: recipient.userId,
+    recipientId,
     kind: message.text === null ? 'message_photo' : 'message_text',
     actorId: sender.id,
     actorName: sender.displayName,

@@ -1,7 +1,7 @@
-import { MAX_UNREAD_COUNT } from '@garaa/domain/chats/conversation';
+import { MAX_UNREAD_COUNT, type Conversation } from '@garaa/domain/chats/conversation';
 import { messageSchema, receiptSchema, toPreviewText } from '@garaa/domain/chats/message';
 import type { CompanySummary } from '@garaa/domain/companies/company';
-import { Timestamp } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { firestore } from '../core/admin';
 import { findDocument, parseDocument } from '../core/documents';
 import { findUser } from '../users/users';
@@ -13,7 +13,7 @@ import {
 } from './conversations';
 import { findCompanySummary } from './peers';
 
-export interface ReadState {
+interface ReadState {
   userId: string;
   readUntil: number;
   unreadCount: number;
@@ -33,6 +33,12 @@ async function readReadState(conversationId: string, userId: string): Promise<Re
   return { userId, readUntil, unreadCount: unread.data().count };
 }
 
+/** Whether the stored conversation already reflects every write before `time`. */
+export function isRefreshedAfter(conversation: DocumentSnapshot, time: Timestamp): boolean {
+  const refreshedAt: unknown = conversation.get('refreshedAt');
+  return refreshedAt instanceof Timestamp && refreshedAt > time;
+}
+
 async function readCompany(userId: string): Promise<CompanySummary | null> {
   const user = await findUser(userId);
   return user && findCompanySummary(user);
@@ -43,7 +49,9 @@ async function readCompany(userId: string): Promise<CompanySummary | null> {
  * member's read state. The run that started last has seen every write, so only it may store its
  * result: duplicate and reordered events agree, and no lock delays a message.
  */
-export async function refreshConversation(conversationId: string): Promise<ReadState[]> {
+export async function refreshConversation(
+  conversationId: string,
+): Promise<Pick<Conversation, 'readUntil' | 'unreadCounts'>> {
   const { docs, readTime: startedAt } = await getMessageCollection(conversationId)
     .orderBy('sentAt', 'desc')
     .limit(1)
@@ -54,11 +62,15 @@ export async function refreshConversation(conversationId: string): Promise<ReadS
     message && readCompany(message.senderId),
   ]);
 
+  const unreadCounts = Object.fromEntries(
+    readStates.map((state) => [state.userId, state.unreadCount]),
+  );
+  const readUntil = Object.fromEntries(readStates.map((state) => [state.userId, state.readUntil]));
+
   const reference = getConversationReference(conversationId);
   await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(reference);
-    const refreshedAt: unknown = snapshot.get('refreshedAt');
-    if (!snapshot.exists || (refreshedAt instanceof Timestamp && refreshedAt > startedAt)) return;
+    if (!snapshot.exists || isRefreshedAfter(snapshot, startedAt)) return;
     transaction.update(reference, {
       lastMessage: message
         ? {
@@ -68,15 +80,11 @@ export async function refreshConversation(conversationId: string): Promise<ReadS
           }
         : null,
       lastMessageAt: message ? Timestamp.fromMillis(message.sentAt) : null,
-      unreadCounts: Object.fromEntries(
-        readStates.map((state) => [state.userId, state.unreadCount]),
-      ),
-      readUntil: Object.fromEntries(
-        readStates.map((state) => [state.userId, Timestamp.fromMillis(state.readUntil)]),
-      ),
+      unreadCounts,
+      readUntil,
       ...(message && { [`companies.${message.senderId}`]: senderCompany }),
       refreshedAt: startedAt,
     });
   });
-  return readStates;
+  return { readUntil, unreadCounts };
 }

@@ -45,7 +45,9 @@ it('marks an incoming message as read for its sender', async () => {
   const { user, conversationId } = await openChat();
   await waitFor(async () => {
     const conversation = await getConversationReference(conversationId).get();
-    expect(conversation.get(`readUntil.${user.id}`)).toEqual(conversation.get('lastMessageAt'));
+    expect(conversation.get(`readUntil.${user.id}`)).toEqual(
+      conversation.get('lastMessageAt').toMillis(),
+    );
     expect(conversation.get(`unreadCounts.${user.id}`)).toBe(0);
   });
 });
