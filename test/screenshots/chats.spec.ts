@@ -25,7 +25,8 @@ captureScreen('conversation', {
   account: 'student',
   path: '/chats/saraa',
   states: {
-    default: {},
+    // The pinned vacancy and its stage load after the thread, with no skeleton to wait for.
+    default: { prepare: (page) => page.getByText('Ярилцлага', { exact: true }).waitFor() },
     loading: { ...LOADING, collections: ['messages'] },
     empty: { account: 'newStudent', path: '/chats/saraa?vacancyId=barista' },
     sending: {
