@@ -33,6 +33,13 @@ textarea {
   padding: 44px 0 20px !important;
 }
 
+/* A covered screen keeps its layout on a phone. At zero height, FlashList would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none;
+}
+
 /* react-native-web ignores thumbColor while a Switch is on. */
 div:has(+ input[role='switch']) {
   background-color: #fff !important;
