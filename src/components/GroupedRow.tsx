@@ -13,7 +13,7 @@ interface GroupedRowProps {
 export function GroupedRow({ isFirst, isLast, children }: GroupedRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+    <View testID="list-row" style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
       {children}
       {!isLast && <Divider />}
     </View>

@@ -64,7 +64,9 @@ export function PaginatedList<Item>({
             {renderItem(item, index)}
           </GroupedRow>
         ) : (
-          <Column style={index > 0 && { paddingTop: spacing.md }}>{renderItem(item, index)}</Column>
+          <Column testID="list-row" style={index > 0 && { paddingTop: spacing.md }}>
+            {renderItem(item, index)}
+          </Column>
         )
       }
       ListHeaderComponent={

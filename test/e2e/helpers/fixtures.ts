@@ -17,7 +17,10 @@ export interface OpenAppOptions {
 
 export type OpenApp = (options?: OpenAppOptions) => Promise<Page>;
 
-function buildAppUrl({ account, userId, path = '/', switches }: OpenAppOptions, baseUrl?: string) {
+export function buildAppUrl(
+  { account, userId, path = '/', switches }: OpenAppOptions,
+  baseUrl?: string,
+) {
   const url = new URL(path, baseUrl);
   const parameters = { panel: false, ...switches, ...(userId ? { userId } : { account }) };
   for (const [name, value] of Object.entries(parameters)) {
