@@ -21,6 +21,7 @@ export const reportedContentSchema = z.object({
   authorId: idSchema,
   author: userSummarySchema,
   text: z.string(),
+  /** In a stored report, the key of the report's own copy of the photo. */
   photoKey: mediaKeySchema.nullable(),
 });
 export type ReportedContent = z.infer<typeof reportedContentSchema>;

@@ -1,6 +1,6 @@
 import type { Area } from '../core/area';
-import { deleteDocuments } from '../core/documents';
 import { createReport } from './createReport';
+import { deleteReports } from './deleteReports';
 import { liftSuspension } from './liftSuspension';
 import { reports, suspensions } from './references';
 import { resolveReport } from './resolveReport';
@@ -10,7 +10,7 @@ export const moderationArea: Area = {
 
   // The reports that the user sent stay in the queue; they store no reporter's name.
   async deleteUserData({ userId }) {
-    await deleteDocuments(reports.where('content.authorId', '==', userId));
+    await deleteReports(reports.where('content.authorId', '==', userId));
     await suspensions.doc(userId).delete();
   },
 };

@@ -5,7 +5,9 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { defineCallable } from '../core/callable';
 import { createOnce } from '../core/documents';
 import { hashToId } from '../core/hash';
+import { deleteMedia } from '../media/mediaStorage';
 import { copyContent } from './copyContent';
+import { copyPhoto } from './copyPhoto';
 import { reports } from './references';
 
 export const createReport = defineCallable(
@@ -19,14 +21,16 @@ export const createReport = defineCallable(
       throw new AppError('own_content_reported', `userId=${reporter.id} is the target's author`);
     }
     const targetKey = getTargetKey(target);
-    await createOnce(reports.doc(hashToId(`${reporter.id}:${targetKey}`)), {
+    const photoKey = content.photoKey && (await copyPhoto(content.photoKey));
+    const isCreated = await createOnce(reports.doc(hashToId(`${reporter.id}:${targetKey}`)), {
       target,
       targetKey,
-      content,
+      content: { ...content, photoKey },
       reason,
       note,
       createdAt: FieldValue.serverTimestamp(),
     });
+    if (!isCreated && photoKey) await deleteMedia(photoKey);
     return null;
   },
 );

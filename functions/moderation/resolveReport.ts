@@ -2,7 +2,8 @@ import { HOUR_MS } from '@garaa/domain/common/dates';
 import { AppError } from '@garaa/domain/common/errors';
 import { reportSchema, resolveReportContract } from '@garaa/domain/moderation/report';
 import { defineCallable } from '../core/callable';
-import { deleteDocuments, findDocument } from '../core/documents';
+import { findDocument } from '../core/documents';
+import { deleteReports } from './deleteReports';
 import { reports } from './references';
 import { removeContent } from './removeContent';
 import { suspendUser } from './suspendUser';
@@ -16,7 +17,7 @@ export const resolveReport = defineCallable(
     if (!report) throw new AppError('report_already_resolved', `No report with id=${reportId}`);
     if (resolution === 'suspend') await suspendUser(report.content.authorId, report.reason);
     if (resolution !== 'dismiss') await removeContent(report);
-    await deleteDocuments(reports.where('targetKey', '==', report.targetKey));
+    await deleteReports(reports.where('targetKey', '==', report.targetKey));
     return null;
   },
 );

@@ -2,8 +2,10 @@ import { createReportContract, resolveReportContract } from '@garaa/domain/moder
 import { liftSuspensionContract } from '@garaa/domain/moderation/suspension';
 import { getPairId } from '@garaa/domain/users/user';
 import { Timestamp } from 'firebase-admin/firestore';
+import { seedPhoto } from '../../dev/seed/seedPhoto';
 import { getMessageCollection } from '../../functions/chats/conversations';
 import { auth, firestore } from '../../functions/core/admin';
+import { deleteMedia, findMedia, readMediaBytes } from '../../functions/media/mediaStorage';
 import { moderationArea } from '../../functions/moderation/area';
 import { reports } from '../../functions/moderation/references';
 import { setEditorRole } from '../../functions/moderation/setEditorRole';
@@ -82,6 +84,46 @@ describe.each(Object.entries(TARGET_FACTORIES))('a reported %s', (_, createTarge
     const { reference, target } = await createTarget();
     await reportAndResolve(target, 'remove');
     expect((await reference.get()).exists).toBe(false);
+  });
+});
+
+describe('a reported photo', () => {
+  const SVG = '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>';
+  const readPhoto = async (key) =>
+    readMediaBytes(key, 'full', 0, (await findMedia(key)).byteCounts.full - 1);
+  const countMedia = async () => (await firestore.collection('media').count().get()).data().count;
+  let photoKey;
+  let target;
+  let report;
+
+  beforeEach(async () => {
+    photoKey = await seedPhoto(author.id, 'post', SVG);
+    target = { targetType: 'post', targetId: (await createTestPost(author.user, { photoKey })).id };
+    await sendReport(target);
+    [report] = await listReports(target);
+  });
+
+  it('stays in the report after the original is deleted', async () => {
+    const expectedBytes = await readPhoto(photoKey);
+    await deleteMedia(photoKey);
+    expect(await readPhoto(report.get('content.photoKey'))).toEqual(expectedBytes);
+  });
+
+  it('is copied once for a repeated report', async () => {
+    const expectedCount = await countMedia();
+    await sendReport(target);
+    expect(await countMedia()).toBe(expectedCount);
+  });
+
+  it('loses only its copy when the report is dismissed', async () => {
+    await reportAndResolve(target, 'dismiss');
+    expect(await findMedia(report.get('content.photoKey'))).toBeNull();
+    expect(await findMedia(photoKey)).not.toBeNull();
+  });
+
+  it('loses its copy when the account of the author is deleted', async () => {
+    await moderationArea.deleteUserData({ userId: author.id, companyId: null });
+    expect(await findMedia(report.get('content.photoKey'))).toBeNull();
   });
 });
 

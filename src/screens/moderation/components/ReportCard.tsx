@@ -1,4 +1,5 @@
 import type { Report } from '@garaa/domain/moderation/report';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
@@ -8,6 +9,7 @@ import { AuthorRow } from '../../../components/feed/AuthorRow';
 import { IconLabel } from '../../../components/IconLabel';
 import { MediaImage } from '../../../components/MediaImage';
 import { Tag } from '../../../components/Tag';
+import { Touchable } from '../../../components/Touchable';
 import { formatRelativeTime } from '../../../i18n/relativeTime';
 import { joinFacts } from '../../../i18n/vacancyText';
 import { createStyles } from '../../../theme/createStyles';
@@ -16,7 +18,9 @@ import { ReportActions } from './ReportActions';
 export function ReportCard({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const { content, target, reason, note } = report;
+  const { text, photoKey } = content;
   return (
     <Card footer={<ReportActions report={report} />}>
       <Tag tone="red" icon="flag-outline" label={t(`moderation.reasons.${reason}.title`)} />
@@ -27,16 +31,21 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
           formatRelativeTime(report.createdAt),
         ])}
       />
-      {(content.text !== '' || content.photoKey !== null) && (
+      {(text !== '' || photoKey !== null) && (
         <Column padding="md" style={styles.copy}>
-          {content.text !== '' && <AppText variant="small">{content.text}</AppText>}
-          {content.photoKey && (
-            <MediaImage
-              mediaKey={content.photoKey}
-              contentFit="contain"
+          {text !== '' && <AppText variant="small">{text}</AppText>}
+          {photoKey && (
+            <Touchable
               accessibilityLabel={t('moderation.queue.photo')}
-              style={styles.photo}
-            />
+              onPress={() => navigation.navigate('PhotoViewer', { mediaKey: photoKey })}
+            >
+              <MediaImage
+                mediaKey={photoKey}
+                contentFit="contain"
+                accessibilityLabel=""
+                style={styles.photo}
+              />
+            </Touchable>
           )}
         </Column>
       )}
