@@ -67,11 +67,11 @@ it("hides a blocked user's comments", async () => {
 
 it("adds a joined club's posts to the feed", async () => {
   const { id: clubId } = await createTestClub();
-  await createTestPost(author.user, { clubId, clubName: 'Шатрын клуб', text: 'Клубын мэдээ' });
+  await createTestPost(author.user, { clubId, clubName: 'Шатрын клуб', text: 'Клубийн мэдээ' });
   await renderApp({ user, link: 'network?section=clubs' });
   await pressButton('Шатрын клуб: нэгдэх');
   fireEvent.press(screen.getByLabelText('Нүүр'));
-  expect(await screen.findByText('Клубын мэдээ')).toBeOnTheScreen();
+  expect(await screen.findByText('Клубийн мэдээ')).toBeOnTheScreen();
 });
 
 it('shows the remaining seats after a registration', async () => {
@@ -97,6 +97,16 @@ it("saves an editor's change to an event", async () => {
   await pressButton('Хадгалах');
   await screen.findByText('Хадгаллаа');
   expect(await readField(event, 'capacity')).toBe(1200);
+});
+
+it("starts the event form from another editor's latest change", async () => {
+  const event = await createTestEvent();
+  await renderApp({ user: await createTestUser({ role: 'editor' }), link: `events/${event.id}` });
+  await screen.findByText('Төв номын сан');
+  await event.update({ place: 'Соёлын төв өргөө' });
+  await pressButton('Засах');
+  await pressButton('Арга хэмжээ засах');
+  expect(await screen.findByDisplayValue('Соёлын төв өргөө')).toBeOnTheScreen();
 });
 
 it('takes a report from the form to its removal by an editor', async () => {

@@ -8,15 +8,17 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorState } from '../../components/ErrorState';
 import { FormChipsField } from '../../components/form/FormChipsField';
+import { FormLoader } from '../../components/form/FormLoader';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
 import { useZodForm } from '../../components/form/useZodForm';
+import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/toast';
 import type { RouteProps } from '../../navigation/types';
-import { useClubQuery, useSaveClubMutation } from '../../queries/network/clubs';
+import { useClubsQuery, useSaveClubMutation } from '../../queries/network/clubs';
 import { useItemId } from '../../queries/learning/editing';
-import { QueryScreen } from '../applications/components/QueryScreen';
 import { EditorOnly } from '../learn/editor/EditorOnly';
 
 function ClubForm({ club }: { club?: Club }): ReactElement {
@@ -66,11 +68,20 @@ function ClubForm({ club }: { club?: Club }): ReactElement {
 
 function ExistingClubForm({ clubId }: { clubId: string }): ReactElement {
   const { t } = useTranslation();
-  const query = useClubQuery(clubId);
+  const title = t('network.clubs.edit');
+  const query = useClubsQuery();
   return (
-    <QueryScreen title={t('network.clubs.edit')} query={query}>
-      {(club) => <ClubForm club={club} />}
-    </QueryScreen>
+    <FormLoader title={title} backIcon="arrow-left" query={query}>
+      {(clubs) => {
+        const club = clubs.find(({ id }) => id === clubId);
+        if (club) return <ClubForm club={club} />;
+        return (
+          <Screen title={title}>
+            <ErrorState code="not_found" />
+          </Screen>
+        );
+      }}
+    </FormLoader>
   );
 }
 

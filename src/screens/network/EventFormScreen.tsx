@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormLoader } from '../../components/form/FormLoader';
 import type { RouteProps } from '../../navigation/types';
 import { useEventQuery } from '../../queries/network/events';
-import { QueryScreen } from '../applications/components/QueryScreen';
 import { EditorOnly } from '../learn/editor/EditorOnly';
 import { EventForm } from './components/EventForm';
 
@@ -10,9 +10,9 @@ function ExistingEventForm({ eventId }: { eventId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useEventQuery(eventId);
   return (
-    <QueryScreen title={t('network.events.edit')} query={query}>
+    <FormLoader backIcon="arrow-left" title={t('network.events.edit')} query={query}>
       {(event) => <EventForm event={event} />}
-    </QueryScreen>
+    </FormLoader>
   );
 }
 
