@@ -6,7 +6,7 @@ export const feed = {
     applications: 'Анкетууд',
     cv: 'Миний CV',
     newVacancy: 'Зар нийтлэх',
-    newCompany: 'Компани нээх',
+    newCompany: 'Компани бүртгэх',
     courses: 'Сургалт',
     events: 'Арга хэмжээ',
     moderation: 'Хяналт',
@@ -19,12 +19,12 @@ export const feed = {
     title: 'Нийтлэл',
     like: 'Таалагдлаа: {{count}}',
     openComments: 'Сэтгэгдэл: {{count}}',
-    openClub: 'Клубыг үзэх',
+    openClub: 'Клубийг үзэх',
     photo: 'Нийтлэлийн зураг',
     blockedTitle: 'Нийтлэлийг нуусан',
     blockedMessage: 'Та энэ нийтлэлийг бичсэн хүнийг блоклосон байна.',
     deleteTitle: 'Нийтлэлээ устгах уу?',
-    deleteMessage: 'Зураг, сэтгэгдэл нь хамт устна. Буцаах боломжгүй.',
+    deleteMessage: 'Зураг, сэтгэгдэл нь хамт устана. Буцаах боломжгүй.',
     deleted: 'Нийтлэлийг устгалаа',
   },
   comment: {
@@ -50,7 +50,6 @@ export const feed = {
     photoHint: 'JPEG, PNG, HEIC · 10 МБ хүртэл',
     removePhoto: 'Зургийг хасах',
     uploading: 'Зураг илгээж байна',
-    openSettings: 'Тохиргоо',
     privateNotice: 'Таны профайл нууц хэвээр үлдэх ч нийтлэлд нэр, зураг тань харагдана.',
     discard: 'Ноорог устгах',
     discardTitle: 'Нооргоо устгах уу?',
@@ -60,5 +59,5 @@ export const feed = {
 } as const;
 
 export const feedErrors = {
-  club_not_joined: 'Та энэ клубын гишүүн биш байна. Хаана нийтлэхээ дахин сонгоно уу.',
+  club_not_joined: 'Та энэ клубийн гишүүн биш байна. Хаана нийтлэхээ дахин сонгоно уу.',
 } as const;

@@ -13,7 +13,7 @@ export const network = {
     joined: 'Гишүүн',
     leave: 'Гарах',
     leaveLabel: 'Клубээс гарах',
-    about: 'Клубын тухай',
+    about: 'Клубийн тухай',
     posts: 'Нийтлэлүүд',
     noPostsTitle: 'Нийтлэл алга',
     noPostsMember: 'Анхны нийтлэлийг та бичээрэй.',
@@ -23,14 +23,14 @@ export const network = {
     noMatchesTitle: 'Ийм клуб олдсонгүй',
     create: 'Клуб нээх',
     edit: 'Клуб засах',
-    name: 'Клубын нэр',
+    name: 'Клубийн нэр',
     category: 'Чиглэл',
     description: 'Танилцуулга',
     descriptionHint: 'Юу хийдэг, хэзээ хаана уулздаг, хэн нэгдэж болохыг бичээрэй.',
     delete: 'Клуб устгах',
-    deleteTitle: 'Клубыг устгах уу?',
-    deleteMessage: 'Гишүүнчлэл, бүх нийтлэл нь хамт устна. Буцаах боломжгүй.',
-    deleted: 'Клубыг устгалаа',
+    deleteTitle: 'Клубийг устгах уу?',
+    deleteMessage: 'Гишүүнчлэл, бүх нийтлэл нь хамт устана. Буцаах боломжгүй.',
+    deleted: 'Клубийг устгалаа',
     categories: {
       speaking: 'Илтгэл',
       technology: 'Технологи',
@@ -89,7 +89,7 @@ export const network = {
 } as const;
 
 export const networkErrors = {
-  club_limit_reached: 'Клубын тоо дээд хэмжээндээ хүрсэн. Идэвхгүй клубыг устгана уу.',
+  club_limit_reached: 'Клубийн тоо дээд хэмжээндээ хүрсэн. Идэвхгүй клубийг устгана уу.',
   event_limit_reached: 'Товлосон арга хэмжээний тоо дээд хэмжээндээ хүрсэн байна.',
   event_full: 'Уучлаарай, суудал дүүрчихлээ.',
   event_started: 'Арга хэмжээ аль хэдийн эхэлсэн байна.',

@@ -3,16 +3,13 @@ import type { LocalPhoto } from '@garaa/domain/media/media';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorCode } from '../../../api/core/errors';
-import { Banner } from '../../../components/Banner';
 import { Column } from '../../../components/Column';
 import { IconButton } from '../../../components/IconButton';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { PhotoErrorBanner } from '../../../components/PhotoErrorBanner';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { showErrorToast } from '../../../components/toast';
 import { useServices } from '../../../context/ServicesContext';
-import { getErrorMessage } from '../../../i18n';
 import { radii, spacing } from '../../../theme/metrics';
 
 interface PhotoAttachmentProps {
@@ -20,20 +17,6 @@ interface PhotoAttachmentProps {
   uploadProgress: number | null;
   /** Receives a retained file, which outlasts a restart. */
   onChange: (photo: LocalPhoto | null) => void;
-}
-
-function PickErrorBanner({ error }: { error: unknown }): ReactElement {
-  const { t } = useTranslation();
-  const { systemActions } = useServices();
-  const message = getErrorMessage(error);
-  if (getErrorCode(error) !== 'photo_permission_denied') {
-    return <Banner tone="red" message={message} />;
-  }
-  const openSettings = {
-    label: t('feed.composer.openSettings'),
-    onPress: () => systemActions.openSettings().catch(showErrorToast),
-  };
-  return <Banner tone="amber" icon="image-off-outline" message={message} action={openSettings} />;
 }
 
 export function PhotoAttachment({
@@ -58,7 +41,7 @@ export function PhotoAttachment({
   if (!photo) {
     return (
       <>
-        {pickError !== null && <PickErrorBanner error={pickError} />}
+        {pickError !== null && <PhotoErrorBanner error={pickError} />}
         <ListGroup>
           <ListRow
             icon="image-plus-outline"
