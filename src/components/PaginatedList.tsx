@@ -5,6 +5,7 @@ import { CardSkeleton } from './CardSkeleton';
 import { Column } from './Column';
 import { FLOATING_BUTTON_SIZE } from './FloatingActionButton';
 import { GroupedRow } from './GroupedRow';
+import { ListCell } from './ListCell';
 import { NextPageStatus } from './NextPageStatus';
 import { QueryFallback } from './QueryFallback';
 import { getVisibleData, type PaginatedQueryState } from './queryState';
@@ -85,6 +86,7 @@ export function PaginatedList<Item>({
           {footer}
         </Column>
       }
+      CellRendererComponent={ListCell}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
