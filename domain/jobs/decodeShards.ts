@@ -1,6 +1,6 @@
 import { AppError } from '../common/errors';
 import { SHIFTS, WEEKDAYS } from './schedule';
-import { getLocationKeys } from './searchKeys';
+import { getLocationKeys, listAttributeKeys } from './searchKeys';
 import { listSubsets, shardSchema, type Shard } from './shardFormat';
 import type { VacancySummary } from './vacancy';
 import { addToPostings, compareNewest, type Posting, type VacancyIndex } from './vacancyIndex';
@@ -65,7 +65,9 @@ function decodeShard(shard: Shard, postings: Map<string, Posting>): VacancySumma
       status: 'open',
       createdAt: row[15],
     };
-    const keys = row[3].split(' ').concat(company.keys, getLocationKeys(row[10], row[11]));
+    const keys = row[3]
+      .split(' ')
+      .concat(company.keys, getLocationKeys(row[10], row[11]), listAttributeKeys(vacancy));
     addToPostings(postings, keys, vacancy);
     return vacancy;
   });

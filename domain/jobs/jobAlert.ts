@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { HOUR_MS } from '../common/dates';
 import { idSchema, timestampSchema } from '../common/fields';
-import { foldQuery, mergeRoundedVowels } from '../search/fold';
+import { mergeRoundedVowels } from '../search/fold';
 import { EXACT_START_LENGTH, matchLevelSchema, type MatchLevel } from '../search/wordMatcher';
 import { FILTER_NAMES, vacancyFiltersSchema, type VacancyFilters } from './filters';
+import { listQueryKeys } from './queryKeys';
 import { buildSearchKeys } from './searchKeys';
+import { findSynonymKey } from './synonyms';
 import { VACANCY_TYPES, type VacancySummary } from './vacancy';
 
 export const MAX_ALERT_COUNT = 20;
@@ -45,8 +47,9 @@ function listWordStarts(keys: string[]): string[] {
 
 export function listAlertLookupKeys(filters: VacancyFilters, matchLevel: MatchLevel): string[] {
   const { query, types, city, districts } = filters;
-  // A typo can be in the first letters.
-  const [wordStart = WILDCARD] = matchLevel === 'exact' ? listWordStarts(foldQuery(query)) : [];
+  // A typo can be in the first letters, and a synonym has other ones.
+  const literalKeys = listQueryKeys(query).filter((key) => findSynonymKey(key) === undefined);
+  const [wordStart = WILDCARD] = matchLevel === 'exact' ? listWordStarts(literalKeys) : [];
   return combineKeys(
     types.length > 0 ? types : VACANCY_TYPES,
     districts.length > 0 ? districts : [city ?? WILDCARD],
@@ -83,7 +86,7 @@ export function haveSameFilters(left: VacancyFilters, right: VacancyFilters): bo
   const toComparable = (filters: VacancyFilters): string =>
     JSON.stringify(
       FILTER_NAMES.map((name) =>
-        [name === 'query' ? foldQuery(filters.query) : filters[name]].flat().sort(),
+        [name === 'query' ? listQueryKeys(filters.query) : filters[name]].flat().sort(),
       ),
     );
   return toComparable(left) === toComparable(right);

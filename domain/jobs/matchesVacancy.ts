@@ -1,6 +1,6 @@
-import { foldQuery } from '../search/fold';
 import { createTerm, type MatchLevel } from '../search/wordMatcher';
 import { filterByAttributes, type FilterContext, type VacancyFilters } from './filters';
+import { listQueryKeys } from './queryKeys';
 import { buildSearchKeys, createKeyMatcher } from './searchKeys';
 import { isVacancyOpen, type VacancySummary } from './vacancy';
 
@@ -17,5 +17,5 @@ export function matchesVacancy(
   if (!isVacancyOpen(vacancy, context.nowMs)) return false;
   if (filterByAttributes([vacancy], filters, context.availability).length === 0) return false;
   const terms = buildSearchKeys(vacancy).map(createTerm);
-  return foldQuery(filters.query).every((key) => terms.some(createKeyMatcher(key, matchLevel)));
+  return listQueryKeys(filters.query).every((key) => terms.some(createKeyMatcher(key, matchLevel)));
 }

@@ -7,6 +7,7 @@ import {
 } from '../common/locations';
 import { foldText } from '../search/fold';
 import { createWordMatcher, type MatchLevel, type Term } from '../search/wordMatcher';
+import { findSynonymKey, getAttributeKey } from './synonyms';
 import type { VacancySummary } from './vacancy';
 
 const DISTRICT_WORD = 'дүүрэг';
@@ -29,18 +30,25 @@ export function getLocationKeys(city: CityCode, district: DistrictCode | null): 
   return keys;
 }
 
-/** The folded words by which a vacancy is found: its title, company and location. */
+export function listAttributeKeys({ type, shifts }: VacancySummary): string[] {
+  return shifts.map(getAttributeKey).concat(getAttributeKey(type));
+}
+
+/** The keys by which a vacancy is found: its title, company, location, type and shifts. */
 export function buildSearchKeys(vacancy: VacancySummary): string[] {
   return [
     ...foldText(vacancy.title),
     ...foldText(vacancy.company.name),
     ...getLocationKeys(vacancy.city, vacancy.district),
+    ...listAttributeKeys(vacancy),
   ];
 }
 
 /** A predicate for the search keys that the folded query word `queryKey` matches at `level`. */
 export function createKeyMatcher(queryKey: string, level: MatchLevel): (term: Term) => boolean {
   const matchesWord = createWordMatcher(queryKey, level);
+  const synonymKey = findSynonymKey(queryKey);
+  if (synonymKey) return (term) => term.key.startsWith(synonymKey) || matchesWord(term);
   if (queryKey.length >= MIN_COMMON_PREFIX_LENGTH) return matchesWord;
   return (term) => matchesWord(term) && !COMMON_KEYS.includes(term.key);
 }

@@ -137,7 +137,16 @@ test('applying changes leaves the previous index unchanged', () => {
 });
 
 test('the alert matcher accepts exactly the vacancies that search lists', () => {
-  const query = fc.constantFrom('', 'barista', 'barsta', 'жолоочын туслх', 'нярв', 'бзд', 'дархан');
+  const query = fc.constantFrom(
+    '',
+    'barista',
+    'barsta',
+    'жолоочын туслх',
+    'нярв',
+    'бзд',
+    'дархан',
+    'оройн цагийн ажил',
+  );
   fc.assert(
     fc.property(vacancies, filters, query, context, (rows, selected, text, searchContext) => {
       const alert = { ...selected, query: text };

@@ -1,6 +1,6 @@
-import { foldQuery } from '../search/fold';
 import { MATCH_LEVELS, type MatchLevel } from '../search/wordMatcher';
 import { filterByAttributes, type FilterContext, type VacancyFilters } from './filters';
+import { listQueryKeys } from './queryKeys';
 import { createKeyMatcher } from './searchKeys';
 import { sortVacancies, type VacancySort } from './sortVacancies';
 import { isVacancyOpen, type VacancySummary } from './vacancy';
@@ -39,7 +39,7 @@ export function searchText(
 ): SearchResult {
   const order = sortVacancies(index, sort);
   const isOpen = (vacancy: VacancySummary): boolean => isVacancyOpen(vacancy, nowMs);
-  const queryKeys = foldQuery(query);
+  const queryKeys = listQueryKeys(query);
   if (queryKeys.length === 0) return { vacancies: order.filter(isOpen), matchLevel: 'exact' };
 
   const postings = Array.from(index.postings.values());
