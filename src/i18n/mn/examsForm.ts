@@ -29,7 +29,7 @@ export const examsForm = {
     passage: 'Эх',
     passageHint: 'Догол мөрийг хоосон мөрөөр тусгаарлана.',
     audio: 'Бичлэг',
-    transcript: 'Бичлэгийн эх',
+    transcript: 'Ярианы бичвэр',
     transcriptHint: 'Шалгалт дууссаны дараа л харагдана.',
     figure: 'Зураг (SVG код)',
     figureDescription: 'Зургийн тайлбар',

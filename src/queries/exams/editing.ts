@@ -5,10 +5,8 @@ import {
   type EditableTest,
 } from '@garaa/domain/exams/editing';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
 import { invokeCallable } from '../../api/core/callables';
 import { REQUEST_TIMEOUT_MS } from '../../api/core/documents';
-import { createId } from '../../api/core/ids';
 import { useServices } from '../../context/ServicesContext';
 import { LESSONS_KEY } from '../learning/courses';
 import { useCallableMutation, type CallableMutation } from '../learning/useCallableMutation';
@@ -27,11 +25,6 @@ export function useEditableTestQuery(lessonId: string): UseQueryResult<EditableT
     gcTime: 0,
     meta: { isPersisted: false },
   });
-}
-
-/** One id for the life of the form, so that a repeated save makes one test. */
-export function useNewLessonId(): string {
-  return useState(createId)[0];
 }
 
 export function useSaveTestMutation(): CallableMutation<typeof saveTestContract> {

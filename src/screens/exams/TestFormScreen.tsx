@@ -4,14 +4,15 @@ import { ErrorState } from '../../components/ErrorState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import type { RouteProps } from '../../navigation/types';
-import { useEditableTestQuery, useNewLessonId } from '../../queries/exams/editing';
+import { useNewId } from '../../queries/core/useNewId';
+import { useEditableTestQuery } from '../../queries/exams/editing';
 import { useIsEditor } from '../../queries/learning/courses';
 import { TestForm } from './form/TestForm';
 
 type TestFormParams = RouteProps<'TestForm'>['route']['params'];
 
 function NewTestForm({ courseId, chapterId }: TestFormParams): ReactElement {
-  return <TestForm courseId={courseId} chapterId={chapterId} lessonId={useNewLessonId()} />;
+  return <TestForm courseId={courseId} chapterId={chapterId} lessonId={useNewId()} />;
 }
 
 function StoredTestForm(params: Required<TestFormParams>): ReactElement {

@@ -10,7 +10,7 @@ interface LinesFieldProps extends FieldLabelProps {
   maxCount: number;
 }
 
-/** A list of one-line texts. */
+/** A list of short texts, each of which wraps so that it can be read whole. */
 export function LinesField(props: LinesFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -25,6 +25,9 @@ export function LinesField(props: LinesFieldProps): ReactElement {
           label={rowLabel}
           placeholder={rowLabel}
           isLabelHidden
+          multiline
+          submitBehavior="blurAndSubmit"
+          style={{ minHeight: 0 }}
           autoCapitalize="none"
           autoCorrect={false}
         />

@@ -6,9 +6,11 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useZodForm } from '../../../components/form/useZodForm';
+import { validateValues } from '../../../components/form/validation';
 import { showToast } from '../../../components/toast';
 import { useAndroidBack } from '../../../components/useAndroidBack';
 import { useSaveTestMutation } from '../../../queries/exams/editing';
+import { findErrorPage } from './findErrorPage';
 import { GroupFields } from './GroupFields';
 import { QuestionFields } from './QuestionFields';
 import { SectionFields } from './SectionFields';
@@ -50,6 +52,11 @@ export function TestForm({ storedTest, ...lessonIds }: TestFormProps): ReactElem
   const openChild = (index: number): void => setPath([...path, index]);
   useAndroidBack(isNested, closePage);
 
+  async function submitForm(): Promise<void> {
+    setPath(findErrorPage(Object.keys(validateValues(testDraftSchema, form.values)), path));
+    await form.submitForm();
+  }
+
   function renderFields(): ReactElement {
     const [sectionIndex, groupIndex, questionIndex] = path;
     if (sectionIndex === undefined) return <TestFields onOpen={openChild} />;
@@ -70,7 +77,7 @@ export function TestForm({ storedTest, ...lessonIds }: TestFormProps): ReactElem
     <FormScreen
       // Each page starts scrolled to its top.
       key={path.join()}
-      form={form}
+      form={{ ...form, submitForm }}
       title={pageTitles.at(-1)}
       subtitle={pageTitles.slice(0, -1).join(' › ') || undefined}
       onBack={isNested ? closePage : undefined}
