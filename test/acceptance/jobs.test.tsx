@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { getVacancyReference } from '../../functions/companies/references';
 import { getUserReference } from '../../functions/users/users';
 import { createTestUser } from '../helpers/createTestUser';
 import { buildCompany, createTestVacancy } from '../helpers/jobFactories';
@@ -76,7 +78,7 @@ it('shows the card of a pressed map pin', async () => {
 it('explains a missing map and returns to the list', async () => {
   await renderJobs({ VacancyMap: null });
   await pressLabel('Газрын зургаар харах');
-  expect(screen.getByText('Газрын зураг боломжгүй')).toBeOnTheScreen();
+  expect(screen.getByText('Газрын зураг харах боломжгүй')).toBeOnTheScreen();
   await pressLabel('Жагсаалт руу буцах');
   expect(listCardIds()).toEqual(['barista', 'waiter']);
 });
@@ -117,6 +119,38 @@ it('shares a vacancy with its deep link', async () => {
   expect(app.systemActions.sharedTexts).toEqual([
     'Бариста · Өглөө Кофе\n9,000–11,000₮ / цаг\ngaraa://jobs/barista',
   ]);
+});
+
+it('opens a vacancy once after a double tap on its card', async () => {
+  await renderJobs();
+  const card = screen.getByLabelText(/^Зөөгч, /);
+  act(() => {
+    fireEvent.press(card);
+    fireEvent.press(card);
+  });
+  await screen.findByText('Ажлын тухай');
+  expect(screen.getAllByText('Ажлын тухай', { includeHiddenElements: true })).toHaveLength(1);
+});
+
+it('focuses the search field for action=search', async () => {
+  jest.mocked(TextInput.prototype.focus).mockClear();
+  await renderApp({ user: await createTestUser(), link: 'jobs?action=search' });
+  await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1));
+});
+
+it('opens a chat with the contact, with the vacancy pinned', async () => {
+  const contact = await createTestUser({ role: 'employer' });
+  await getVacancyReference('barista').update({ contactUserId: contact.id });
+  await renderApp({ user: await createTestUser(), link: 'jobs/barista' });
+  await pressLabel('Ажил олгогчтой чатлах');
+  expect(await screen.findByLabelText('Ажлын байр: Бариста')).toBeOnTheScreen();
+});
+
+it('opens the report form from the menu of a vacancy', async () => {
+  await renderApp({ user: await createTestUser(), link: 'jobs/barista' });
+  await pressLabel('Бусад үйлдэл');
+  await pressLabel('Мэдээлэх');
+  expect(await screen.findByText('Залилан')).toBeOnTheScreen();
 });
 
 it('explains a link with a malformed vacancy id', async () => {

@@ -36,6 +36,8 @@ export function VacancyCard({ vacancy, origin, onOpen }: VacancyCardProps): Reac
       testID={`vacancy-card-${vacancy.id}`}
       accessibilityLabel={`${vacancy.title}, ${vacancy.company.name}, ${formatSalary(vacancy)}`}
       onPress={() => {
+        // The second tap of a double tap would push the vacancy again.
+        if (!navigation.isFocused()) return;
         onOpen?.();
         // A push, so that a similar job opens above the one that lists it.
         navigation.dispatch(StackActions.push('JobDetail', { vacancyId: vacancy.id }));

@@ -3,7 +3,7 @@ export const jobSearch = {
   placeholder: 'Ажил, компани хайх',
   applications: 'Миний анкетууд',
   resultCount: '{{count}} ажлын байр',
-  similarSpelling: 'Яг таарах үг олдсонгүй. Ойролцоо бичигддэг ажлуудыг харуулав.',
+  similarSpelling: 'Яг таарах үг олдсонгүй. Төстэй үгээр хайсан үр дүнг харууллаа.',
   recent: 'Сүүлд хайсан',
   clearRecent: 'Сүүлд хайсныг цэвэрлэх',
   sort: 'Эрэмбэлэх',
@@ -50,7 +50,7 @@ export const jobSearch = {
     showList: 'Жагсаалтаар харах',
     selectionCount: 'Энэ хаягт {{count}} ажлын байр',
     withoutPinCount: '{{count}} зар байршлаа заагаагүй',
-    unavailableTitle: 'Газрын зураг боломжгүй',
+    unavailableTitle: 'Газрын зураг харах боломжгүй',
     unavailableMessage:
       'Аппын энэ хувилбарт газрын зургийн үйлчилгээг тохируулаагүй байна. Ойр ажлаа жагсаалтаас «Хамгийн ойр» эрэмбээр олоорой.',
   },

@@ -30,10 +30,13 @@ export function useSaveVacancyToggle(): (vacancyId: string, isSaved: boolean) =>
         return otherIds && isSaved ? [vacancyId, ...otherIds] : otherIds;
       }),
     async write(vacancyId, isSaved) {
-      const savedCount = queryClient.getQueryData<string[]>(SAVED_IDS_KEY)?.length ?? 0;
+      const savedIds = queryClient.getQueryData<string[]>(SAVED_IDS_KEY);
+      const savedCount = savedIds?.length ?? 0;
       if (isSaved && savedCount > MAX_SAVED_VACANCY_COUNT)
         throw new AppError('saved_limit_reached', `savedCount=${savedCount} exceeds the maximum`);
       await setVacancySaved(firebase, vacancyId, isSaved);
+      // Without the ids, `updateCache` had no list in which to mark the heart.
+      if (!savedIds) void queryClient.refetchQueries({ queryKey: SAVED_IDS_KEY });
     },
   });
 }

@@ -1,4 +1,4 @@
-import { CITIES } from '@garaa/domain/common/locations';
+import { CAPITAL_CODE, CITIES } from '@garaa/domain/common/locations';
 import { listActiveFilters, MAX_QUERY_LENGTH } from '@garaa/domain/jobs/filters';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, Ref } from 'react';
@@ -31,6 +31,7 @@ export function JobsHeader({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role, city } = useCurrentUser();
+  const filterCity = filters.districts.length > 0 ? CAPITAL_CODE : filters.city;
   const activeFilters = listActiveFilters(filters);
   const alertParams = activeFilters.length > 0 ? { filters: JSON.stringify(filters) } : undefined;
 
@@ -44,7 +45,7 @@ export function JobsHeader({
           icon="map-marker"
           variant="caption"
           color="onPrimary"
-          label={CITIES[filters.city ?? city].name}
+          label={CITIES[filterCity ?? city].name}
         />
       }
       actions={
