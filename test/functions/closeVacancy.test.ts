@@ -2,8 +2,11 @@ import type { Stage } from '@garaa/domain/applications/stages';
 import { withTriggersDisabled } from '../../dev/emulators/withTriggersDisabled';
 import { writeApplications } from '../../dev/seed/applications/writeApplications';
 import { requireApplication, requireVacancy } from '../../functions/applications/applications';
+import { closeVacancy as closeVacancyHandler } from '../../functions/applications/closeVacancy';
+import { pushService } from '../../functions/notifications/pushService';
 import { fetchApplicants } from '../../src/api/applications/applicants';
 import { closeVacancy } from '../../src/api/applications/callables';
+import type { PageCursor } from '../../src/api/core/pages';
 import {
   buildApplication,
   createHiringEmployer,
@@ -50,6 +53,19 @@ it('denies a member of another company', async () => {
   await expectErrorCode(close(employer, vacancy.id), 'forbidden');
 });
 
+it('notifies on a repeat an applicant whom an interrupted call had rejected', async () => {
+  const { employer, student, vacancy } = await setUp('viewed');
+  const send = jest.spyOn(pushService, 'send').mockRejectedValueOnce(new Error('Interrupted'));
+  const input = { vacancyId: vacancy.id, rejectionNote: NOTE };
+  const caller = { userId: employer.id, ipAddress: '' };
+  await expect(closeVacancyHandler.invoke(input, caller)).rejects.toThrow('Interrupted');
+  send.mockRestore();
+
+  await close(employer, vacancy.id);
+
+  expect(await readNotificationKinds(student.id)).toEqual(['application_rejected']);
+});
+
 describe('closing twice with an unopened application', () => {
   let scenario: Awaited<ReturnType<typeof setUp>>;
 
@@ -81,9 +97,9 @@ describe('closing twice with an unopened application', () => {
 describe('a vacancy with 1,000 applicants', () => {
   let hiring: Awaited<ReturnType<typeof createHiringEmployer>>;
 
-  function fetchFirstPage(stage: Stage | null) {
+  function fetchApplicantPage(stage: Stage | null, cursor: PageCursor | null = null) {
     const filter = { companyId: hiring.company.id, vacancyId: hiring.vacancy.id, stage };
-    return fetchApplicants(hiring.employer.firebase, filter, null);
+    return fetchApplicants(hiring.employer.firebase, filter, cursor);
   }
 
   beforeAll(async () => {
@@ -96,7 +112,13 @@ describe('a vacancy with 1,000 applicants', () => {
   });
 
   it.each([null, 'submitted'] as const)('opens by reading one page for stage=%s', async (stage) => {
-    expect((await fetchFirstPage(stage)).items).toHaveLength(20);
+    expect((await fetchApplicantPage(stage)).items).toHaveLength(20);
+  });
+
+  it('continues with other applicants on the second page', async () => {
+    const firstPage = await fetchApplicantPage(null);
+    const secondPage = await fetchApplicantPage(null, firstPage.nextCursor);
+    expect(new Set([...firstPage.items, ...secondPage.items].map(({ id }) => id)).size).toBe(40);
   });
 
   it('rejects them all, and nobody on a repeat', async () => {
