@@ -7,18 +7,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../components/ConfirmProvider';
-import { StageTag } from '../../../components/applications/StageTag';
-import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
-import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Column';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useZodForm } from '../../../components/form/useZodForm';
 import { RadioCard } from '../../../components/RadioCard';
-import { Row } from '../../../components/Row';
 import { showToast } from '../../../components/toast';
 import { useCloseVacancyMutation } from '../../../queries/applications/mutations';
+import { UnansweredSummary } from './UnansweredSummary';
 
 interface CloseVacancyFormProps {
   vacancy: Vacancy;
@@ -72,25 +69,7 @@ export function CloseVacancyForm({ vacancy, counts }: CloseVacancyFormProps): Re
       isSubmitDisabled={!isOpen && !willReject}
       hasUnsavedInput={form.values.note !== t('applications.close.defaultNote')}
     >
-      <Card gap="md">
-        <Column gap="xxs">
-          <AppText variant="heading">
-            {count > 0
-              ? t('applications.close.unanswered', { count })
-              : t('applications.close.noneUnanswered')}
-          </AppText>
-          <AppText variant="footnote" color="secondary">
-            {t('applications.close.explanation')}
-          </AppText>
-        </Column>
-        {count > 0 && (
-          <Row wrap gap="xs">
-            {ACTIVE_STAGES.filter((stage) => counts[stage] > 0).map((stage) => (
-              <StageTag key={stage} stage={stage} count={counts[stage]} isForEmployer />
-            ))}
-          </Row>
-        )}
-      </Card>
+      <UnansweredSummary counts={counts} />
       {isOpen && count > 0 && (
         <Column role="radiogroup">
           <RadioCard

@@ -94,6 +94,7 @@ export function StageChangeForm({
       <FormTextField
         name="note"
         label={t('applications.stageChange.note')}
+        placeholder={t('applications.stageChange.notePlaceholder')}
         hint={t('applications.stageChange.noteHint')}
         maxLength={MAX_STAGE_NOTE_LENGTH}
         isOptional
