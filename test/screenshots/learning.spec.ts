@@ -18,6 +18,14 @@ function chooseFirstOption(page: Page, questionIndex: number) {
   return page.getByRole('radiogroup').nth(questionIndex).getByRole('radio').first().click();
 }
 
+/** Asks for a status that no seeded request has. Deciding them would change the other screens. */
+function hidePendingRequests(page: Page) {
+  return page.route(/Firestore\/Listen\/channel/, (route) => {
+    const postData = route.request().postData()?.replaceAll('%22pending%22', '%22revoked%22');
+    return route.continue({ postData });
+  });
+}
+
 captureScreen('learn', {
   account: 'student',
   path: '/learn',
@@ -139,17 +147,6 @@ captureScreen('access-requests', {
   states: {
     default: {},
     granted: { prepare: (page) => page.getByRole('tab', { name: 'Нээсэн' }).click() },
-    // Decides the seeded requests, so it comes last.
-    empty: {
-      async prepare(page) {
-        const grantButtons = page.getByRole('button', { name: /^Нээх:/ });
-        for (let count = await grantButtons.count(); count > 0; count -= 1) {
-          await grantButtons.first().click();
-          await grantButtons.nth(count - 1).waitFor({ state: 'detached' });
-        }
-        await page.getByText('Шинэ хүсэлт алга').waitFor();
-        await page.getByText('Сургалтыг нээлээ').waitFor({ state: 'hidden' });
-      },
-    },
+    empty: { beforeLoad: hidePendingRequests },
   },
 });
