@@ -2,8 +2,11 @@ import { publishOutlineItemContract } from '@garaa/domain/learning/editing';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { firestore } from '../../functions/core/admin';
+import { findOutline } from '../../functions/learning/outlineStorage';
 import { getEntitlementReference } from '../../functions/learning/references';
 import { invokeCallable } from '../../src/api/core/callables';
+import { saveReviewCards } from '../../src/api/learning/reviewCards';
+import { answerDialog } from '../helpers/answerDialog';
 import { createTestUser, type TestUser } from '../helpers/createTestUser';
 import {
   buildLoadedLesson,
@@ -118,5 +121,80 @@ test('reviews a studied word and stores its next date on the server', async () =
   await waitFor(async () => {
     const { docs } = await firestore.collection(`users/${user.id}/reviewCards`).get();
     expect(docs.map((card) => card.get('schedule.intervalDays'))).toEqual([3]);
+  });
+});
+
+test('counts the words that are still due after a review of the first 50', async () => {
+  const words = Array.from({ length: 51 }, (_, index) => buildWord(`word${index}`));
+  await saveReviewCards(user.firebase, `${await createTestCourse()}_1-1`, words);
+  await renderApp({ user, link: 'learn' });
+  await pressButton(/^Өнөөдрийн давтлага/);
+  await pressButton('Утгыг харах');
+  await pressButton('Санасан');
+  await screen.findByText('2 / 50');
+
+  await pressButton('Хаах');
+
+  expect(await screen.findByText('Давтах 50 үг байна')).toBeOnTheScreen();
+});
+
+describe('an editor', () => {
+  beforeEach(async () => {
+    user = await createTestUser({ role: 'editor' });
+  });
+
+  async function fillFields(valuesByLabel: Record<string, string>) {
+    for (const [label, value] of Object.entries(valuesByLabel)) {
+      fireEvent.changeText(await screen.findByLabelText(label), value);
+    }
+  }
+
+  test('creates a draft course and a chapter through their forms', async () => {
+    await renderApp({ user, link: 'course-form' });
+    await fillFields({ Гарчиг: 'Франц хэл', Сэдэв: 'french', Түвшин: 'A1', Танилцуулга: 'Эхлэл.' });
+    await pressButton('Хадгалах');
+    await pressButton('Бүлэг нэмэх');
+    await fillFields({ Гарчиг: 'Мэндлэх' });
+
+    await pressButton('Хадгалах');
+
+    expect(await screen.findByText('1. Мэндлэх')).toBeOnTheScreen();
+    expect(screen.getByText('Энэ сургалт суралцагчдад харагдахгүй.')).toBeOnTheScreen();
+  });
+
+  test('moves the free mark by reordering lessons from the menu', async () => {
+    await renderApp({ user, link: `courses/${await createTestCourse()}` });
+    await pressButton('Хичээл 1-2: засах цэс');
+
+    await pressButton('Дээш зөөх');
+
+    expect(await screen.findByRole('button', { name: 'Хичээл 1-2, Үнэгүй' })).toBeOnTheScreen();
+  });
+
+  test('unpublishes a course from its menu after a confirmation', async () => {
+    const courseId = await createTestCourse();
+    await renderApp({ user, link: `courses/${courseId}` });
+    await pressButton('Герман хэл: засах цэс');
+    await pressButton('Ноорог болгох');
+
+    await answerDialog('Ноорог болгох');
+
+    await screen.findByText('Энэ сургалт суралцагчдад харагдахгүй.');
+    expect((await findOutline(courseId))?.course.isPublished).toBe(false);
+  });
+
+  test('cannot save a lesson while its clip is uploading', async () => {
+    const courseId = await createTestCourse();
+    const link = `courses/${courseId}/chapters/${courseId}_chapter-1/new/listening`;
+    const app = await renderApp({ user, link });
+    const resumeUploads = app.mediaStore.pauseUploads();
+    await pressButton('Бичлэг оруулах');
+    await screen.findByLabelText('Бичлэгийг илгээж байна');
+
+    await pressButton('Хадгалах');
+
+    expect(await screen.findByText(/^Бичлэг илгээгдэж дууссаны дараа/)).toBeOnTheScreen();
+    await act(async () => resumeUploads());
+    await waitFor(() => expect(screen.queryByText(/^Бичлэг илгээгдэж дууссаны дараа/)).toBeNull());
   });
 });

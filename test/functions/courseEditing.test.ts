@@ -10,6 +10,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { firestore } from '../../functions/core/admin';
 import { findOutline } from '../../functions/learning/outlineStorage';
 import { findMedia } from '../../functions/media/mediaStorage';
 import { uploadMedia } from '../../functions/media/uploadMedia';
@@ -22,6 +23,7 @@ import {
   buildGrammar,
   buildLoadedCourse,
   buildLoadedLesson,
+  createTestCourse,
   TEST_QUESTION,
 } from '../helpers/learningFactories';
 
@@ -63,9 +65,13 @@ function saveLesson(name, body = buildGrammar('Редакторын хэсэг')
   });
 }
 
-function moveLesson(name, direction) {
-  const input = { courseId, itemType: 'lesson', itemId: `${courseId}_${name}`, direction };
+function moveItem(itemType, itemId, direction) {
+  const input = { courseId, itemType, itemId, direction };
   return invokeCallable(editor.firebase, moveOutlineItemContract, input);
+}
+
+function moveLesson(name, direction) {
+  return moveItem('lesson', `${courseId}_${name}`, direction);
 }
 
 function unpublishItem(itemType, itemId) {
@@ -101,6 +107,31 @@ describe('an editor', () => {
     await moveLesson('b', 'up');
 
     expect(await listVisibleLessons()).toEqual(['b:1', 'a:2', 'c:3']);
+  });
+
+  test('moves a chapter with its lessons', async () => {
+    const chapters = [['a', 'b'], ['c']].map((names) =>
+      names.map((name) => buildLoadedLesson(name)),
+    );
+    await publishCourse(buildLoadedCourse(chapters, courseId));
+
+    await moveItem('chapter', `${courseId}_chapter-2`, 'up');
+
+    expect(await listVisibleLessons()).toEqual(['c:1', 'a:1', 'b:2']);
+  });
+
+  test('moves a course past the next one of its own category', async () => {
+    await publishCourse({ ...buildLoadedCourse([]), category: 'exam' });
+    const nextCourseId = await createTestCourse([]);
+
+    await moveItem('course', courseId, 'down');
+
+    const { docs } = await firestore.collection('courses').orderBy('position').get();
+    expect(docs.slice(-3).map(({ id }) => id)).toEqual([
+      nextCourseId,
+      expect.any(String),
+      courseId,
+    ]);
   });
 
   test('leaves one free lesson after concurrent moves', async () => {

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useField } from 'formik';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { getErrorMessage } from '../../i18n';
@@ -22,19 +23,34 @@ export function AudioUploadField({ name, ...frameProps }: AudioUploadFieldProps)
   const { value: audioKey, error, setValue } = useFormField<string | null | undefined>(name);
   const { uploadFile, progress } = useMediaUpload('audio');
   const [uploadError, setUploadError] = useState<string>();
+  const isUploadingRef = useRef(false);
+  // A save during an upload would store the previous clip and lose the picked one.
+  const [, { error: pendingUploadError }] = useField({
+    name,
+    validate: () => (isUploadingRef.current ? t('learning.audio.waitForUpload') : undefined),
+  });
 
   async function uploadClip(): Promise<void> {
     setUploadError(undefined);
     try {
       const file = await audioFilePicker.pickAudioFile();
-      if (file) setValue(await uploadFile(file));
+      if (!file) return;
+      isUploadingRef.current = true;
+      const uploadedKey = await uploadFile(file).finally(() => {
+        isUploadingRef.current = false;
+      });
+      setValue(uploadedKey);
     } catch (failure) {
       setUploadError(getErrorMessage(failure));
     }
   }
 
   return (
-    <FieldFrame hint={t('learning.audio.uploadHint')} {...frameProps} error={uploadError ?? error}>
+    <FieldFrame
+      hint={t('learning.audio.uploadHint')}
+      {...frameProps}
+      error={uploadError ?? pendingUploadError ?? error}
+    >
       {!!audioKey && <AudioControls audioKey={audioKey} />}
       {progress !== null && (
         <ProgressBar progress={progress} accessibilityLabel={t('learning.audio.uploading')} />

@@ -29,7 +29,7 @@ export const learning = {
   },
   course: {
     size: '{{chapterCount}} бүлэг · {{lessonCount}} хичээл',
-    progress: '{{lessonCount}} хичээлээс {{completedCount}}-г үзсэн',
+    progress: '{{completedCount}} / {{lessonCount}} хичээл үзсэн',
     progressLabel: 'Сургалтын явц',
     about: 'Сургалтын тухай',
     free: 'Үнэгүй',
@@ -46,7 +46,7 @@ export const learning = {
     lockedTitle: 'Энэ хичээл түгжээтэй',
     lockedMessage: 'Бүлэг бүрийн эхний хичээл үнэгүй. Бусдыг нь үзэхийн тулд сургалтаа нээгээрэй.',
     benefitLessons: 'Түгжээтэй {{count}} хичээл бүгд нээгдэнэ',
-    benefitOffline: 'Нэг нээсэн хичээлээ интернэтгүй үед ч уншина',
+    benefitOffline: 'Нэг удаа нээсэн хичээлээ интернэтгүй үед ч уншина',
     benefitNotice: 'Редактор хүсэлтийг хянаад хариуг мэдэгдэнэ',
     note: 'Редакторт хэлэх үг',
     notePlaceholder: 'Энэ сургалт танд юунд хэрэгтэй вэ?',
@@ -54,7 +54,7 @@ export const learning = {
     pending: 'Хүсэлт хянагдаж байна',
     pendingTitle: 'Хүсэлт илгээлээ',
     pendingMessage:
-      'Редактор зөвшөөрмөгц хичээлүүд өөрөө нээгдэнэ. Тэр хүртэл үнэгүй хичээлүүдээ үзээрэй.',
+      'Редактор зөвшөөрмөгц хичээлүүд шууд нээгдэнэ. Тэр хүртэл үнэгүй хичээлүүдээ үзээрэй.',
     grantedTitle: 'Сургалт нээгдлээ',
     grantedMessage: 'Та одоо бүх хичээлийг үзэж болно.',
     declined: 'Өмнөх хүсэлтийг зөвшөөрөөгүй. Та дахин илгээж болно.',
@@ -112,6 +112,7 @@ export const learning = {
     upload: 'Бичлэг оруулах',
     replace: 'Бичлэг солих',
     uploading: 'Бичлэгийг илгээж байна',
+    waitForUpload: 'Бичлэг илгээгдэж дууссаны дараа хадгална уу.',
     uploadHint: 'MP3 эсвэл M4A, 9 МБ хүртэл.',
   },
   review: {
@@ -127,7 +128,7 @@ export const learning = {
     repeat: 'Дахин',
     remembered: 'Одоо санаж байна',
     finishedTitle: 'Давтлага дууслаа',
-    finishedMessage: 'Та {{count}} үг давтлаа. Маргааш дахин уулзъя!',
+    finishedMessage: 'Та {{count}} үг давтлаа. Сайн байна!',
   },
   editor: learningEditor,
 } as const;

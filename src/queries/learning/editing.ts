@@ -5,14 +5,13 @@ import {
   saveCourseContract,
   saveLessonContract,
 } from '@garaa/domain/learning/editing';
-import { useState } from 'react';
-import { createId } from '../../api/core/ids';
+import { useNewId } from '../core/useNewId';
 import { LESSONS_KEY } from './courses';
 import { useCallableMutation, type CallableMutation } from './useCallableMutation';
 
 /** The id of the edited item, or a new id that stays the same across retries. */
 export function useItemId(storedId: string | undefined): string {
-  const [newId] = useState(createId);
+  const newId = useNewId();
   return storedId ?? newId;
 }
 

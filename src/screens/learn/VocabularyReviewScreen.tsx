@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import type { RouteProps } from '../../navigation/types';
-import { useDueCardsQuery } from '../../queries/learning/review';
+import { useDueCardsQuery, useDueCardsRefetchOnUnmount } from '../../queries/learning/review';
 import { PendingScreen } from './components/PendingScreen';
 import { FlipCard } from './player/FlipCard';
 import { StepProgress } from './player/StepProgress';
@@ -17,6 +17,7 @@ export function VocabularyReviewScreen({
 }: RouteProps<'VocabularyReview'>): ReactElement {
   const { t } = useTranslation();
   const query = useDueCardsQuery();
+  useDueCardsRefetchOnUnmount();
   const session = useReviewSession(query.data ?? []);
   const [flippedStep, setFlippedStep] = useState<string | null>(null);
   const { card, answeredCount, reviewedCount } = session;
