@@ -6,9 +6,8 @@ export const MAX_COMPANY_NAME_LENGTH = 60;
 export const MAX_COMPANY_DESCRIPTION_LENGTH = 2000;
 
 export const sizeRangeSchema = z.enum(['1-10', '11-50', '51-200', '201-500', '500+']);
-export type SizeRange = z.infer<typeof sizeRangeSchema>;
 
-export const responseMetricsSchema = z.object({
+const responseMetricsSchema = z.object({
   applicationCount: z.number(),
   openedCount: z.number(),
   /** Null until an application has been opened. */

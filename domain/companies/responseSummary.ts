@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '../common/dates';
 import type { ResponseMetrics } from './company';
 
-export const MIN_METRICS_APPLICATION_COUNT = 5;
+const MIN_METRICS_APPLICATION_COUNT = 5;
 
 export interface ResponseSummary {
   openedPercent: number;

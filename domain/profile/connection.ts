@@ -5,7 +5,7 @@ import { idSchema, timestampSchema } from '../common/fields';
 import { userSummarySchema, type UserSummary } from '../users/user';
 
 /** How long a declined requester waits before asking the same person again. */
-export const DECLINE_COOLDOWN_MS = 30 * DAY_MS;
+const DECLINE_COOLDOWN_MS = 30 * DAY_MS;
 
 /** `connections/{pairId}`. Cancelling or removing deletes it; declining keeps it. */
 export const connectionSchema = z.object({

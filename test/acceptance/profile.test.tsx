@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { FakePhotoPicker } from '../../dev/fakes/FakePhotoPicker';
+import { findConnection } from '../../functions/profile/connections';
 import { readCvEntries } from '../../functions/profile/cvs';
 import { findUser, getAccountReference, getUserReference } from '../../functions/users/users';
 import { changeConnection } from '../../src/api/profile/connections';
@@ -120,6 +121,21 @@ describe('CV editor', () => {
       ]),
     );
   });
+});
+
+it("removes a connection from a private profile's menu", async () => {
+  const [owner, viewer] = await Promise.all([
+    createTestUser({ visibility: 'private' }),
+    createTestUser(),
+  ]);
+  await changeConnection(owner.firebase, viewer.id, 'request');
+  await changeConnection(viewer.firebase, owner.id, 'accept');
+  await renderApp({ user: viewer, link: `people/${owner.id}` });
+  await pressButton('Бусад үйлдэл');
+  await pressButton('Холбоо салгах');
+  await answerDialog('Холбоо салгах');
+  await screen.findByText('Холбоог салгалаа');
+  expect(await findConnection(owner.id, viewer.id)).toBeNull();
 });
 
 describe("another user's CV", () => {

@@ -3,6 +3,8 @@ import { visibilitySchema, type Visibility } from '@garaa/domain/users/user';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../components/Column';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
 import { RadioCard } from '../../components/RadioCard';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -10,6 +12,7 @@ import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { showToast } from '../../components/toast';
 import { useCurrentUser } from '../../context/CurrentUserContext';
+import type { RouteProps } from '../../navigation/types';
 import { useUpdateUserMutation } from '../../queries/users/account';
 import { Footnote } from './components/Footnote';
 import { VISIBILITY_ICONS } from './components/visibilityIcons';
@@ -17,7 +20,7 @@ import { VisibilityPreview } from './components/VisibilityPreview';
 
 const VIEWERS: Viewer[] = ['stranger', 'connection', 'appliedCompany'];
 
-export function VisibilityScreen(): ReactElement {
+export function VisibilityScreen({ navigation }: RouteProps<'Visibility'>): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const updateUser = useUpdateUserMutation();
@@ -58,10 +61,19 @@ export function VisibilityScreen(): ReactElement {
           ) : (
             <Footnote text={t('profile.visibility.notes.contact')} />
           )}
-          {user.visibility === 'private' && (
-            <Footnote text={t('profile.visibility.notes.private')} />
-          )}
+          <Footnote
+            text={t(
+              `profile.visibility.notes.${user.visibility === 'private' ? 'private' : 'listed'}`,
+            )}
+          />
         </Section>
+        <ListGroup>
+          <ListRow
+            icon="account-cancel-outline"
+            title={t('profile.blocks.title')}
+            onPress={() => navigation.navigate('BlockedUsers')}
+          />
+        </ListGroup>
       </ScrollContent>
     </Screen>
   );

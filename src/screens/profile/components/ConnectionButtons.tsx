@@ -27,7 +27,8 @@ const BUTTONS_BY_STATE: Record<ConnectionState, ActionButton[]> = {
     { action: 'accept', variant: 'primary' },
     { action: 'decline', variant: 'secondary' },
   ],
-  connected: [{ action: 'remove', variant: 'secondary' }],
+  // Removal is in the profile's menu.
+  connected: [],
 };
 
 interface ConnectionButtonsProps {

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { IconButton } from '../../../components/IconButton';
 import { useBlockActions } from '../../../components/profile/useBlockActions';
+import { useConnectionStateQuery } from '../../../queries/profile/connections';
+import { useConnectionActions } from '../useConnectionActions';
 
 interface UserMenuProps {
   userId: string;
@@ -15,6 +17,8 @@ export function UserMenu({ userId, isBlocked }: UserMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { blockUser } = useBlockActions();
+  const { runAction } = useConnectionActions(userId);
+  const isConnected = useConnectionStateQuery(userId).data === 'connected';
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -28,6 +32,11 @@ export function UserMenu({ userId, isBlocked }: UserMenuProps): ReactElement {
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
         actions={[
+          isConnected && {
+            label: t('profile.connections.actions.remove'),
+            icon: 'account-minus-outline',
+            onPress: () => runAction('remove'),
+          },
           {
             label: t('profile.user.report'),
             icon: 'flag-outline',
