@@ -1,5 +1,6 @@
+import { DAY_MS } from '@garaa/domain/common/dates';
 import { AppError } from '@garaa/domain/common/errors';
-import type { DocumentReference } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { firestore } from '../core/admin';
@@ -10,6 +11,9 @@ import { hashToId } from '../core/hash';
 // could delete their own record and so escape a suspension.
 const identities = firestore.collection('signInIdentities');
 const identitySchema = z.object({ userId: z.string(), email: z.string() });
+
+/** How long an address is kept without onboarding, which rewrites the document with no expiry. */
+const UNUSED_IDENTITY_RETENTION_MS = 30 * DAY_MS;
 
 export function getIdentityReference(email: string): DocumentReference {
   return identities.doc(hashToId(email));
@@ -22,7 +26,8 @@ export async function findUserIdByEmail(email: string): Promise<string | null> {
 /** The user id of a verified address, assigned on its first sign-in. */
 export async function assignUserId(email: string): Promise<string> {
   const reference = getIdentityReference(email);
-  await createOnce(reference, { userId: randomUUID(), email });
+  const expiresAt = Timestamp.fromMillis(Date.now() + UNUSED_IDENTITY_RETENTION_MS);
+  await createOnce(reference, { userId: randomUUID(), email, expiresAt });
   return (await requireDocument(reference, identitySchema)).userId;
 }
 

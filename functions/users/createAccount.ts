@@ -5,6 +5,7 @@ import type { Role } from '@garaa/domain/users/user';
 import { FieldValue } from 'firebase-admin/firestore';
 import { getIdentityReference } from '../auth/identities';
 import { firestore } from '../core/admin';
+import { getCvReference } from '../profile/cvs';
 import { syncAuthUser } from './syncAuthUser';
 import { findUser, getAccountReference, getUserReference } from './users';
 
@@ -24,6 +25,9 @@ export async function createAccount({
   displayName,
   city,
 }: NewAccount): Promise<void> {
+  // The app leaves onboarding as soon as the document exists, so a failure to set the claim must
+  // come first. A claim alone grants nothing.
+  await syncAuthUser(id, role);
   const now = FieldValue.serverTimestamp();
   await firestore.runTransaction(async (transaction) => {
     if (await findUser(id, transaction)) return;
@@ -45,8 +49,9 @@ export async function createAccount({
       availability: null,
       consent: { policyVersion: POLICY_VERSION, consentedAt: now },
     });
-    transaction.set(firestore.doc(`cvs/${id}`), { userId: id, updatedAt: now });
+    transaction.set(getCvReference(id), { userId: id, updatedAt: now });
     transaction.set(getIdentityReference(email), { userId: id, email });
   });
+  // A concurrent call may have stored another role.
   await syncAuthUser(id);
 }

@@ -1,3 +1,4 @@
+import type { Role } from '@garaa/domain/users/user';
 import { FirebaseAuthError } from 'firebase-admin/auth';
 import { auth } from '../core/admin';
 import { findUser } from './users';
@@ -13,9 +14,12 @@ export async function ignoreAuthError(
   }
 }
 
-/** Creates the Auth user if it is missing, and copies the user document's role to its claim. */
-export async function syncAuthUser(userId: string): Promise<void> {
+/**
+ * Creates the Auth user if it is missing, and copies the user document's role to its claim.
+ * `pendingRole` is claimed while there is no user document.
+ */
+export async function syncAuthUser(userId: string, pendingRole?: Role): Promise<void> {
   await ignoreAuthError(auth.createUser({ uid: userId }), 'auth/uid-already-exists');
-  const user = await findUser(userId);
-  if (user) await auth.setCustomUserClaims(userId, { role: user.role });
+  const role = (await findUser(userId))?.role ?? pendingRole;
+  if (role) await auth.setCustomUserClaims(userId, { role });
 }

@@ -1,8 +1,10 @@
 import { onboardingSchema } from '@garaa/domain/auth/onboarding';
 import { Timestamp } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
+import { getIdentityReference } from '../../functions/auth/identities';
 import { auth, firestore } from '../../functions/core/admin';
 import { hashToId } from '../../functions/core/hash';
+import { createAccount } from '../../functions/users/createAccount';
 import { findUser } from '../../functions/users/users';
 import { completeOnboarding, requestSignInCode, signInWithCode } from '../../src/api/auth/auth';
 import { getErrorCode } from '../../src/api/core/errors';
@@ -28,7 +30,7 @@ async function requestCode(email = `${randomUUID()}@garaa.test`) {
 async function signInNewAddress() {
   const { client, email, code } = await requestCode();
   await signInWithCode(client, email, code);
-  return { client, userId: client.auth.currentUser.uid };
+  return { client, email, userId: client.auth.currentUser.uid };
 }
 
 const getCodeReference = (email) => firestore.doc(`emailCodes/${hashToId(email)}`);
@@ -129,6 +131,22 @@ describe('onboarding', () => {
     await completeOnboarding(client, ONBOARDING);
     await completeOnboarding(client, { ...ONBOARDING, role: 'employer' });
     expect((await client.auth.currentUser.getIdTokenResult(true)).claims.role).toBe('student');
+  });
+
+  it('creates no user whose role claim could not be set', async () => {
+    const id = randomUUID();
+    jest.spyOn(auth, 'setCustomUserClaims').mockRejectedValueOnce(new Error('Auth unavailable'));
+    const creation = createAccount({ ...ONBOARDING, id, email: `${id}@garaa.test` });
+    await expect(creation).rejects.toThrow('Auth unavailable');
+    expect(await findUser(id)).toBeNull();
+  });
+
+  it('ends the expiry of a newly verified address', async () => {
+    const { client, email } = await signInNewAddress();
+    const readExpiry = async () => (await getIdentityReference(email).get()).get('expiresAt');
+    expect(await readExpiry()).toBeInstanceOf(Timestamp);
+    await completeOnboarding(client, ONBOARDING);
+    expect(await readExpiry()).toBeUndefined();
   });
 
   it('refuses the editor role', async () => {
