@@ -80,10 +80,17 @@ export function deleteDocuments(query: Query): Promise<void> {
 
 const ALREADY_EXISTS_STATUS = 6;
 
-/** Creates the document unless it exists, and resolves with whether it did. */
-export async function createOnce(reference: DocumentReference, data: object): Promise<boolean> {
+/**
+ * Creates the document unless it exists, and resolves with whether it did. The writes in `batch`
+ * are committed only with it.
+ */
+export async function createOnce(
+  reference: DocumentReference,
+  data: object,
+  batch = firestore.batch(),
+): Promise<boolean> {
   try {
-    await reference.create(data);
+    await batch.create(reference, data).commit();
     return true;
   } catch (error) {
     if (error instanceof Error && 'code' in error && error.code === ALREADY_EXISTS_STATUS)

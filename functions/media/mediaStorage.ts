@@ -2,7 +2,7 @@ import type { MediaSize } from '@garaa/domain/media/media';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { firestore } from '../core/admin';
-import { findDocument, forEachPage } from '../core/documents';
+import { createOnce, findDocument, forEachPage } from '../core/documents';
 
 // Half of Firestore's document limit.
 const CHUNK_BYTES = 512 * 1024;
@@ -31,8 +31,8 @@ export function findMedia(key: string): Promise<StoredMedia | null> {
 }
 
 /**
- * Stores the media and its chunks in one commit. `ownerId` is the user with whose account it is
- * deleted, or null for media that belongs to a company or a course.
+ * Stores the media and its chunks in one commit, unless the key exists. `ownerId` is the user with
+ * whose account it is deleted, or null for media that belongs to a company or a course.
  */
 export async function storeMedia(
   key: string,
@@ -49,7 +49,7 @@ export async function storeMedia(
       });
     }
   }
-  await batch.create(getMediaReference(key), { ownerId, contentType, byteCounts }).commit();
+  await createOnce(getMediaReference(key), { ownerId, contentType, byteCounts }, batch);
 }
 
 /** Reads the bytes from `start` to `end` inclusive, fetching only the chunks that hold them. */

@@ -16,6 +16,11 @@ function refreshNameKeys(userId: string): Promise<void> {
   });
 }
 
+async function deleteUnusedAvatar(userId: string, avatarKey: string): Promise<void> {
+  // A late event may concern a key that the user has since attached again.
+  if ((await findUser(userId))?.avatarKey !== avatarKey) await deleteMedia(avatarKey);
+}
+
 export const onUserUpdated = onDocumentUpdated(
   { ...TRIGGER_OPTIONS, document: 'users/{userId}' },
   async ({ data, params: { userId } }) => {
@@ -25,6 +30,6 @@ export const onUserUpdated = onDocumentUpdated(
     const hasAvatarChanged = before.avatarKey !== after.avatarKey;
     if (hasNameChanged) await refreshNameKeys(userId);
     if (hasNameChanged || hasAvatarChanged) await refreshSummaryCopies(userId);
-    if (hasAvatarChanged && before.avatarKey) await deleteMedia(before.avatarKey);
+    if (hasAvatarChanged && before.avatarKey) await deleteUnusedAvatar(userId, before.avatarKey);
   },
 );

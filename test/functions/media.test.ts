@@ -2,8 +2,11 @@ import { buildMediaKey } from '@garaa/domain/media/media';
 import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { MEDIA_URL } from '../../dev/emulators/addresses';
+import { uploadMedia } from '../../functions/media/uploadMedia';
+import { onUserUpdated } from '../../functions/users/onUserUpdated';
 import { updateUser } from '../../src/api/users/users';
 import { createTestUser } from '../helpers/createTestUser';
+import { expectErrorCode } from '../helpers/expectErrorCode';
 import { waitUntil } from '../helpers/waitUntil';
 
 let student;
@@ -65,6 +68,12 @@ it('keeps the first upload of a key', async () => {
   expect((await downloadMetadata(key)).width).toBe(10);
 });
 
+it('accepts a retry that overlaps the first upload', async () => {
+  const [key, bytes] = [createKey(student), await createImage(10, 10).png().toBuffer()];
+  await Promise.all([uploadMedia(student.user, key, bytes), uploadMedia(student.user, key, bytes)]);
+  expect((await downloadMetadata(key)).width).toBe(10);
+});
+
 it.each([
   ['a text file', Buffer.from('not an image'), 'photo_unreadable'],
   ['a truncated JPEG', Buffer.from('ffd8ffe000', 'hex'), 'photo_unreadable'],
@@ -86,6 +95,18 @@ it('refuses audio from a student', async () => {
   expect(await uploadBytes(student, createKey(student, 'audio'), 'ID3')).toBe('forbidden');
 });
 
+it('refuses the 121st upload in an hour', async () => {
+  const { user } = await createTestUser();
+  const uploadText = () => uploadMedia(user, createKey(user), Buffer.from('text'));
+  // A fixed clock keeps every upload in one window.
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+  for (let count = 0; count < 120; count += 1) {
+    await expectErrorCode(uploadText(), 'photo_unreadable');
+  }
+  await expectErrorCode(uploadText(), 'rate_limited');
+  clock.mockRestore();
+});
+
 it('serves a byte range that spans two chunks', async () => {
   const key = createKey(editor, 'audio');
   const audio = Buffer.concat([Buffer.from('ID3'), randomBytes(1_200_000)]);
@@ -104,4 +125,13 @@ it('deletes an avatar when it is replaced', async () => {
   await updateUser(student.firebase, { avatarKey });
   await updateUser(student.firebase, { avatarKey: null });
   await waitUntil(async () => expect((await fetch(`${MEDIA_URL}/${avatarKey}`)).status).toBe(404));
+});
+
+it('keeps the current avatar when an event of its removal arrives late', async () => {
+  const avatarKey = await uploadPhoto(createImage(10, 10).png(), 'avatar');
+  await updateUser(student.firebase, { avatarKey });
+  const before = { data: () => ({ ...student.user, avatarKey }) };
+  const after = { data: () => student.user };
+  await onUserUpdated.run({ params: { userId: student.id }, data: { before, after } });
+  expect((await downloadMetadata(avatarKey)).width).toBe(10);
 });
