@@ -15,6 +15,7 @@ export async function seedPhoto(
   const key = buildMediaKey(uploaderId, purpose, hashToId(svg).slice(0, UUID_LENGTH));
   if (await findMedia(key)) return key;
   const png = await sharp(Buffer.from(svg)).png().toBuffer();
-  await storeMedia(key, uploaderId, await encodePhoto(png));
+  // As in an upload, a logo belongs to its company and outlives the uploader's account.
+  await storeMedia(key, purpose === 'logo' ? null : uploaderId, await encodePhoto(png));
   return key;
 }

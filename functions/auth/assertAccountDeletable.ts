@@ -1,17 +1,14 @@
 import { AppError } from '@garaa/domain/common/errors';
-import { companySchema } from '@garaa/domain/companies/company';
 import type { User } from '@garaa/domain/users/user';
-import { firestore } from '../core/admin';
-import { requireDocument } from '../core/documents';
+import { requireCompany } from '../companies/membership';
+import { queryByCompany } from '../companies/references';
 
 /** A company's owner must first transfer it or close its vacancies. */
 export async function assertAccountDeletable({ id, companyId }: User): Promise<void> {
   if (!companyId) return;
-  const company = await requireDocument(firestore.doc(`companies/${companyId}`), companySchema);
+  const company = await requireCompany(companyId);
   if (company.ownerId !== id) return;
-  const openVacancies = await firestore
-    .collection('vacancies')
-    .where('companyId', '==', companyId)
+  const openVacancies = await queryByCompany('vacancies', companyId)
     .where('status', '==', 'open')
     .limit(1)
     .get();

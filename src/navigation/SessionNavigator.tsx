@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { ChatProvider } from '../context/ChatProvider';
 import { CurrentUserContext } from '../context/CurrentUserContext';
-import { useIsDeletingAccount } from '../queries/auth/mutations';
-import { useSessionUserQuery } from '../queries/auth/session';
+import { useSessionUserQuery, useSignOutOnDeletion } from '../queries/auth/session';
 import { ONBOARDING_ROUTES } from '../screens/auth/routes';
 import { SessionStatusScreen } from '../screens/auth/SessionStatusScreen';
 import { AppNavigator } from './AppNavigator';
@@ -11,10 +10,10 @@ import { SIGNED_IN_ROUTES } from './routes';
 /** Chooses a signed-in user's screens from the state of their user document. */
 export function SessionNavigator({ userId }: { userId: string }): ReactElement {
   const query = useSessionUserQuery(userId);
-  const isDeletingAccount = useIsDeletingAccount();
   const user = query.data;
+  const isDeleted = useSignOutOnDeletion(user);
 
-  if (user === null && !isDeletingAccount) return <AppNavigator routes={ONBOARDING_ROUTES} />;
+  if (user === null && !isDeleted) return <AppNavigator routes={ONBOARDING_ROUTES} />;
   if (!user || user.isSuspended) return <SessionStatusScreen query={query} />;
   return (
     <CurrentUserContext value={user}>

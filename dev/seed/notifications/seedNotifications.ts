@@ -3,7 +3,7 @@ import type { NotificationKind } from '@garaa/domain/notifications/notification'
 import { Timestamp } from 'firebase-admin/firestore';
 import { storeNotification } from '../../../functions/notifications/pushService';
 import { getUserReference } from '../../../functions/users/users';
-import type { PersonId } from '../users/people';
+import { PEOPLE, type PersonId } from '../users/people';
 
 const UNREAD_AGE_HOURS = 24;
 
@@ -34,10 +34,16 @@ const NOTIFICATIONS: SeedNotification[] = [
   ['saraa', 200, 'company_verified', '', 'Өглөө Кофе', 'companies/ugluu-coffee'],
 ];
 
+function findPersonId(displayName: string): string | null {
+  const entry = Object.entries(PEOPLE).find(([, person]) => person.displayName === displayName);
+  return entry?.[0] ?? null;
+}
+
 export async function seedNotifications(): Promise<void> {
   for (const [recipientId, ageHours, kind, actorName, subject, link] of NOTIFICATIONS) {
     const id = `seed_${kind}`;
-    await storeNotification({ id, recipientId, kind, actorId: null, actorName, subject, link });
+    const actorId = findPersonId(actorName);
+    await storeNotification({ id, recipientId, kind, actorId, actorName, subject, link });
     await getUserReference(recipientId)
       .collection('notifications')
       .doc(id)

@@ -1,5 +1,4 @@
 import type { Onboarding } from '@garaa/domain/auth/onboarding';
-import { useIsMutating } from '@tanstack/react-query';
 import {
   completeOnboarding,
   deleteAccount,
@@ -9,8 +8,6 @@ import {
 } from '../../api/auth/auth';
 import { useServices } from '../../context/ServicesContext';
 import { useAppMutation, type AppMutation } from '../core/useAppMutation';
-
-const DELETE_ACCOUNT_KEY = ['deleteAccount'];
 
 export function useRequestSignInCodeMutation(): AppMutation<string, null> {
   const { firebase } = useServices();
@@ -36,12 +33,5 @@ export function useRequestDeletionCodeMutation(): AppMutation<void, null> {
 
 export function useDeleteAccountMutation(): AppMutation<string, void> {
   const { firebase } = useServices();
-  return useAppMutation({
-    mutationKey: DELETE_ACCOUNT_KEY,
-    mutationFn: (code: string) => deleteAccount(firebase, code),
-  });
-}
-
-export function useIsDeletingAccount(): boolean {
-  return useIsMutating({ mutationKey: DELETE_ACCOUNT_KEY }) > 0;
+  return useAppMutation({ mutationFn: (code: string) => deleteAccount(firebase, code) });
 }

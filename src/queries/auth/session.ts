@@ -34,6 +34,21 @@ export function useSessionUserQuery(userId: string): UseQueryResult<User | null>
   return query;
 }
 
+/**
+ * Signs out once the user document is deleted, from this phone or another, and returns whether it
+ * was. The ID token would otherwise keep the session and its stored data for up to an hour.
+ */
+export function useSignOutOnDeletion(user: User | null | undefined): boolean {
+  const { firebase } = useServices();
+  const [hasExisted, setHasExisted] = useState(false);
+  if (user && !hasExisted) setHasExisted(true);
+  const isDeleted = hasExisted && user === null;
+  useEffect(() => {
+    if (isDeleted) void signOutUser(firebase);
+  }, [firebase, isDeleted]);
+  return isDeleted;
+}
+
 /** Signs out, also offline: the push token is then forgotten without telling the server. */
 export function useSignOut(): () => Promise<void> {
   const { firebase, pushService } = useServices();
