@@ -4,11 +4,11 @@ import { onlineManager, useMutation, useQueryClient, type QueryKey } from '@tans
 import { useCallback } from 'react';
 import { REQUEST_TIMEOUT_MS } from '../../api/core/documents';
 import { showErrorToast } from '../../components/toast';
+import { refreshQueries } from './refreshQueries';
 
 export interface AppMutationOptions<Input, Result> {
   /** A timed-out write may still commit, so a retry must address the same document id. */
   mutationFn: (input: Input) => Promise<Result>;
-  mutationKey?: QueryKey;
   /** Prefixes of the queries to refetch afterwards, whether or not the write succeeded. */
   invalidates?: readonly QueryKey[];
   onSuccess?: (result: Result, input: Input) => void;
@@ -32,21 +32,19 @@ export function assertOnline(): void {
 /** The one way to write: refused offline, bounded by a timeout, and followed by a refetch. */
 export function useAppMutation<Input = void, Result = void>({
   mutationFn,
-  mutationKey,
   invalidates = [],
   onSuccess,
   timeoutMs = REQUEST_TIMEOUT_MS,
 }: AppMutationOptions<Input, Result>): AppMutation<Input, Result> {
   const queryClient = useQueryClient();
   const { mutateAsync, isPending, variables } = useMutation({
-    mutationKey,
     mutationFn: (input: Input) => {
       assertOnline();
       return withTimeout(mutationFn(input), timeoutMs);
     },
     onSuccess,
     onSettled() {
-      for (const queryKey of invalidates) void queryClient.invalidateQueries({ queryKey });
+      for (const queryKey of invalidates) void refreshQueries(queryClient, queryKey);
     },
   });
   const mutate = useCallback(

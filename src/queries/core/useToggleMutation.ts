@@ -1,5 +1,6 @@
 import { useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { showErrorToast } from '../../components/toast';
+import { refreshQueries } from './refreshQueries';
 import { useAppMutation } from './useAppMutation';
 import { useStableCallback } from './useStableCallback';
 
@@ -49,7 +50,7 @@ export function useToggleMutation<Target>({
     intents.delete(key);
     // Reverts a failure, and repairs a refetch that overwrote the optimistic state meanwhile.
     updateCache(target, isStoredOn);
-    for (const queryKey of invalidates) void queryClient.invalidateQueries({ queryKey });
+    for (const queryKey of invalidates) void refreshQueries(queryClient, queryKey);
   }
 
   return useStableCallback((target: Target, isOn: boolean) => void setToggle(target, isOn));
