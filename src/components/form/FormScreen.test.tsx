@@ -51,6 +51,12 @@ test('submits the parsed values once on a double tap', async () => {
   expect(onSubmit.mock.calls).toEqual([[{ title: 'Бариста' }]]);
 });
 
+test('disables the back swipe during a submission', async () => {
+  await renderFilledForm(() => new Promise(() => {}));
+  await pressButton('Хадгалах');
+  expect(navigationRef.getCurrentOptions()).toMatchObject({ gestureEnabled: false });
+});
+
 test('explains a rejected submission beside the kept input', async () => {
   await renderFilledForm(() => Promise.reject(new AppError('forbidden', 'Denied')));
   await pressButton('Хадгалах');

@@ -9,8 +9,8 @@ import { Column } from '../Column';
 import type { IconName } from '../Icon';
 import { Screen, type ScreenProps } from '../Screen';
 import { StickyFooter } from '../StickyFooter';
-import { useAndroidBack } from '../useAndroidBack';
 import { FormError } from './FormError';
+import { useBackLock } from './useBackLock';
 import { useDiscardGuard } from './useDiscardGuard';
 import type { ZodForm } from './useZodForm';
 
@@ -45,7 +45,7 @@ export function FormScreen<Values>({
   const [footerHeight, setFooterHeight] = useState(0);
   // While submitting, `onSubmit` may navigate but the back buttons may not: a failure must find the input.
   useDiscardGuard(hasUnsavedInput && !form.isSubmitting);
-  useAndroidBack(form.isSubmitting);
+  useBackLock(form.isSubmitting);
 
   return (
     <FormikProvider value={form}>
