@@ -14,6 +14,8 @@ export interface Callable {
   contract: CallableContract;
   /** The roles that may call it, or null if it does not need an account. */
   roles: readonly Role[] | null;
+  /** The limit for each user, if it has one. */
+  rateLimit?: RateLimit;
   invoke(rawInput: unknown, caller: Caller): Promise<unknown>;
 }
 
@@ -39,6 +41,7 @@ export function defineCallable<Contract extends CallableContract>(
   return {
     contract,
     roles,
+    rateLimit,
     async invoke(rawInput, { userId }) {
       const user = await requireActiveUser(userId);
       if (!roles.includes(user.role)) {

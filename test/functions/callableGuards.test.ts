@@ -1,22 +1,46 @@
+import { HOUR_MS } from '@garaa/domain/common/dates';
 import { roleSchema } from '@garaa/domain/users/user';
 import { z } from 'zod';
 import { AREAS } from '../../functions/areas';
+import { defineCallable } from '../../functions/core/callable';
 import { invokeCallable } from '../../src/api/core/callables';
+import { buildOversizedInput } from '../helpers/buildOversizedInput';
 import { createTestClient } from '../helpers/createTestClient';
 import { createTestUser } from '../helpers/createTestUser';
 import { expectErrorCode } from '../helpers/expectErrorCode';
 
-const callables = AREAS.flatMap((area) => area.callables).map(({ contract, roles }) => ({
-  name: contract.name,
-  contract,
-  roles,
+const callables = AREAS.flatMap((area) => area.callables).map((callable) => ({
+  ...callable,
+  name: callable.contract.name,
+  jsonSchema: z.toJSONSchema(callable.contract.input, { io: 'input', unrepresentable: 'any' }),
 }));
+const callablesWithText = callables.filter(({ jsonSchema }) => jsonSchema.type !== 'null');
 const guardedCallables = callables.filter(({ roles }) => roles !== null);
 const refusedRoles = guardedCallables.flatMap((callable) =>
   roleSchema.options
     .filter((role) => !callable.roles.includes(role))
     .map((role) => ({ ...callable, role })),
 );
+
+// Those that mail a code are limited by address, and `startConversation` by a daily count.
+const NOTIFYING_CALLABLE_NAMES = [
+  'acceptInvitation',
+  'answerConnection',
+  'cancelEvent',
+  'changeStage',
+  'closeVacancy',
+  'decideCourseAccess',
+  'openApplication',
+  'recordProfileCvView',
+  'removeMember',
+  'requestConnection',
+  'resolveReport',
+  'saveEvent',
+  'saveVacancy',
+  'setCompanyVerified',
+  'transferOwnership',
+  'withdrawApplication',
+];
 
 const usersByRole = {};
 let signedOutClient;
@@ -70,7 +94,32 @@ it.each(callables)('$name refuses malformed input', async ({ contract, roles }) 
   await expectErrorCode(invokeCallable(getAllowedClient(roles), contract, 42), 'invalid_input');
 });
 
-it.each(callables)('$name limits the size of every string and list', ({ contract }) => {
-  const jsonSchema = z.toJSONSchema(contract.input, { io: 'input', unrepresentable: 'any' });
+it.each(callables)('$name limits the size of every string and list', ({ jsonSchema }) => {
   expect(listUnboundedPaths(jsonSchema)).toEqual([]);
+});
+
+it.each(callablesWithText)(
+  '$name refuses an oversized value',
+  async ({ contract, roles, jsonSchema }) => {
+    const call = invokeCallable(getAllowedClient(roles), contract, buildOversizedInput(jsonSchema));
+    await expect(call).rejects.toMatchObject({
+      details: { code: 'invalid_input' },
+      message: expect.stringMatching(/Too big|must match pattern/),
+    });
+  },
+);
+
+it('gives a rate limit to every callable that notifies someone', () => {
+  const limitedNames = callables.filter(({ rateLimit }) => rateLimit).map(({ name }) => name);
+  expect(limitedNames).toEqual(expect.arrayContaining(NOTIFYING_CALLABLE_NAMES));
+});
+
+it('refuses the call after the last that its rate limit allows', async () => {
+  const contract = { name: 'limited', input: z.null(), output: z.null() };
+  // The window is long enough not to end during the test.
+  const rateLimit = { maxCount: 1, windowMs: 1_000_000 * HOUR_MS };
+  const callable = defineCallable(contract, { rateLimit }, async () => null);
+  const caller = { userId: usersByRole.student.id, ipAddress: '' };
+  await callable.invoke(null, caller);
+  await expectErrorCode(callable.invoke(null, caller), 'rate_limited');
 });
