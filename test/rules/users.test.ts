@@ -117,6 +117,14 @@ describe('devices', () => {
     await assertFails(setDoc(getReferenceAs('bat', DEVICE), { registeredAt: serverTimestamp() }));
   });
 
+  it.each([
+    ['a malformed token', 'users/anu/devices/phone', { registeredAt: serverTimestamp() }],
+    ['a chosen time', DEVICE, { registeredAt: new Date('2100-01-01') }],
+    ['an extra field', DEVICE, { registeredAt: serverTimestamp(), name: 'phone' }],
+  ])('denies registering one with %s', async (_title, path, fields) => {
+    await assertFails(setDoc(getReferenceAs('anu', path), fields));
+  });
+
   it('lets the owner remove one', async () => {
     await assertSucceeds(deleteDoc(getReferenceAs('anu', DEVICE)));
   });
@@ -152,6 +160,10 @@ describe('notifications', () => {
     await assertFails(
       updateDoc(getReferenceAs('anu', NOTIFICATION), { pendingTokens: arrayUnion('other') }),
     );
+  });
+
+  it('denies the recipient replacing a pending token', async () => {
+    await assertFails(updateDoc(getReferenceAs('anu', NOTIFICATION), { pendingTokens: ['other'] }));
   });
 
   it('denies another user marking one read', async () => {
