@@ -7,6 +7,9 @@ const SOURCE_DIRECTORY = path.resolve(__dirname, '../functions');
 const OUTPUT_DIRECTORY = path.join(SOURCE_DIRECTORY, 'dist');
 const NODE_VERSION = '22';
 
+// firebase-admin accepts later versions of these, which need a newer Node than the runtime has.
+const OVERRIDES = { '@firebase/database-compat': '2.1.7', '@firebase/database-types': '1.0.22' };
+
 /** Leaves an unchanged file untouched, because a running emulator reloads on every write. */
 export function writeFunctionsFile(fileName: string, content: string): void {
   const filePath = path.join(OUTPUT_DIRECTORY, fileName);
@@ -41,6 +44,7 @@ export async function buildFunctions(): Promise<void> {
     main: 'index.js',
     engines: { node: NODE_VERSION },
     dependencies,
+    overrides: OVERRIDES,
   };
   writeFunctionsFile('package.json', JSON.stringify(manifest, null, 2));
 }
