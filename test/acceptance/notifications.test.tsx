@@ -34,6 +34,12 @@ it('opens the subject of a pressed entry', async () => {
   expect(await screen.findByText('Харагдах байдал')).toBeOnTheScreen();
 });
 
+it('points an employer with an empty inbox to the console', async () => {
+  await renderApp({ user: await createTestUser({ role: 'employer' }), link: 'notifications' });
+  fireEvent.press(await screen.findByText('Зараа удирдах'));
+  expect(await screen.findByRole('tab', { name: 'Удирдлага', selected: true })).toBeOnTheScreen();
+});
+
 it('shows the cached list under the banner after an offline start', async () => {
   const { app } = await renderInbox();
   await waitFor(async () => expect(String(await AsyncStorage.getAllKeys())).toContain('inbox'));

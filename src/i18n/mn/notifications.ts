@@ -4,8 +4,10 @@ export const notifications = {
   unread: 'Уншаагүй',
   markAllRead: 'Бүгдийг уншсан болгох',
   emptyTitle: 'Мэдэгдэл алга',
-  emptyMessage: 'Анкетын хариу, танд тохирох шинэ зар энд ирнэ.',
-  emptyAction: 'Ажил хайх',
+  empty: {
+    Jobs: { message: 'Анкетын хариу, танд тохирох шинэ зар энд ирнэ.', action: 'Ажил хайх' },
+    Console: { message: 'Шинэ анкет, багийн өөрчлөлтийг энд мэдэгдэнэ.', action: 'Зараа удирдах' },
+  },
   kinds: {
     job_alert: { title: 'Танд тохирох шинэ ажил', body: '{{subject}} · {{actorName}}' },
     application_submitted: { title: 'Шинэ анкет ирлээ', body: '{{actorName}} · {{subject}}' },

@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { PaginatedList } from '../../components/PaginatedList';
 import { Screen } from '../../components/Screen';
+import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useOpenLink } from '../../navigation/useOpenLink';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useIsOnline } from '../../queries/core/useIsOnline';
@@ -23,6 +24,7 @@ export function NotificationsScreen(): ReactElement {
   const isOnline = useIsOnline();
   const openLink = useOpenLink();
   const openTab = useOpenTab();
+  const emptyTab = useCurrentUser().role === 'employer' ? 'Console' : 'Jobs';
   const notifications = query.data ?? [];
 
   function openNotification({ id, isRead, link }: Notification): void {
@@ -57,8 +59,11 @@ export function NotificationsScreen(): ReactElement {
           <EmptyState
             icon="bell-outline"
             title={t('notifications.emptyTitle')}
-            message={t('notifications.emptyMessage')}
-            action={{ label: t('notifications.emptyAction'), onPress: () => openTab('Jobs') }}
+            message={t(`notifications.empty.${emptyTab}.message`)}
+            action={{
+              label: t(`notifications.empty.${emptyTab}.action`),
+              onPress: () => openTab(emptyTab),
+            }}
           />
         }
       />

@@ -10,7 +10,8 @@ import { Row } from '../../../components/Row';
 import { useTheme } from '../../../context/ThemeContext';
 import { createStyles } from '../../../theme/createStyles';
 
-const ARTWORK_HEIGHT = 150;
+const MAX_ARTWORK_HEIGHT = 150;
+const MIN_ARTWORK_HEIGHT = 80;
 /** What the heading and the form need; the artwork takes what is left, so the button stays in view. */
 const CONTENT_HEIGHT = 610;
 
@@ -19,6 +20,7 @@ export function SignInHero(): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const spareHeight = useWindowDimensions().height - CONTENT_HEIGHT;
+  const hasArtwork = spareHeight >= MIN_ARTWORK_HEIGHT;
   const brand = (
     <Row gap="md" style={styles.brand}>
       <Column align="center" justify="center" style={styles.markTile}>
@@ -31,37 +33,56 @@ export function SignInHero(): ReactElement {
   );
 
   return (
-    <GradientHeader topRow={brand} style={styles.hero}>
+    <GradientHeader topRow={brand} style={[styles.hero, hasArtwork && styles.heroWithArtwork]}>
       <AppText variant="display" color="onPrimary" role="heading">
         {t('auth.signIn.slogan')}
       </AppText>
       <AppText color="onPrimary">{t('auth.signIn.tagline')}</AppText>
-      <Svg
-        width="100%"
-        height={Math.max(0, Math.min(ARTWORK_HEIGHT, spareHeight))}
-        viewBox="0 0 270 150"
-        preserveAspectRatio="xMidYMax meet"
-        aria-hidden
-      >
-        <Rect x={0} y={106} width={84} height={60} rx={14} fill={colors.onPrimary} opacity={0.2} />
-        <Rect x={93} y={72} width={84} height={94} rx={14} fill={colors.onPrimary} opacity={0.4} />
-        <Rect x={186} y={38} width={84} height={128} rx={14} fill={colors.onPrimary} />
-        <Path
-          d="M20 86 Q104 14 200 20"
-          fill="none"
-          stroke={colors.accent}
-          strokeWidth={2.5}
-          strokeDasharray="3 8"
-          strokeLinecap="round"
-        />
-        <Circle cx={228} cy={20} r={13} fill={colors.accent} />
-      </Svg>
+      {hasArtwork && (
+        <Svg
+          width="100%"
+          height={Math.min(MAX_ARTWORK_HEIGHT, spareHeight)}
+          viewBox="0 0 270 150"
+          preserveAspectRatio="xMidYMax meet"
+          aria-hidden
+        >
+          <Rect
+            x={0}
+            y={106}
+            width={84}
+            height={60}
+            rx={14}
+            fill={colors.onPrimary}
+            opacity={0.2}
+          />
+          <Rect
+            x={93}
+            y={72}
+            width={84}
+            height={94}
+            rx={14}
+            fill={colors.onPrimary}
+            opacity={0.4}
+          />
+          <Rect x={186} y={38} width={84} height={128} rx={14} fill={colors.onPrimary} />
+          <Path
+            d="M20 86 Q104 14 200 20"
+            fill="none"
+            stroke={colors.accent}
+            strokeWidth={2.5}
+            strokeDasharray="3 8"
+            strokeLinecap="round"
+          />
+          <Circle cx={228} cy={20} r={13} fill={colors.accent} />
+        </Svg>
+      )}
     </GradientHeader>
   );
 }
 
 const useStyles = createStyles(({ onGradient, radii, sizes, spacing }) => ({
-  hero: { paddingHorizontal: spacing.xl, paddingBottom: 0 },
+  hero: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  heroWithArtwork: { paddingBottom: 0 },
   brand: { paddingTop: spacing.lg },
   markTile: {
     width: sizes.touchTarget,
