@@ -1,5 +1,5 @@
 // Joins the per-area fragments into firestore.rules and firestore.indexes.json.
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 const directory = new URL('./', import.meta.url);
 const readFragments = (suffix) =>
@@ -8,17 +8,21 @@ const readFragments = (suffix) =>
     .sort()
     .map((name) => readFileSync(new URL(name, directory), 'utf8').trim());
 
+function writeChangedFile(url, text) {
+  if (!existsSync(url) || readFileSync(url, 'utf8') !== text) writeFileSync(url, text);
+}
+
 const body = readFragments('.rules')
   .join('\n\n')
   .replace(/^(?=.)/gm, '    ');
-writeFileSync(
+writeChangedFile(
   new URL('../firestore.rules', directory),
   `rules_version = '2';\n\nservice cloud.firestore {\n  match /databases/{database}/documents {\n${body}\n  }\n}\n`,
 );
 const fragments = readFragments('.indexes.json').map((text) => JSON.parse(text));
 const indexes = fragments.flatMap((fragment) => fragment.indexes ?? []);
 const fieldOverrides = fragments.flatMap((fragment) => fragment.fieldOverrides ?? []);
-writeFileSync(
+writeChangedFile(
   new URL('../firestore.indexes.json', directory),
   JSON.stringify({ indexes, fieldOverrides }, null, 2),
 );
