@@ -39,6 +39,16 @@ export function getPeer({ memberIds, members, companies }: Conversation, userId:
   return { id, ...(members[id] ?? DELETED_USER_SUMMARY), company: companies[id] ?? null };
 }
 
+/** Leaves the count if a message is newer than `readUntil`, since that one may be unread. */
+export function clearUnreadCount(
+  conversation: Conversation,
+  userId: string,
+  readUntil: number,
+): Conversation {
+  if ((conversation.lastMessageAt ?? 0) > readUntil) return conversation;
+  return { ...conversation, unreadCounts: { ...conversation.unreadCounts, [userId]: 0 } };
+}
+
 /** Describes a user whom the caller may message, and otherwise throws `chat_unavailable`. */
 export const getChatPeerContract = {
   name: 'getChatPeer',

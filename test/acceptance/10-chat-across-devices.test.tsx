@@ -6,6 +6,7 @@ import { setLogLevel } from 'firebase/firestore';
 import { Linking } from 'react-native';
 import { writeMessages } from '../../dev/seed/chats/writeConversation';
 import { getConversationReference } from '../../functions/chats/conversations';
+import { MessageText } from '../../src/screens/chats/components/MessageText';
 import { buildMessages, buildOutboxEntry, buildPeer } from '../helpers/chatBuilders';
 import { createTestChat, readStoredTexts, sendTestMessage } from '../helpers/chatFactories';
 import { findComposer, findMessageList, listMessageTexts, submitText } from '../helpers/chatScreen';
@@ -13,6 +14,12 @@ import { createTestUser } from '../helpers/createTestUser';
 import { renderApp } from '../helpers/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+// Wraps the real component, to count renders.
+jest.mock('../../src/screens/chats/components/MessageText', () => ({
+  MessageText: jest.fn(
+    jest.requireActual('../../src/screens/chats/components/MessageText').MessageText,
+  ),
+}));
 
 // The SDK logs the refused write of a first or repeated message.
 setLogLevel('error');
@@ -98,6 +105,38 @@ it('shows recent history and the draft after an offline start', async () => {
   await findMessageList();
   expect(listMessageTexts()).toEqual(['Сайн уу?']);
   expect(await screen.findByDisplayValue('Ноорог')).toBeOnTheScreen();
+});
+
+describe('a message that arrived while only the list was open, once offline,', () => {
+  beforeEach(async () => {
+    const { user, peer } = await createTestChat();
+    await sendTestMessage(peer, user);
+    const app = await renderApp({ user, link: 'chats' });
+    const row = await screen.findByLabelText('О.Номин · 1 уншаагүй зурвас');
+    await waitForStorageKey(`"messages","${peer.id}"`);
+    act(() => app.connectivityMonitor.setOnline(false));
+    fireEvent.press(row);
+    await findMessageList();
+  });
+
+  it('is readable', () => {
+    expect(listMessageTexts()).toEqual(['Сайн уу?']);
+  });
+
+  it('is no longer listed as unread after it is read', async () => {
+    fireEvent.press(screen.getByLabelText('Буцах'));
+    expect(await screen.findByRole('button', { name: 'Уншаагүй' })).toBeOnTheScreen();
+  });
+});
+
+it('re-renders no earlier bubble when a message arrives', async () => {
+  const { user, peer } = await openChat();
+  await screen.findByText('Сайн уу?');
+  jest.mocked(MessageText).mockClear();
+  await sendTestMessage(peer, user, { text: 'Хаана байна?' });
+  await screen.findByText('Хаана байна?');
+  const renderedTexts = jest.mocked(MessageText).mock.calls.map(([{ text }]) => text);
+  expect(renderedTexts).not.toContain('Сайн уу?');
 });
 
 it('releases the retained copy of a photo once it is sent', async () => {

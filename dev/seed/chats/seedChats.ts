@@ -15,7 +15,7 @@ import { writeConversation, writeMessages } from './writeConversation';
 
 /** Messages are dated back from this time, so that none is sent in the night. */
 function getLatestDaytimeMs(nowMs: number): number {
-  const isEarly = nowMs < toTimeMs(getDay(nowMs), '10:00');
+  const isEarly = nowMs < toTimeMs(getDay(nowMs), '11:00');
   return Math.min(nowMs, toTimeMs(getDay(isEarly ? nowMs - DAY_MS : nowMs), '14:38'));
 }
 

@@ -49,7 +49,6 @@ export const chats = {
     privateNotice: 'Профайл тань нууц ч зурвас дээр нэр, зураг тань харагдана.',
     attachedPhoto: 'Хавсаргасан зураг',
     removePhoto: 'Зургийг хасах',
-    openSettings: 'Тохиргоо',
   },
   message: {
     photo: 'Зураг',

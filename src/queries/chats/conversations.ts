@@ -1,7 +1,7 @@
 import type { Stage } from '@garaa/domain/applications/stages';
-import type { Conversation } from '@garaa/domain/chats/conversation';
+import { clearUnreadCount, type Conversation } from '@garaa/domain/chats/conversation';
 import type { VacancySummary } from '@garaa/domain/jobs/vacancy';
-import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
+import type { QueryClient, QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { watchApplicationStage } from '../../api/chats/applicationStage';
 import {
   watchConversation,
@@ -13,9 +13,31 @@ import { useServices } from '../../context/ServicesContext';
 import { useLiveQuery } from '../core/useLiveQuery';
 
 export const CONVERSATION_PAGE_SIZE = 50;
+const CONVERSATIONS_KEY = ['chats', 'list'] as const;
 
 export function getConversationsKey(maxCount: number): QueryKey {
-  return ['chats', 'list', maxCount];
+  return [...CONVERSATIONS_KEY, maxCount];
+}
+
+/** The server recounts only after the receipt reaches it, which takes seconds or a connection. */
+export function clearCachedUnreadCount(
+  queryClient: QueryClient,
+  conversationId: string,
+  userId: string,
+  readUntil: number,
+): void {
+  queryClient.setQueriesData<ConversationList>(
+    { queryKey: CONVERSATIONS_KEY },
+    (list) =>
+      list && {
+        ...list,
+        conversations: list.conversations.map((conversation) =>
+          conversation.id === conversationId
+            ? clearUnreadCount(conversation, userId, readUntil)
+            : conversation,
+        ),
+      },
+  );
 }
 
 export function useConversationsQuery(

@@ -1,8 +1,9 @@
 import { appendOlderPage, mergeLatestPage } from '@garaa/domain/chats/history';
 import type { Message } from '@garaa/domain/chats/message';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { fetchOlderMessages, watchLatestMessages } from '../../api/chats/messages';
+import type { Page } from '../../api/core/pages';
 import type { PaginatedQueryState, QueryState } from '../../components/queryState';
 import { useServices } from '../../context/ServicesContext';
 import { useLiveQuery } from '../core/useLiveQuery';
@@ -16,13 +17,19 @@ export interface MessageHistory {
   olderQuery: PaginatedQueryState;
 }
 
-/** The newest page is live and kept for offline use; older pages last as long as the screen. */
-export function useMessageHistory(peerId: string): MessageHistory {
+/** The newest page, which is live and kept for offline use. */
+export function useLatestMessagesQuery(peerId: string): UseQueryResult<Page<Message>> {
   const { firebase } = useServices();
-  const latestQuery = useLiveQuery({
+  return useLiveQuery({
     queryKey: ['chats', 'messages', peerId],
     createWatch: () => watchLatestMessages(firebase, peerId),
   });
+}
+
+/** The newest page, and the older pages that the screen has loaded. */
+export function useMessageHistory(peerId: string): MessageHistory {
+  const { firebase } = useServices();
+  const latestQuery = useLatestMessagesQuery(peerId);
   const latestPage = latestQuery.data;
   const [mergedPage, setMergedPage] = useState(latestPage);
   const [history, setHistory] = useState(latestPage);

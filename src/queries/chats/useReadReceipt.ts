@@ -1,11 +1,13 @@
 import type { Conversation } from '@garaa/domain/chats/conversation';
 import type { Message } from '@garaa/domain/chats/message';
+import { getPairId } from '@garaa/domain/users/user';
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { saveReceipt } from '../../api/chats/conversations';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useServices } from '../../context/ServicesContext';
+import { clearCachedUnreadCount } from './conversations';
 
 const subscribeToAppFocus = (listener: () => void): (() => void) =>
   focusManager.subscribe(listener);
@@ -17,6 +19,7 @@ export function useReadReceipt(
   messages: readonly Message[],
 ): void {
   const { firebase, crashReporter } = useServices();
+  const queryClient = useQueryClient();
   const user = useCurrentUser();
   const isScreenFocused = useIsFocused();
   const isAppActive = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
@@ -29,6 +32,7 @@ export function useReadReceipt(
 
   useEffect(() => {
     if (!shouldSave) return;
+    clearCachedUnreadCount(queryClient, getPairId(user.id, peerId), user.id, readUntil);
     saveReceipt(firebase, peerId, readUntil).catch((error) => crashReporter.reportError(error));
-  }, [crashReporter, firebase, peerId, readUntil, shouldSave]);
+  }, [crashReporter, firebase, peerId, queryClient, readUntil, shouldSave, user.id]);
 }

@@ -13,6 +13,7 @@ import { useCurrentUser } from '../../context/CurrentUserContext';
 import type { TabRouteProps } from '../../navigation/types';
 import { useChatList } from '../../queries/chats/useChatList';
 import { ChatRow } from './components/ChatRow';
+import { RecentHistorySync } from './components/RecentHistorySync';
 
 export function ChatsScreen({ navigation }: TabRouteProps<'Chats'>): ReactElement {
   const { t } = useTranslation();
@@ -99,6 +100,7 @@ export function ChatsScreen({ navigation }: TabRouteProps<'Chats'>): ReactElemen
         </>
       }
     >
+      <RecentHistorySync items={items} />
       <PaginatedList
         isGrouped
         query={query}

@@ -1,3 +1,4 @@
+import { canShowVacancy } from '@garaa/domain/chats/pinnedVacancy';
 import { idSchema } from '@garaa/domain/common/fields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,6 +46,7 @@ interface ConversationPageProps {
 function ConversationPage({ peerId, requestedVacancyId }: ConversationPageProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const userCompanyId = useCurrentUser().companyId;
   const { bottom } = useSafeAreaInsets();
   const conversation = useConversation(peerId);
   const vacancy = useVacancyQuery(requestedVacancyId ?? conversation?.vacancyId ?? undefined).data;
@@ -73,7 +75,9 @@ function ConversationPage({ peerId, requestedVacancyId }: ConversationPageProps)
     // The keyboard covers the footer's safe-area padding, which the offset gives back.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
       <Screen header={<ConversationHeader peer={peer} profile={profile} />}>
-        {vacancy && <PinnedVacancy vacancy={vacancy} peerId={peerId} />}
+        {vacancy && canShowVacancy(vacancy, { userCompanyId, peerId, conversation }) && (
+          <PinnedVacancy vacancy={vacancy} peerId={peerId} />
+        )}
         <Thread peer={peer} conversation={conversation} />
         <ConversationFooter
           peer={peer}

@@ -3,15 +3,14 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { getErrorCode } from '../../../api/core/errors';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { IconButton } from '../../../components/IconButton';
+import { PhotoErrorBanner } from '../../../components/PhotoErrorBanner';
 import { Row } from '../../../components/Row';
 import { StickyFooter } from '../../../components/StickyFooter';
 import { useServices } from '../../../context/ServicesContext';
 import { useTheme } from '../../../context/ThemeContext';
-import { getErrorMessage } from '../../../i18n';
 import { useComposer } from '../../../queries/chats/useComposer';
 import { createStyles } from '../../../theme/createStyles';
 import { typography } from '../../../theme/typography';
@@ -26,15 +25,11 @@ interface ComposerProps {
 
 export function Composer({ peer, vacancyIdToPin, hasPrivacyNotice }: ComposerProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const styles = useStyles();
-  const { fileStore, systemActions } = useServices();
+  const { fileStore } = useServices();
   const composer = useComposer(peer, vacancyIdToPin);
   const { error, photo } = composer;
-  const settingsAction = {
-    label: t('chats.composer.openSettings'),
-    onPress: () => void systemActions.openSettings(),
-  };
 
   const notice = (
     <>
@@ -42,13 +37,7 @@ export function Composer({ peer, vacancyIdToPin, hasPrivacyNotice }: ComposerPro
         <Banner icon="lock-outline" message={t('chats.composer.privateNotice')} />
       )}
       {composer.isTooLong && <Banner tone="red" message={t('errors.message_too_long')} />}
-      {!!error && (
-        <Banner
-          tone="red"
-          message={getErrorMessage(error)}
-          action={getErrorCode(error) === 'photo_permission_denied' ? settingsAction : undefined}
-        />
-      )}
+      {!!error && <PhotoErrorBanner error={error} />}
       {photo && (
         <Row gap="md">
           <Image source={{ uri: fileStore.getUri(photo) }} style={styles.thumbnail} />
@@ -81,6 +70,7 @@ export function Composer({ peer, vacancyIdToPin, hasPrivacyNotice }: ComposerPro
             aria-label={t('chats.composer.placeholder')}
             placeholder={t('chats.composer.placeholder')}
             placeholderTextColor={colors.secondary}
+            keyboardAppearance={isDark ? 'dark' : 'light'}
             value={composer.text}
             onChangeText={composer.setText}
             style={styles.input}

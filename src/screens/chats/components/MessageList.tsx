@@ -58,7 +58,7 @@ export function MessageList({
         messages={messages}
         messagesContainerRef={listRef}
         renderMessage={({ currentMessage }) => (
-          <MessageRow item={currentMessage.item} peerName={peerName} onOpenMenu={onOpenMenu} />
+          <MessageRow {...currentMessage.item} peerName={peerName} onOpenMenu={onOpenMenu} />
         )}
         // The library's days follow the phone's time zone; MessageRow uses Ulaanbaatar's.
         renderDay={renderNothing}

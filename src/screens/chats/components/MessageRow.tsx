@@ -1,29 +1,32 @@
 import type { ThreadItem } from '@garaa/domain/chats/thread';
 import { formatTime } from '@garaa/domain/common/dates';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Column';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
-import { Tag } from '../../../components/Tag';
 import { Touchable } from '../../../components/Touchable';
-import { formatRelativeDay } from '../../../i18n/relativeTime';
 import { joinFacts } from '../../../i18n/vacancyText';
 import { createStyles } from '../../../theme/createStyles';
+import { DaySeparator } from './DaySeparator';
 import { MessagePhoto } from './MessagePhoto';
 import { MessageText } from './MessageText';
 import { SendFailure } from './SendFailure';
 import { STATUS_ICONS } from './statusIcons';
 
-interface MessageRowProps {
-  item: ThreadItem;
+interface MessageRowProps extends ThreadItem {
   peerName: string;
   onOpenMenu: (item: ThreadItem) => void;
 }
 
-export function MessageRow({ item, peerName, onOpenMenu }: MessageRowProps): ReactElement {
+// The thread rebuilds every item on each change, so `memo` compares the item's fields as props.
+export const MessageRow = memo(function MessageRow({
+  peerName,
+  onOpenMenu,
+  ...item
+}: MessageRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -40,11 +43,7 @@ export function MessageRow({ item, peerName, onOpenMenu }: MessageRowProps): Rea
 
   return (
     <Column gap="xs" paddingY="xs" align={isOwn ? 'flex-end' : 'flex-start'}>
-      {item.isFirstOfDay && (
-        <Column style={styles.day}>
-          <Tag label={formatRelativeDay(item.sentAt)} tone="neutral" />
-        </Column>
-      )}
+      {item.isFirstOfDay && <DaySeparator sentAt={item.sentAt} />}
       <Touchable
         role={photoKey ? 'button' : 'article'}
         accessibilityLabel={joinFacts([
@@ -79,12 +78,11 @@ export function MessageRow({ item, peerName, onOpenMenu }: MessageRowProps): Rea
       {errorCode && <SendFailure messageId={item.id} errorCode={errorCode} />}
     </Column>
   );
-}
+});
 
 const TAIL_RADIUS = 4;
 
 const useStyles = createStyles(({ colors, radii, spacing, tones }) => ({
-  day: { alignSelf: 'center', marginVertical: spacing.xs },
   bubble: {
     maxWidth: '80%',
     gap: spacing.xxs,
