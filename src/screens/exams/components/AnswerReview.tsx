@@ -1,41 +1,15 @@
-import { gradeAnswer, isAnswered, joinTiles } from '@garaa/domain/exams/answers';
+import { gradeAnswer, isAnswered } from '@garaa/domain/exams/answers';
 import type { Item } from '@garaa/domain/exams/items';
 import type { QuestionGroup } from '@garaa/domain/exams/practiceTest';
-import type { Question } from '@garaa/domain/exams/question';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { describeAnswers, type TypedQuestion } from './describeAnswers';
 import { OptionList } from './OptionList';
 import { listOptions } from './options';
 import { STATUS_ICONS, STATUS_TONES } from './QuestionGrid';
 import { SelfAssessment } from './SelfAssessment';
-
-type TypedQuestion = Extract<
-  Question,
-  { type: 'text' | 'number' | 'wordCompletion' | 'sentenceBuilding' }
->;
-
-/** The student's answer and the accepted ones, as whole words or sentences. */
-function describeAnswers(
-  question: TypedQuestion,
-  answer: string,
-): { actual: string; expected: string[] } {
-  if (question.type === 'wordCompletion') {
-    const word = question.prefix + question.answer;
-    const isWholeWord = answer.trim().toLowerCase() === word.toLowerCase();
-    return { actual: isWholeWord ? word : question.prefix + answer.trim(), expected: [word] };
-  }
-  if (question.type === 'sentenceBuilding') {
-    const { prefix, suffix, tiles, acceptedAnswers } = question;
-    const buildSentence = (middle: string): string => [prefix, middle, suffix].join(' ').trim();
-    return {
-      actual: buildSentence(joinTiles(tiles, answer)),
-      expected: acceptedAnswers.map(buildSentence),
-    };
-  }
-  return { actual: answer, expected: question.acceptedAnswers };
-}
 
 function TypedAnswerReview({
   question,
@@ -55,14 +29,16 @@ function TypedAnswerReview({
         title={isAnswered(answer) ? actual : t('exams.grid.statuses.unanswered')}
         subtitle={t('exams.answer.label')}
       />
-      {status === 'incorrect' && (
-        <ListRow
-          icon="check"
-          tone="green"
-          title={expected.join(' / ')}
-          subtitle={t('exams.review.correctAnswer')}
-        />
-      )}
+      {status === 'incorrect' &&
+        expected.map((text) => (
+          <ListRow
+            key={text}
+            icon="check"
+            tone="green"
+            title={text}
+            subtitle={t('exams.review.correctAnswer')}
+          />
+        ))}
     </ListGroup>
   );
 }
