@@ -13,3 +13,12 @@ test('builds at least 120 valid open vacancies with distinct ids', () => {
   const openIds = vacancies.filter((vacancy) => isVacancyOpen(vacancy, NOW_MS)).map(({ id }) => id);
   expect(new Set(openIds).size).toBeGreaterThanOrEqual(120);
 });
+
+test('the three newest vacancies have the three types', () => {
+  const newestFirst = buildSeedVacancies(NOW_MS).sort((a, b) => b.createdAt - a.createdAt);
+  expect(newestFirst.slice(0, 3).map(({ type }) => type)).toEqual([
+    'part_time',
+    'internship',
+    'full_time',
+  ]);
+});
