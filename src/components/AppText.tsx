@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
-import { getForegroundColor, type ForegroundColor } from '../theme/theme';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { createStyles } from '../theme/createStyles';
+import { createVariantStyles } from '../theme/createVariantStyles';
+import { FOREGROUND_COLORS, getForegroundColor, type ForegroundColor } from '../theme/theme';
 import { fonts, typography, type FontWeight, type TextVariant } from '../theme/typography';
 
 interface AppTextProps extends TextProps {
@@ -22,17 +23,28 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const theme = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       {...textProps}
       style={[
-        typography[variant],
-        { color: getForegroundColor(theme, color), textAlign: align, maxWidth: '100%' },
-        flex ? { flex: 1 } : { flexShrink: 1 },
-        weight && { fontFamily: fonts[weight] },
+        variantStyles[variant],
+        colorStyles[color],
+        flex ? styles.flex : styles.shrink,
+        weight && weightStyles[weight],
+        align && { textAlign: align },
         style,
       ]}
     />
   );
 }
+
+const variantStyles = createVariantStyles(typography, (font) => ({ ...font, maxWidth: '100%' }));
+const weightStyles = createVariantStyles(fonts, (fontFamily) => ({ fontFamily }));
+const styles = StyleSheet.create({ flex: { flex: 1 }, shrink: { flexShrink: 1 } });
+
+const useColorStyles = createStyles((theme) =>
+  Object.fromEntries(
+    FOREGROUND_COLORS.map((color) => [color, { color: getForegroundColor(theme, color) }]),
+  ),
+);

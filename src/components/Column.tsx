@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { createVariantStyles } from '../theme/createVariantStyles';
 import { spacing, type Spacing } from '../theme/metrics';
 
 export interface ColumnProps extends ViewProps {
@@ -28,12 +29,19 @@ export function Column({
     <View
       {...viewProps}
       style={[
-        { gap: spacing[gap], alignItems: align, justifyContent: justify },
-        paddingX !== 'none' && { paddingHorizontal: spacing[paddingX] },
-        paddingY !== 'none' && { paddingVertical: spacing[paddingY] },
-        flex && { flex: 1 },
+        gapStyles[gap],
+        align && (align === 'center' ? styles.centered : { alignItems: align }),
+        justify && { justifyContent: justify },
+        paddingX !== 'none' && paddingXStyles[paddingX],
+        paddingY !== 'none' && paddingYStyles[paddingY],
+        flex && styles.flex,
         style,
       ]}
     />
   );
 }
+
+const gapStyles = createVariantStyles(spacing, (gap) => ({ gap }));
+const paddingXStyles = createVariantStyles(spacing, (size) => ({ paddingHorizontal: size }));
+const paddingYStyles = createVariantStyles(spacing, (size) => ({ paddingVertical: size }));
+const styles = StyleSheet.create({ centered: { alignItems: 'center' }, flex: { flex: 1 } });

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
+import { createStyles } from '../theme/createStyles';
 
 export function Divider(): ReactElement {
-  const { colors } = useTheme();
-  return <View style={{ height: 1, alignSelf: 'stretch', backgroundColor: colors.border }} />;
+  return <View style={useStyles().divider} />;
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  divider: { height: 1, alignSelf: 'stretch', backgroundColor: colors.border },
+}));

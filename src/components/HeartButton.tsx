@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -26,13 +26,18 @@ export function HeartButton({
   isOnGradient,
 }: HeartButtonProps): ReactElement {
   const styles = useStyles();
-  const scale = useSharedValue(1);
-  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const [pulseCount, setPulseCount] = useState(0);
   const color = isActive ? 'heart' : 'secondary';
+  const icon = (
+    <Icon
+      name={isActive ? 'heart' : 'heart-outline'}
+      size={24}
+      color={isOnGradient ? 'onPrimary' : color}
+    />
+  );
 
   function handlePress(): void {
-    if (!isActive)
-      scale.set(withSequence(withTiming(1.3, { duration: 110 }), withTiming(1, { duration: 160 })));
+    if (!isActive) setPulseCount(pulseCount + 1);
     onPress();
   }
 
@@ -43,13 +48,7 @@ export function HeartButton({
       onPress={handlePress}
       style={[styles.target, isOnGradient && styles.onGradient]}
     >
-      <Animated.View style={animatedStyle}>
-        <Icon
-          name={isActive ? 'heart' : 'heart-outline'}
-          size={24}
-          color={isOnGradient ? 'onPrimary' : color}
-        />
-      </Animated.View>
+      {pulseCount === 0 ? icon : <Pulse key={pulseCount}>{icon}</Pulse>}
       {count !== undefined && (
         <AppText variant="label" color={isActive ? 'text' : 'secondary'}>
           {count}
@@ -57,6 +56,16 @@ export function HeartButton({
       )}
     </Touchable>
   );
+}
+
+/** Mounted by a press, so that the rows of a list create no shared value or worklet. */
+function Pulse({ children }: { children: ReactNode }): ReactElement {
+  const scale = useSharedValue(1);
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useEffect(() => {
+    scale.set(withSequence(withTiming(1.3, { duration: 110 }), withTiming(1, { duration: 160 })));
+  }, [scale]);
+  return <Animated.View style={animatedStyle}>{children}</Animated.View>;
 }
 
 const useStyles = createStyles(({ onGradient, radii, sizes, spacing }) => ({

@@ -49,9 +49,11 @@ export function IconButton({
       <View style={[styles.surface, styles[variant], isRound && styles.round]}>
         <Icon name={icon} size={22} color={color} />
       </View>
-      <View style={styles.badge}>
-        <CountBadge count={badgeCount} isAlert />
-      </View>
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <CountBadge count={badgeCount} isAlert />
+        </View>
+      )}
     </Touchable>
   );
 }

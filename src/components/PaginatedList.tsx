@@ -14,6 +14,9 @@ import type { ScrollHandler } from './useHeaderCollapse';
 import { useRefreshControl } from './useRefreshControl';
 import { useTabBarInset } from './useTabBarInset';
 
+/** About one card beyond each edge of the viewport. */
+const DRAW_DISTANCE = 250;
+
 interface PaginatedListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
   query: PaginatedQueryState;
@@ -87,6 +90,7 @@ export function PaginatedList<Item>({
         </Column>
       }
       CellRendererComponent={ListCell}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, type ColumnProps } from './Column';
 
 interface RowProps extends ColumnProps {
@@ -10,7 +11,12 @@ export function Row({ align = 'center', wrap, style, ...columnProps }: RowProps)
     <Column
       {...columnProps}
       align={align}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+      style={[wrap ? styles.wrappingRow : styles.row, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap' },
+});

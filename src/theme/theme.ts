@@ -1,11 +1,4 @@
-import {
-  darkColors,
-  darkTones,
-  lightColors,
-  lightTones,
-  onGradientColors,
-  type Tone,
-} from './colors';
+import { darkColors, darkTones, lightColors, lightTones, onGradientColors } from './colors';
 import { radii, sizes, spacing } from './metrics';
 import { fonts, typography } from './typography';
 
@@ -34,7 +27,20 @@ export const darkTheme: Theme = {
   tones: darkTones,
 };
 
-export type ForegroundColor = 'text' | 'secondary' | 'primary' | 'onPrimary' | 'heart' | Tone;
+export const FOREGROUND_COLORS = [
+  'text',
+  'secondary',
+  'primary',
+  'onPrimary',
+  'heart',
+  'blue',
+  'green',
+  'amber',
+  'red',
+  'violet',
+  'neutral',
+] as const;
+export type ForegroundColor = (typeof FOREGROUND_COLORS)[number];
 
 /** Resolves the `color` prop of text and icons. */
 export function getForegroundColor(theme: Theme, color: ForegroundColor): string {
