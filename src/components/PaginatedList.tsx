@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { sizes, spacing } from '../theme/metrics';
 import { CardSkeleton } from './CardSkeleton';
 import { Column } from './Column';
+import { Deferred } from './Deferred';
 import { FLOATING_BUTTON_SIZE } from './FloatingActionButton';
 import { GroupedRow } from './GroupedRow';
 import { ListCell } from './ListCell';
@@ -86,7 +87,7 @@ export function PaginatedList<Item>({
       ListFooterComponent={
         <Column gap="md" style={{ paddingTop: spacing.md }}>
           <NextPageStatus query={query} />
-          {footer}
+          <Deferred>{footer}</Deferred>
         </Column>
       }
       CellRendererComponent={ListCell}
