@@ -12,6 +12,7 @@ import { QueryFallback } from './QueryFallback';
 import { getVisibleData, type PaginatedQueryState } from './queryState';
 import { RowSkeleton } from './RowSkeleton';
 import type { ScrollHandler } from './useHeaderCollapse';
+import { useNextPageRequest } from './useNextPageRequest';
 import { useRefreshControl } from './useRefreshControl';
 import { useTabBarInset } from './useTabBarInset';
 
@@ -53,11 +54,7 @@ export function PaginatedList<Item>({
   const bottomInset =
     useTabBarInset() + (hasFloatingButton ? FLOATING_BUTTON_SIZE + spacing.lg : 0);
   const hasData = getVisibleData(query) !== undefined;
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && query.fetchStatus === 'idle' && !query.isFetchNextPageError)
-      query.fetchNextPage?.();
-  }
+  const requestNextPage = useNextPageRequest(query);
 
   return (
     <FlashList
@@ -92,7 +89,7 @@ export function PaginatedList<Item>({
       }
       CellRendererComponent={ListCell}
       drawDistance={DRAW_DISTANCE}
-      onEndReached={loadNextPage}
+      onEndReached={requestNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       // New items arrive at the top, where anchoring would scroll them out of sight.
