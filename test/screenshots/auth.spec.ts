@@ -51,5 +51,14 @@ captureScreen('legal', { account: 'student', path: '/legal/privacy', states: { d
 captureScreen('delete-account', {
   account: 'student',
   path: '/settings/delete-account',
-  states: { default: {} },
+  states: {
+    default: {},
+    employer: { account: 'employer' },
+    code: {
+      async prepare(page) {
+        await page.getByRole('button', { name: 'Баталгаажуулах код авах' }).click();
+        await page.getByRole('button', { name: 'Бүрмөсөн устгах' }).waitFor();
+      },
+    },
+  },
 });

@@ -3,5 +3,10 @@ import { captureScreen, LOADING } from './harness/captureScreen';
 captureScreen('notifications', {
   account: 'student',
   path: '/notifications',
-  states: { default: {}, loading: LOADING, empty: { account: 'newStudent' } },
+  states: {
+    default: {},
+    loading: LOADING,
+    empty: { account: 'newStudent' },
+    employer: { account: 'newEmployer' },
+  },
 });
