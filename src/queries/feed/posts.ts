@@ -40,11 +40,8 @@ export function useSetPostLiked(): (postId: string, isLiked: boolean) => void {
 export function useCreatePostMutation(): AppMutation<NewPost, void> {
   const { firebase } = useServices();
   const user = useCurrentUser();
-  const queryClient = useQueryClient();
   return useAppMutation({
     mutationFn: (post: NewPost) => createPost(firebase, user, post),
-    // An invalidation alone would reuse a first load that began before the post existed.
-    onSuccess: () => void queryClient.cancelQueries({ queryKey: FEED_KEY }),
     invalidates: [FEED_KEY],
   });
 }
