@@ -8,6 +8,7 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Column } from '../Column';
 import { PinMap } from '../companies/PinMap';
+import { Deferred } from '../Deferred';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Row } from '../Row';
@@ -59,7 +60,9 @@ export function VacancyDetails({
           ))}
         </Card>
       )}
-      <WorkplaceCard vacancy={vacancy} action={workplaceAction} />
+      <Deferred>
+        <WorkplaceCard vacancy={vacancy} action={workplaceAction} />
+      </Deferred>
     </Column>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/core/errors';
 import { CardSkeleton } from '../../components/CardSkeleton';
 import { Column } from '../../components/Column';
+import { Deferred } from '../../components/Deferred';
 import { DetailSkeleton } from '../../components/DetailSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { VacancyDetails } from '../../components/jobs/VacancyDetails';
@@ -71,8 +72,10 @@ export function JobDetailScreen({ navigation, route }: RouteProps<'JobDetail'>):
               notice={<FitBanner vacancy={vacancy} />}
               workplaceAction={<DistancePrompt vacancy={vacancy} />}
             />
-            <EmployerSection vacancy={vacancy} onPress={() => openCompany(vacancy)} />
-            <SimilarVacancies vacancy={vacancy} />
+            <Deferred>
+              <EmployerSection vacancy={vacancy} onPress={() => openCompany(vacancy)} />
+              <SimilarVacancies vacancy={vacancy} />
+            </Deferred>
           </>
         ) : (
           <>
