@@ -7,7 +7,7 @@ import {
 } from '../common/locations';
 import { foldText } from '../search/fold';
 import { createWordMatcher, type MatchLevel, type Term } from '../search/wordMatcher';
-import { findSynonymKey, getAttributeKey } from './synonyms';
+import { ATTRIBUTE_KEYS, findSynonymKey } from './synonyms';
 import type { VacancySummary } from './vacancy';
 
 const DISTRICT_WORD = 'дүүрэг';
@@ -31,7 +31,9 @@ export function getLocationKeys(city: CityCode, district: DistrictCode | null): 
 }
 
 export function listAttributeKeys({ type, shifts }: VacancySummary): string[] {
-  return shifts.map(getAttributeKey).concat(getAttributeKey(type));
+  const keys = [ATTRIBUTE_KEYS[type]];
+  for (const shift of shifts) keys.push(ATTRIBUTE_KEYS[shift]);
+  return keys;
 }
 
 /** The keys by which a vacancy is found: its title, company, location, type and shifts. */

@@ -2,10 +2,16 @@ import { foldQuery, mergeRoundedVowels } from '../search/fold';
 import type { Shift } from './schedule';
 import type { VacancyType } from './vacancy';
 
-/** The search key of a type or a shift. No typed word folds to it, so only a synonym finds it. */
-export function getAttributeKey(attribute: VacancyType | Shift): string {
-  return `#${attribute}`;
-}
+/** The search key of each type and shift. No typed word folds to one, so only a synonym finds it. */
+export const ATTRIBUTE_KEYS: Record<VacancyType | Shift, string> = {
+  part_time: '#part_time',
+  internship: '#internship',
+  full_time: '#full_time',
+  morning: '#morning',
+  afternoon: '#afternoon',
+  evening: '#evening',
+  night: '#night',
+};
 
 const WORDS_BY_ATTRIBUTE: [VacancyType | Shift, string][] = [
   ['part_time', 'цагийн цагаар'],
@@ -35,7 +41,7 @@ function listEntries(words: string, synonymKey: string): [string, string][] {
 
 const SYNONYM_KEYS = new Map([
   ...WORDS_BY_ATTRIBUTE.flatMap(([attribute, words]) =>
-    listEntries(words, getAttributeKey(attribute)),
+    listEntries(words, ATTRIBUTE_KEYS[attribute]),
   ),
   ...Object.entries(WORDS_BY_TITLE_WORD).flatMap(([titleWord, words]) =>
     listEntries(words, foldQuery(titleWord).join()),
