@@ -83,6 +83,8 @@ export function MessageList({
           testID: 'message-list',
           contentContainerStyle: styles.content,
           onEndReachedThreshold: 1,
+          // In viewports. The default of 21 keeps about 200 messages mounted.
+          windowSize: 5,
           keyboardDismissMode: 'on-drag',
           // An arriving message does not move the text that the user has scrolled up to read.
           maintainVisibleContentPosition: isScrolledUp ? { minIndexForVisible: 0 } : undefined,
