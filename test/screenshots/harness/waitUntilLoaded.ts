@@ -34,7 +34,9 @@ function countLoadingImages(page: Page) {
     () =>
       [...document.images].filter((image) => {
         const { top, bottom } = image.getBoundingClientRect();
-        return !image.complete && bottom > 0 && top < innerHeight;
+        // A lazy image on an inactive screen never loads.
+        const isVisible = image.checkVisibility({ visibilityProperty: true });
+        return !image.complete && isVisible && bottom > 0 && top < innerHeight;
       }).length,
   );
 }
