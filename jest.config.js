@@ -50,11 +50,14 @@ const phoneConfig = {
 const emulatedConfig = {
   globalSetup: '<rootDir>/test/setup/prepareEmulators.ts',
   globalTeardown: '<rootDir>/test/setup/verifyIndexes.ts',
-  runner: '<rootDir>/test/setup/SerialRunner.js',
 };
 
 module.exports = {
   testTimeout: 120_000,
+  // Emulated files share the emulators' data, so they run one at a time.
+  maxWorkers: 1,
+  // Each acceptance file leaves its copy of the app on the worker's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...nodeConfig,

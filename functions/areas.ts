@@ -5,7 +5,6 @@ import { companiesArea } from './companies/area';
 import type { Area } from './core/area';
 import { examsArea } from './exams/area';
 import { feedArea } from './feed/area';
-import { jobsArea } from './jobs/area';
 import { learningArea } from './learning/area';
 import { moderationArea } from './moderation/area';
 import { networkArea } from './network/area';
@@ -18,7 +17,6 @@ export const AREAS: readonly Area[] = [
   companiesArea,
   examsArea,
   feedArea,
-  jobsArea,
   learningArea,
   moderationArea,
   networkArea,

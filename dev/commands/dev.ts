@@ -12,7 +12,7 @@ const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/.data');
 const EXPORT_DIRECTORY = path.join(DATA_DIRECTORY, 'emulators');
 const SEED_MARKER_PATH = path.join(DATA_DIRECTORY, 'seeded');
-const BACKEND_SOURCE_DIRECTORIES = ['functions', 'domain', 'rules'];
+const BACKEND_SOURCE_DIRECTORIES = ['functions', 'domain'];
 const REBUILD_DELAY_MS = 300;
 
 const READY_MESSAGE = `

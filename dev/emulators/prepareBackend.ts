@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { buildFunctions, writeFunctionsFile } from '../../scripts/buildFunctions';
 import { FUNCTION_PARAMETERS, FUNCTION_SECRETS } from './environment';
@@ -13,7 +12,6 @@ function formatDotenv(variables: Record<string, string>): string {
 
 /** Writes every file that the emulators load. Running emulators reload the changed ones. */
 export async function prepareBackend(): Promise<void> {
-  execFileSync(process.execPath, ['rules/assemble.mjs'], { cwd: ROOT_DIRECTORY, stdio: 'inherit' });
   await buildFunctions();
   writeFunctionsFile('.secret.local', formatDotenv(FUNCTION_SECRETS));
   writeFunctionsFile('.env.local', formatDotenv(FUNCTION_PARAMETERS));

@@ -17,7 +17,6 @@ export const SKILLS = [
 ] as const;
 
 export type Exam = (typeof EXAMS)[number];
-export type TestFormat = (typeof TEST_FORMATS)[number];
 export type Skill = (typeof SKILLS)[number];
 
 export const SKILLS_BY_EXAM: Record<Exam, readonly Skill[]> = {

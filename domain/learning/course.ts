@@ -26,7 +26,6 @@ export const lessonDetailsSchema = z.object({
   title: createLineSchema(1, 80),
   durationMinutes: z.int().min(1).max(240),
 });
-export type LessonDetails = z.infer<typeof lessonDetailsSchema>;
 
 export const MAX_COURSE_COUNT = 60;
 export const MAX_CHAPTER_COUNT = 40;

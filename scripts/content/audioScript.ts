@@ -15,7 +15,6 @@ export const audioLineSchema = z.strictObject({
   /** The silence after the line. */
   pauseSeconds: z.number().min(0).max(120).optional(),
 });
-export type AudioLine = z.infer<typeof audioLineSchema>;
 
 /** The value of an `audio` key, anywhere in a lesson file. */
 export const audioScriptSchema = z.strictObject({

@@ -9,3 +9,7 @@ export function useCurrentUser(): User {
   if (!user) throw new Error('useCurrentUser requires a user who has completed onboarding');
   return user;
 }
+
+export function useIsEditor(): boolean {
+  return useCurrentUser().role === 'editor';
+}

@@ -3,10 +3,7 @@ import { countItems, selectSections, sumMinutes } from '@garaa/domain/exams/item
 import type { PaperSection } from '@garaa/domain/exams/paper';
 import type { Exam, Skill } from '@garaa/domain/exams/practiceTest';
 import { i18n } from './index';
-
-export function joinFacts(...facts: (string | null | undefined | false)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
+import { joinFacts } from './joinFacts';
 
 /** `SAT · Математик`, or the exam alone. */
 export function getExamTitle(exam: Exam, skill?: Skill | null): string {

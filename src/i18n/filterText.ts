@@ -6,7 +6,8 @@ import {
 } from '@garaa/domain/jobs/filters';
 import { formatAmount } from '@garaa/domain/jobs/salary';
 import { i18n } from '.';
-import { formatShifts, joinFacts } from './vacancyText';
+import { formatShifts } from './vacancyText';
+import { joinFacts } from './joinFacts';
 
 export function formatMinSalary(minSalary: number): string {
   return i18n.t('jobs.search.filters.minSalary', { amount: formatAmount(minSalary) });
@@ -37,5 +38,5 @@ export function describeSearch(filters: VacancyFilters): { title: string; subtit
   const [title = i18n.t('jobs.alerts.allVacancies'), ...others] = listActiveFilters(filters).map(
     (name) => formatFilter(filters, name),
   );
-  return { title, subtitle: joinFacts(others) };
+  return { title, subtitle: joinFacts(...others) };
 }

@@ -42,8 +42,3 @@ export function formatDistance(
   const distance = distanceKm.toFixed(distanceKm < MAX_DECIMAL_DISTANCE_KM ? 1 : 0);
   return i18n.t('jobs.distanceKm', { distance });
 }
-
-/** The parts that are present, as `Сүхбаатар · 0.8 км`. */
-export function joinFacts(facts: (string | null)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}

@@ -184,7 +184,7 @@ describe('a block of a private user', () => {
   });
 
   it("follows the name of a post's author", async () => {
-    await posts.add({ authorId: requester.id });
+    await posts.add({ authorId: requester.id, photoKey: null });
     await blockRequester();
     await getUserReference(requester.id).update({ displayName: 'Н.Хулангоо' });
     await refreshSummaryCopies(requester.id);

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRelativeTime } from '../../i18n/relativeTime';
-import { joinFacts } from '../../i18n/vacancyText';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useDeletePostMutation } from '../../queries/feed/posts';
 import { radii } from '../../theme/metrics';
 import { AppText } from '../AppText';
@@ -52,7 +52,7 @@ export function PostCard({ post, detail }: PostCardProps): ReactElement {
     <Card testID={`post-card-${postId}`}>
       <AuthorRow
         content={post}
-        subtitle={joinFacts([post.clubName, formatRelativeTime(post.createdAt)])}
+        subtitle={joinFacts(post.clubName, formatRelativeTime(post.createdAt))}
         action={menu}
       />
       {detail ? (

@@ -1,9 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { DetailSkeleton } from '../DetailSkeleton';
-import { QueryFallback } from '../QueryFallback';
-import { Screen, type ScreenProps } from '../Screen';
-import { ScrollContent } from '../ScrollContent';
+import { PendingScreen } from '../PendingScreen';
+import type { ScreenProps } from '../Screen';
 
 interface FormLoaderProps<Data> {
   title: string;
@@ -26,11 +24,5 @@ export function FormLoader<Data>({
   const [data, setData] = useState<Data>();
   if (data !== undefined) return children(data);
   if (query.data !== undefined && !query.isFetching) setData(query.data);
-  return (
-    <Screen title={title} backIcon={backIcon}>
-      <ScrollContent>
-        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
-      </ScrollContent>
-    </Screen>
-  );
+  return <PendingScreen title={title} backIcon={backIcon} query={query} />;
 }

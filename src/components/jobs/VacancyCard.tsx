@@ -6,7 +6,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRelativeDay } from '../../i18n/relativeTime';
-import { formatDistance, formatSalary, formatShifts, joinFacts } from '../../i18n/vacancyText';
+import { formatDistance, formatSalary, formatShifts } from '../../i18n/vacancyText';
+import { joinFacts } from '../../i18n/joinFacts';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -64,10 +65,10 @@ function CardContent({ vacancy, origin }: VacancyCardProps): ReactElement {
   const { company, shifts } = vacancy;
   const isOpen = isVacancyOpen(vacancy, nowMs);
   const salaryRange = formatSalaryRange(vacancy);
-  const location = joinFacts([
+  const location = joinFacts(
     getLocationName(vacancy.city, vacancy.district),
     formatDistance(vacancy, origin),
-  ]);
+  );
   return (
     <>
       <Row gap="md" align="flex-start" style={{ paddingRight: spacing.xxl }}>

@@ -3,7 +3,7 @@ import { CITIES, DISTRICTS } from '@garaa/domain/common/locations';
 import { getCoordinates, type Vacancy } from '@garaa/domain/jobs/vacancy';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinFacts } from '../../i18n/vacancyText';
+import { joinFacts } from '../../i18n/joinFacts';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Column } from '../Column';
@@ -70,7 +70,7 @@ export function VacancyDetails({
 function WorkplaceCard({ vacancy, action }: { vacancy: Vacancy; action: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { address, city, district, contactName } = vacancy;
-  const area = joinFacts([CITIES[city].name, district && DISTRICTS[district].name]);
+  const area = joinFacts(CITIES[city].name, district && DISTRICTS[district].name);
   return (
     <Card title={t('jobs.detail.workplace')}>
       <PinMap pin={getCoordinates(vacancy)} accessibilityLabel={t('jobs.detail.map')} />

@@ -4,7 +4,8 @@ import { DISTRICTS, getLocationName } from '@garaa/domain/common/locations';
 import type { VacancySummary } from '@garaa/domain/jobs/vacancy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDistance, formatShifts, formatWeekdays, joinFacts } from '../../i18n/vacancyText';
+import { formatDistance, formatShifts, formatWeekdays } from '../../i18n/vacancyText';
+import { joinFacts } from '../../i18n/joinFacts';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Column } from '../Column';
@@ -33,7 +34,7 @@ export function VacancyFacts({ vacancy, origin }: VacancyFactsProps): ReactEleme
         <Fact
           icon="map-marker-outline"
           label={t('jobs.detail.location')}
-          value={joinFacts([locationName, distance])}
+          value={joinFacts(locationName, distance)}
         />
         <Fact
           icon="clock-outline"

@@ -2,18 +2,16 @@ import type { LocalPhoto } from '@garaa/domain/media/media';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorCode } from '../../api/core/errors';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
-import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Column } from '../Column';
 import { CompanyLogo } from '../CompanyLogo';
 import { getTileRadius } from '../IconTile';
+import { PhotoErrorBanner } from '../PhotoErrorBanner';
 import { ProgressBar } from '../ProgressBar';
 import { Row } from '../Row';
 import { useServices } from '../../context/ServicesContext';
-import { getErrorMessage } from '../../i18n';
 
 const AVATAR_SIZE = 96;
 
@@ -41,15 +39,10 @@ export function AvatarField({
   onRemove,
 }: AvatarFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { photoPicker, fileStore, systemActions } = useServices();
+  const { photoPicker, fileStore } = useServices();
   const [pickerError, setPickerError] = useState<unknown>(null);
   const StoredImage = isLogo ? CompanyLogo : Avatar;
   const hasAvatar = photo !== null || mediaKey !== null;
-  const isDenied = getErrorCode(pickerError) === 'photo_permission_denied';
-  const settingsAction = {
-    label: t('profile.form.openSettings'),
-    onPress: () => systemActions.openSettings(),
-  };
 
   async function pickPhoto(): Promise<void> {
     setPickerError(null);
@@ -106,13 +99,7 @@ export function AvatarField({
           </AppText>
         </Column>
       )}
-      {pickerError !== null && (
-        <Banner
-          tone="red"
-          message={getErrorMessage(pickerError)}
-          action={isDenied ? settingsAction : undefined}
-        />
-      )}
+      {pickerError !== null && <PhotoErrorBanner error={pickerError} />}
     </Column>
   );
 }

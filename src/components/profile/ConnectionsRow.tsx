@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinFacts } from '../../i18n/vacancyText';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useRefetchOnFocus } from '../../queries/core/useRefetchOnFocus';
 import {
   useConnectionCountQuery,
@@ -25,7 +25,7 @@ export function ConnectionsRow(): ReactElement {
     <ListRow
       icon="account-multiple-outline"
       title={t('profile.connections.title')}
-      subtitle={joinFacts(facts)}
+      subtitle={joinFacts(...facts)}
       trailing={requestCount > 0 ? <CountBadge count={requestCount} /> : undefined}
       onPress={() =>
         navigation.navigate('Connections', { tab: requestCount > 0 ? 'requests' : 'connected' })

@@ -40,7 +40,6 @@ export const profile = {
     changePhoto: 'Зураг солих',
     removePhoto: 'Зураг хасах',
     uploading: 'Зураг илгээж байна',
-    openSettings: 'Тохиргоо нээх',
   },
   visibility: {
     title: 'Профайлын нууцлал',

@@ -16,7 +16,7 @@ import { invokeCallable } from '../../api/core/callables';
 import { REQUEST_TIMEOUT_MS } from '../../api/core/documents';
 import { useServices } from '../../context/ServicesContext';
 import { VACANCIES_KEY } from '../jobs/vacancies';
-import { useCallableMutation, type CallableMutation } from '../learning/useCallableMutation';
+import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 import { COMPANIES_KEY } from './companies';
 
 const TEAM_KEY = [...COMPANIES_KEY, 'team'];

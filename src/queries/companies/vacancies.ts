@@ -14,7 +14,7 @@ import type { PageCursor } from '../../api/core/pages';
 import { useServices } from '../../context/ServicesContext';
 import { usePagedQuery } from '../core/usePagedQuery';
 import { VACANCIES_KEY } from '../jobs/vacancies';
-import { useCallableMutation, type CallableMutation } from '../learning/useCallableMutation';
+import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 
 export function useCompanyVacanciesQuery(
   companyId: string,

@@ -6,3 +6,9 @@ export function useNewId(): string {
   const [id] = useState(createId);
   return id;
 }
+
+/** The id of the edited item, or a new id that stays the same across retries. */
+export function useItemId(storedId: string | undefined): string {
+  const newId = useNewId();
+  return storedId ?? newId;
+}

@@ -14,7 +14,7 @@ import {
 import { useServices } from '../../context/ServicesContext';
 import { useLiveQuery } from '../core/useLiveQuery';
 import { usePagedQuery } from '../core/usePagedQuery';
-import { useCallableMutation, type CallableMutation } from './useCallableMutation';
+import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 
 const REQUEST_QUEUE_KEY = ['accessRequests', 'queue'];
 

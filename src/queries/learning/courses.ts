@@ -9,7 +9,7 @@ import {
   watchCourses,
   type ChapterWithLessons,
 } from '../../api/learning/courses';
-import { useCurrentUser } from '../../context/CurrentUserContext';
+import { useIsEditor } from '../../context/CurrentUserContext';
 import { useServices } from '../../context/ServicesContext';
 import { useLiveQuery } from '../core/useLiveQuery';
 
@@ -20,10 +20,6 @@ export const LESSON_CONTENT_KEY = [...LESSONS_KEY, 'content'];
 /** Queries under this prefix leave the cache when the user loses access to the lesson. */
 export function getLessonContentKey(lessonId: string): QueryKey {
   return [...LESSON_CONTENT_KEY, lessonId];
-}
-
-export function useIsEditor(): boolean {
-  return useCurrentUser().role === 'editor';
 }
 
 export function useCoursesQuery(): UseQueryResult<Course[]> {

@@ -5,15 +5,8 @@ import {
   saveCourseContract,
   saveLessonContract,
 } from '@garaa/domain/learning/editing';
-import { useNewId } from '../core/useNewId';
 import { LESSONS_KEY } from './courses';
-import { useCallableMutation, type CallableMutation } from './useCallableMutation';
-
-/** The id of the edited item, or a new id that stays the same across retries. */
-export function useItemId(storedId: string | undefined): string {
-  const newId = useNewId();
-  return storedId ?? newId;
-}
+import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 
 export function useSaveCourseMutation(): CallableMutation<typeof saveCourseContract> {
   return useCallableMutation(saveCourseContract);

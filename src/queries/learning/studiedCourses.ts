@@ -3,7 +3,8 @@ import { toStudiedCourse, type StudiedCourse } from '@garaa/domain/learning/stud
 import type { QueryState } from '../../components/queryState';
 import { useEntitledCourseIdsQuery } from './access';
 import { combineQueries } from './combineQueries';
-import { useCoursesQuery, useIsEditor } from './courses';
+import { useCoursesQuery } from './courses';
+import { useIsEditor } from '../../context/CurrentUserContext';
 import { useLastOpenedLesson, useLessonProgressQuery } from './progress';
 
 /** Every course with the user's access and progress. Listeners keep all three current. */

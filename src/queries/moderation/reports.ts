@@ -9,7 +9,7 @@ import { fetchReportsPage, fetchSuspensionsPage } from '../../api/moderation/rep
 import { useServices } from '../../context/ServicesContext';
 import { usePagedQuery } from '../core/usePagedQuery';
 import { FEED_KEY } from '../feed/postCache';
-import { useCallableMutation, type CallableMutation } from '../learning/useCallableMutation';
+import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 
 const MODERATION_KEY = ['moderation'] as const;
 // Reports hold copies of private messages and profiles, which must not stay on the phone.

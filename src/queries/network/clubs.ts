@@ -10,7 +10,7 @@ import type { QueryState } from '../../components/queryState';
 import { useServices } from '../../context/ServicesContext';
 import { useToggleMutation } from '../core/useToggleMutation';
 import { FEED_KEY } from '../feed/postCache';
-import { useCallableMutation, type CallableMutation } from '../learning/useCallableMutation';
+import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 
 const CLUBS_KEY = ['clubs'] as const;
 

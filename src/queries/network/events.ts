@@ -12,7 +12,7 @@ import {
 } from '@tanstack/react-query';
 import { fetchEvent, fetchEvents } from '../../api/network/events';
 import { useServices } from '../../context/ServicesContext';
-import { useCallableMutation, type CallableMutation } from '../learning/useCallableMutation';
+import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 
 const EVENTS_KEY = ['events'] as const;
 const EVENT_LIST_KEY = [...EVENTS_KEY, 'list'] as const;

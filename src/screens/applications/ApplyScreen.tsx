@@ -9,7 +9,7 @@ import { useVacancyQuery } from '../../queries/jobs/vacancies';
 import { ApplicationSent } from './components/ApplicationSent';
 import { ApplyForm } from './components/ApplyForm';
 import { NoticeScreen } from './components/NoticeScreen';
-import { QueryScreen } from './components/QueryScreen';
+import { QueryScreen } from '../../components/QueryScreen';
 
 export function ApplyScreen({ route }: RouteProps<'Apply'>): ReactElement {
   const { t } = useTranslation();

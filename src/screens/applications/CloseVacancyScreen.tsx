@@ -6,7 +6,7 @@ import { useApplicantCountsQuery } from '../../queries/applications/applicantCou
 import { useVacancyQuery } from '../../queries/jobs/vacancies';
 import { CloseVacancyForm } from './components/CloseVacancyForm';
 import { MemberScreen } from './components/MemberScreen';
-import { QueryScreen } from './components/QueryScreen';
+import { QueryScreen } from '../../components/QueryScreen';
 
 function CountedVacancy({ title, vacancy }: { title: string; vacancy: Vacancy }): ReactElement {
   const query = useApplicantCountsQuery(vacancy.companyId, vacancy.id);

@@ -4,7 +4,7 @@ import { FormLoader } from '../../components/form/FormLoader';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useCompanyQuery } from '../../queries/companies/companies';
 import { CompanyForm } from './components/CompanyForm';
-import { ForbiddenScreen } from './components/ForbiddenScreen';
+import { ForbiddenScreen } from '../../components/ForbiddenScreen';
 
 function EditCompany({ companyId }: { companyId: string }): ReactElement {
   const { t } = useTranslation();

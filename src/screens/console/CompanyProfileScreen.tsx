@@ -9,7 +9,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { getVisibleData } from '../../components/queryState';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { joinFacts } from '../../i18n/vacancyText';
+import { joinFacts } from '../../i18n/joinFacts';
 import type { RouteProps } from '../../navigation/types';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useCompanyQuery } from '../../queries/companies/companies';
@@ -29,10 +29,10 @@ function CompanyPage({
   const openTab = useOpenTab();
   const vacanciesQuery = useOpenVacanciesQuery();
   const vacancies = (vacanciesQuery.data ?? []).filter(({ companyId }) => companyId === company.id);
-  const vacancyTitle = joinFacts([
+  const vacancyTitle = joinFacts(
     t('companies.profile.vacancies'),
     vacancies.length > 0 ? `${vacancies.length}` : null,
-  ]);
+  );
 
   return (
     <PaginatedList

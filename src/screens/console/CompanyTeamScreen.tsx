@@ -9,10 +9,10 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { useCurrentUser } from '../../context/CurrentUserContext';
-import { joinFacts } from '../../i18n/vacancyText';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useCompanyQuery } from '../../queries/companies/companies';
 import { useTeamQuery } from '../../queries/companies/team';
-import { ForbiddenScreen } from './components/ForbiddenScreen';
+import { ForbiddenScreen } from '../../components/ForbiddenScreen';
 import { InvitationCard } from './components/InvitationCard';
 import { MemberRow } from './components/MemberRow';
 import { useTeamActions } from './components/useTeamActions';
@@ -37,7 +37,7 @@ function CompanyTeam({ companyId }: { companyId: string }): ReactElement {
             ) : (
               <Banner message={t('companies.team.memberHelp')} />
             )}
-            <Section title={joinFacts([t('companies.team.members'), `${team.members.length}`])}>
+            <Section title={joinFacts(t('companies.team.members'), `${team.members.length}`)}>
               <ListGroup>
                 {team.members.map((member) => (
                   <MemberRow key={member.id} member={member} ownerId={team.ownerId} />

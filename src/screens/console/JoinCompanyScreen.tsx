@@ -10,7 +10,7 @@ import { useCurrentUser } from '../../context/CurrentUserContext';
 import type { RouteProps } from '../../navigation/types';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useAcceptInvitationMutation } from '../../queries/companies/team';
-import { ForbiddenScreen } from './components/ForbiddenScreen';
+import { ForbiddenScreen } from '../../components/ForbiddenScreen';
 
 export function JoinCompanyScreen({ route }: RouteProps<'JoinCompany'>): ReactElement {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ import type { RouteProps } from '../../navigation/types';
 import { useReopenVacancyMutation } from '../../queries/companies/vacancies';
 import { useVacancyQuery } from '../../queries/jobs/vacancies';
 import { DeadlineField } from './components/DeadlineField';
-import { ForbiddenScreen } from './components/ForbiddenScreen';
+import { ForbiddenScreen } from '../../components/ForbiddenScreen';
 
 const SUGGESTED_EXTENSION_MS = 14 * DAY_MS;
 

@@ -13,7 +13,7 @@ import type { RouteProps } from '../../navigation/types';
 import { useCompanyQuery } from '../../queries/companies/companies';
 import { useNewId } from '../../queries/core/useNewId';
 import { useVacancyQuery } from '../../queries/jobs/vacancies';
-import { ForbiddenScreen } from './components/ForbiddenScreen';
+import { ForbiddenScreen } from '../../components/ForbiddenScreen';
 import { VacancyForm } from './components/VacancyForm';
 
 export function VacancyFormScreen({ route }: RouteProps<'VacancyForm'>): ReactElement {

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../../components/ErrorState';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
+import { EditorOnly } from '../../components/EditorOnly';
+import { PendingScreen } from '../../components/PendingScreen';
 import type { RouteProps } from '../../navigation/types';
 import { useNewId } from '../../queries/core/useNewId';
 import { useEditableTestQuery } from '../../queries/exams/editing';
-import { useIsEditor } from '../../queries/learning/courses';
 import { TestForm } from './form/TestForm';
 
 type TestFormParams = RouteProps<'TestForm'>['route']['params'];
@@ -18,26 +16,16 @@ function NewTestForm({ courseId, chapterId }: TestFormParams): ReactElement {
 function StoredTestForm(params: Required<TestFormParams>): ReactElement {
   const { t } = useTranslation();
   const query = useEditableTestQuery(params.lessonId);
-  if (query.data) return <TestForm {...params} storedTest={query.data} />;
-  return (
-    <Screen title={t('exams.form.editTitle')}>
-      <QueryContent query={query}>{() => null}</QueryContent>
-    </Screen>
-  );
+  if (!query.data) return <PendingScreen title={t('exams.form.editTitle')} query={query} />;
+  return <TestForm {...params} storedTest={query.data} />;
 }
 
 export function TestFormScreen({ route: { params } }: RouteProps<'TestForm'>): ReactElement {
+  const { t } = useTranslation();
   const { lessonId } = params;
-  if (!useIsEditor()) {
-    return (
-      <Screen>
-        <ErrorState code="forbidden" />
-      </Screen>
-    );
-  }
-  return lessonId ? (
-    <StoredTestForm {...params} lessonId={lessonId} />
-  ) : (
-    <NewTestForm {...params} />
+  return (
+    <EditorOnly title={t('exams.form.editTitle')}>
+      {lessonId ? <StoredTestForm {...params} lessonId={lessonId} /> : <NewTestForm {...params} />}
+    </EditorOnly>
   );
 }

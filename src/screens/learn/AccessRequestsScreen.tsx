@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAccessRequestsQuery } from '../../queries/learning/access';
 import { AccessRequestCard } from './editor/AccessRequestCard';
-import { EditorOnly } from './editor/EditorOnly';
+import { EditorOnly } from '../../components/EditorOnly';
 
 const STATUSES = ['pending', 'granted'] as const;
 

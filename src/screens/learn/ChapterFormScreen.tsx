@@ -9,9 +9,10 @@ import { useZodForm } from '../../components/form/useZodForm';
 import { showToast } from '../../components/toast';
 import type { RouteProps } from '../../navigation/types';
 import { useChaptersQuery } from '../../queries/learning/courses';
-import { useItemId, useSaveChapterMutation } from '../../queries/learning/editing';
-import { PendingScreen } from './components/PendingScreen';
-import { EditorOnly } from './editor/EditorOnly';
+import { useSaveChapterMutation } from '../../queries/learning/editing';
+import { useItemId } from '../../queries/core/useNewId';
+import { PendingScreen } from '../../components/PendingScreen';
+import { EditorOnly } from '../../components/EditorOnly';
 
 const chapterFormSchema = saveChapterContract.input.pick({ title: true });
 

@@ -12,10 +12,11 @@ import { FormTextField } from '../../components/form/FormTextField';
 import { useZodForm } from '../../components/form/useZodForm';
 import { showToast } from '../../components/toast';
 import type { RouteProps } from '../../navigation/types';
-import { useItemId, useSaveCourseMutation } from '../../queries/learning/editing';
+import { useSaveCourseMutation } from '../../queries/learning/editing';
+import { useItemId } from '../../queries/core/useNewId';
 import { useStudiedCourseQuery } from '../../queries/learning/studiedCourses';
-import { PendingScreen } from './components/PendingScreen';
-import { EditorOnly } from './editor/EditorOnly';
+import { PendingScreen } from '../../components/PendingScreen';
+import { EditorOnly } from '../../components/EditorOnly';
 
 const BLANK_COURSE = { category: 'language', subject: '', title: '', level: '', description: '' };
 

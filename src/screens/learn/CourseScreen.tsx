@@ -12,11 +12,12 @@ import { RowSkeleton } from '../../components/RowSkeleton';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import type { RouteProps } from '../../navigation/types';
-import { useChaptersQuery, useIsEditor } from '../../queries/learning/courses';
+import { useChaptersQuery } from '../../queries/learning/courses';
+import { useIsEditor } from '../../context/CurrentUserContext';
 import { useStudiedCourseQuery } from '../../queries/learning/studiedCourses';
 import { ChapterSection } from './components/ChapterSection';
 import { CourseHeader } from './components/CourseHeader';
-import { PendingScreen } from './components/PendingScreen';
+import { PendingScreen } from '../../components/PendingScreen';
 import { UnlockButton } from './components/UnlockButton';
 
 export function CourseScreen({ route }: RouteProps<'Course'>): ReactElement {

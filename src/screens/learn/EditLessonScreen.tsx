@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { RouteProps } from '../../navigation/types';
 import { combineQueries } from '../../queries/learning/combineQueries';
 import { useLessonContentQuery, useLessonQuery } from '../../queries/learning/courses';
-import { PendingScreen } from './components/PendingScreen';
-import { EditorOnly } from './editor/EditorOnly';
+import { PendingScreen } from '../../components/PendingScreen';
+import { EditorOnly } from '../../components/EditorOnly';
 import { LessonForm } from './editor/LessonForm';
 
 export function EditLessonScreen({ route }: RouteProps<'EditLesson'>): ReactElement {

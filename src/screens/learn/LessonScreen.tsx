@@ -9,10 +9,11 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import type { RouteProps } from '../../navigation/types';
 import { combineQueries } from '../../queries/learning/combineQueries';
-import { useIsEditor, useLessonQuery } from '../../queries/learning/courses';
+import { useLessonQuery } from '../../queries/learning/courses';
+import { useIsEditor } from '../../context/CurrentUserContext';
 import { useStudiedCoursesQuery } from '../../queries/learning/studiedCourses';
 import { formatLessonSummary } from './appearance';
-import { PendingScreen } from './components/PendingScreen';
+import { PendingScreen } from '../../components/PendingScreen';
 import { UnlockButton } from './components/UnlockButton';
 import { LessonSession } from './player/LessonSession';
 

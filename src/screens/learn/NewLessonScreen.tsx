@@ -5,7 +5,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import type { RouteProps } from '../../navigation/types';
 import { BLANK_BODIES } from './editor/blankItems';
-import { EditorOnly } from './editor/EditorOnly';
+import { EditorOnly } from '../../components/EditorOnly';
 import { LessonForm } from './editor/LessonForm';
 
 export function NewLessonScreen({ route }: RouteProps<'NewLesson'>): ReactElement {

@@ -22,7 +22,7 @@ import { combineQueries } from '../../queries/learning/combineQueries';
 import { useStudiedCourseQuery } from '../../queries/learning/studiedCourses';
 import { getCourseAppearance } from './appearance';
 import { CourseIdentity } from './components/CourseIdentity';
-import { PendingScreen } from './components/PendingScreen';
+import { PendingScreen } from '../../components/PendingScreen';
 
 export function UnlockCourseScreen({
   route,

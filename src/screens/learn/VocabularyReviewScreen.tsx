@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import type { RouteProps } from '../../navigation/types';
 import { useDueCardsQuery, useDueCardsRefetchOnUnmount } from '../../queries/learning/review';
-import { PendingScreen } from './components/PendingScreen';
+import { PendingScreen } from '../../components/PendingScreen';
 import { FlipCard } from './player/FlipCard';
 import { StepProgress } from './player/StepProgress';
 import { GradeButtons } from './review/GradeButtons';

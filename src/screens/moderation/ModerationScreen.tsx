@@ -5,7 +5,7 @@ import { PaginatedList } from '../../components/PaginatedList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useReportsQuery } from '../../queries/moderation/reports';
-import { EditorOnly } from '../learn/editor/EditorOnly';
+import { EditorOnly } from '../../components/EditorOnly';
 import { ReportCard } from './components/ReportCard';
 import { SuspensionList } from './components/SuspensionList';
 

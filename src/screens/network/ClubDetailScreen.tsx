@@ -11,7 +11,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import type { RouteProps } from '../../navigation/types';
 import { useClubPosts } from '../../queries/feed/feed';
 import { useClubQuery, useSetClubJoined } from '../../queries/network/clubs';
-import { QueryScreen } from '../applications/components/QueryScreen';
+import { QueryScreen } from '../../components/QueryScreen';
 import { ClubHeader } from './components/ClubHeader';
 
 function ClubPosts({ club }: { club: ViewedClub }): ReactElement {

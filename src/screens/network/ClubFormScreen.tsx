@@ -18,8 +18,8 @@ import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/toast';
 import type { RouteProps } from '../../navigation/types';
 import { useClubsQuery, useSaveClubMutation } from '../../queries/network/clubs';
-import { useItemId } from '../../queries/learning/editing';
-import { EditorOnly } from '../learn/editor/EditorOnly';
+import { useItemId } from '../../queries/core/useNewId';
+import { EditorOnly } from '../../components/EditorOnly';
 
 function ClubForm({ club }: { club?: Club }): ReactElement {
   const { t } = useTranslation();

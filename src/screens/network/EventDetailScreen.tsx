@@ -12,7 +12,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import type { RouteProps } from '../../navigation/types';
 import { useEventQuery } from '../../queries/network/events';
-import { QueryScreen } from '../applications/components/QueryScreen';
+import { QueryScreen } from '../../components/QueryScreen';
 import { EventHeader } from './components/EventHeader';
 import type { EventStatusProps } from './components/EventTag';
 import { formatSeats } from './components/eventText';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FormLoader } from '../../components/form/FormLoader';
 import type { RouteProps } from '../../navigation/types';
 import { useEventQuery } from '../../queries/network/events';
-import { EditorOnly } from '../learn/editor/EditorOnly';
+import { EditorOnly } from '../../components/EditorOnly';
 import { EventForm } from './components/EventForm';
 
 function ExistingEventForm({ eventId }: { eventId: string }): ReactElement {

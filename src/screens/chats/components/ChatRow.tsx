@@ -12,7 +12,7 @@ import { Touchable } from '../../../components/Touchable';
 import { i18n } from '../../../i18n';
 import { getDisplayName } from '../../../i18n/displayName';
 import { formatRelativeDay } from '../../../i18n/relativeTime';
-import { joinFacts } from '../../../i18n/vacancyText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { STATUS_ICONS } from './statusIcons';
 
 const STATUS_COLORS = {
@@ -42,18 +42,18 @@ export function ChatRow({ item, onPress }: ChatRowProps): ReactElement {
   const { t } = useTranslation();
   const { peer, status, unreadCount, isBlocked } = item;
   const name = getDisplayName(peer);
-  const title = joinFacts([name, peer.company?.name ?? null]);
+  const title = joinFacts(name, peer.company?.name ?? null);
   const preview = formatPreview(item);
   const time = formatLastMessageTime(item.lastMessageAt);
   const isUnread = unreadCount > 0;
 
   return (
     <Touchable
-      accessibilityLabel={joinFacts([
+      accessibilityLabel={joinFacts(
         title,
         isUnread ? t('chats.list.unreadCount', { count: unreadCount }) : null,
-      ])}
-      accessibilityHint={joinFacts([preview, time, status && t(`chats.status.${status}`)])}
+      )}
+      accessibilityHint={joinFacts(preview, time, status && t(`chats.status.${status}`))}
       onPress={() => onPress()}
     >
       <Row gap="md" paddingY="md">

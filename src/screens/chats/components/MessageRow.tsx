@@ -8,7 +8,7 @@ import { Column } from '../../../components/Column';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Touchable } from '../../../components/Touchable';
-import { joinFacts } from '../../../i18n/vacancyText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { createStyles } from '../../../theme/createStyles';
 import { DaySeparator } from './DaySeparator';
 import { MessagePhoto } from './MessagePhoto';
@@ -46,12 +46,12 @@ export const MessageRow = memo(function MessageRow({
       {item.isFirstOfDay && <DaySeparator sentAt={item.sentAt} />}
       <Touchable
         role={photoKey ? 'button' : 'article'}
-        accessibilityLabel={joinFacts([
+        accessibilityLabel={joinFacts(
           isOwn ? t('chats.message.own') : peerName,
           text ?? t('chats.message.photo'),
           time,
           statusLabel,
-        ])}
+        )}
         accessibilityActions={[{ name: 'longpress', label: t('chats.message.actions') }]}
         onAccessibilityAction={openMenu}
         onLongPress={openMenu}

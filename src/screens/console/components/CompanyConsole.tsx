@@ -11,7 +11,7 @@ import { PaginatedList } from '../../../components/PaginatedList';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { joinFacts } from '../../../i18n/vacancyText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { useCompanyApplicantCounts } from '../../../queries/applications/applicantCounts';
 import { useUpcomingInterviewsQuery } from '../../../queries/applications/interviews';
 import { useCompanyQuery } from '../../../queries/companies/companies';
@@ -45,10 +45,7 @@ export function CompanyConsole({ companyId }: { companyId: string }): ReactEleme
   };
   const statusOptions = vacancyStatusSchema.options.map((value) => ({
     value,
-    label: joinFacts([
-      t(`companies.console.statuses.${value}`),
-      counts ? `${counts[value]}` : null,
-    ]),
+    label: joinFacts(t(`companies.console.statuses.${value}`), counts ? `${counts[value]}` : null),
   }));
 
   const listHeader = (

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { PinMap } from '../../../components/companies/PinMap';
 import { ListRow } from '../../../components/ListRow';
-import { joinFacts } from '../../../i18n/vacancyText';
+import { joinFacts } from '../../../i18n/joinFacts';
 
 export function CompanyLocation({ company }: { company: Company }): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function CompanyLocation({ company }: { company: Company }): ReactElement
       <PinMap pin={getCoordinates(company)} accessibilityLabel={t('companies.profile.map')} />
       <ListRow
         icon="map-marker-outline"
-        title={joinFacts([CITIES[city].name, district && DISTRICTS[district].name])}
+        title={joinFacts(CITIES[city].name, district && DISTRICTS[district].name)}
         subtitle={address}
         numberOfLines={8}
       />

@@ -9,7 +9,7 @@ import { GradientHeader } from '../../../components/GradientHeader';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Touchable } from '../../../components/Touchable';
-import { joinFacts } from '../../../i18n/vacancyText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { createStyles } from '../../../theme/createStyles';
 
 const STAT_NAMES = ['open', 'new', 'interviews'] as const;
@@ -35,10 +35,10 @@ export function ConsoleHeader({ company, stats }: ConsoleHeaderProps): ReactElem
   );
   const subtitle =
     company &&
-    joinFacts([
+    joinFacts(
       company.isVerified ? t('common.verified') : null,
       t('companies.console.memberCount', { count: company.memberCount }),
-    ]);
+    );
   const actions = (
     <IconButton
       isRound

@@ -12,7 +12,7 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
-import { joinFacts } from '../../../i18n/vacancyText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { spacing } from '../../../theme/metrics';
 import { useNowMs } from '../../../components/useNowMs';
 
@@ -48,7 +48,7 @@ export function ManagedVacancyCard({
     <Card
       testID={`managed-vacancy-${id}`}
       gap="md"
-      accessibilityLabel={joinFacts([title, totalText, newText])}
+      accessibilityLabel={joinFacts(title, totalText, newText)}
       onPress={() => navigation.navigate('Applicants', { vacancyId: id })}
       action={
         <IconButton
@@ -63,10 +63,7 @@ export function ManagedVacancyCard({
           {title}
         </AppText>
         <AppText variant="footnote" color="secondary">
-          {joinFacts([
-            t(`jobs.types.${type}`),
-            status === 'open' ? deadlineText : t('jobs.closed'),
-          ])}
+          {joinFacts(t(`jobs.types.${type}`), status === 'open' ? deadlineText : t('jobs.closed'))}
         </AppText>
         {isExpired && <Tag tone="red" icon="clock-alert-outline" label={t('jobs.expired')} />}
         {vacancy.isClosedByModerator && (

@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Tag } from '../../../components/Tag';
 import { useCurrentUser } from '../../../context/CurrentUserContext';
-import { joinFacts } from '../../../i18n/vacancyText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { useTeamActions } from './useTeamActions';
 
 interface MemberRowProps {
@@ -22,10 +22,10 @@ export function MemberRow({ member, ownerId }: MemberRowProps): ReactElement {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { id, displayName: name, avatarKey, isSuspended } = member;
   const canManage = user.id === ownerId && id !== ownerId;
-  const subtitle = joinFacts([
+  const subtitle = joinFacts(
     t(id === ownerId ? 'companies.team.owner' : 'companies.team.member'),
     isSuspended ? t('companies.team.suspended') : null,
-  ]);
+  );
 
   return (
     <>

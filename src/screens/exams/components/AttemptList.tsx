@@ -12,7 +12,7 @@ import { ListRow } from '../../../components/ListRow';
 import { QueryContent } from '../../../components/QueryContent';
 import { RowSkeleton } from '../../../components/RowSkeleton';
 import { Section } from '../../../components/Section';
-import { joinFacts } from '../../../i18n/examText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { useAttemptsQuery } from '../../../queries/exams/tests';
 import { EstimateLabel } from './EstimateLabel';
 import { SKILL_STYLES } from './skillStyles';

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
-import { joinFacts } from '../../../i18n/examText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { createStyles } from '../../../theme/createStyles';
 
 export const STATUS_TONES = {

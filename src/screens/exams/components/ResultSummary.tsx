@@ -10,7 +10,8 @@ import { Column } from '../../../components/Column';
 import { IconTile } from '../../../components/IconTile';
 import { ProgressRing } from '../../../components/ProgressRing';
 import { Tag } from '../../../components/Tag';
-import { getExamTitle, joinFacts } from '../../../i18n/examText';
+import { getExamTitle } from '../../../i18n/examText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { ChangeTag } from './ChangeTag';
 
 function ScoreRing({ attempt, percent }: { attempt: TestAttempt; percent: number }): ReactElement {

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { Card } from '../../../components/Card';
 import { CheckboxRow } from '../../../components/CheckboxRow';
 import { showErrorToast } from '../../../components/toast';
-import { joinFacts } from '../../../i18n/examText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { useStoredValue } from '../../../queries/core/useStoredValue';
 import { PassageText } from './PassageText';
 

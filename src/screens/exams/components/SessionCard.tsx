@@ -10,7 +10,8 @@ import { IconLabel } from '../../../components/IconLabel';
 import { IconTile } from '../../../components/IconTile';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Row';
-import { formatCountdown, getModuleLabel, joinFacts } from '../../../i18n/examText';
+import { formatCountdown, getModuleLabel } from '../../../i18n/examText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { useSubmissionQuery } from '../../../queries/exams/submissions';
 import { SubmissionStatus } from './SubmissionStatus';
 

@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Column';
 import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
-import { joinFacts } from '../../../i18n/examText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { ChangeTag } from './ChangeTag';
 import { EstimateLabel } from './EstimateLabel';
 import { SKILL_STYLES } from './skillStyles';

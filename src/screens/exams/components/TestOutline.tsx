@@ -12,7 +12,8 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
-import { describeSections, joinFacts } from '../../../i18n/examText';
+import { describeSections } from '../../../i18n/examText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { SKILL_STYLES } from './skillStyles';
 
 interface TestOutlineProps {

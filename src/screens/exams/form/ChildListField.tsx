@@ -10,7 +10,7 @@ import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
-import { joinFacts } from '../../../i18n/examText';
+import { joinFacts } from '../../../i18n/joinFacts';
 
 interface ChildListFieldProps<Child> {
   name: string;

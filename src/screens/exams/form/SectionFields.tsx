@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormChipsField } from '../../../components/form/FormChipsField';
 import { FormTextField } from '../../../components/form/FormTextField';
-import { joinFacts } from '../../../i18n/examText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { ChildListField } from './ChildListField';
 import { NumberField } from './NumberField';
 import { createGroupDraft, type TestDraft } from './testDraft';

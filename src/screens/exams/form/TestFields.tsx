@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormChipsField } from '../../../components/form/FormChipsField';
 import { FormTextField } from '../../../components/form/FormTextField';
-import { getExamTitle, joinFacts } from '../../../i18n/examText';
+import { getExamTitle } from '../../../i18n/examText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { ChildListField } from './ChildListField';
 import { createSectionDraft, type TestDraft } from './testDraft';
 

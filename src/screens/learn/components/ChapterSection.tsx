@@ -8,7 +8,7 @@ import { Column } from '../../../components/Column';
 import { ListGroup } from '../../../components/ListGroup';
 import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
-import { useIsEditor } from '../../../queries/learning/courses';
+import { useIsEditor } from '../../../context/CurrentUserContext';
 import { AddLessonRow } from '../editor/AddLessonRow';
 import { OutlineMenu } from '../editor/OutlineMenu';
 import { LessonRow } from './LessonRow';

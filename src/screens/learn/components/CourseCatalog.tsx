@@ -12,7 +12,7 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { Skeleton } from '../../../components/Skeleton';
 import { SkeletonGroup } from '../../../components/SkeletonGroup';
 import { Column } from '../../../components/Column';
-import { useIsEditor } from '../../../queries/learning/courses';
+import { useIsEditor } from '../../../context/CurrentUserContext';
 import { useDueCardsQuery } from '../../../queries/learning/review';
 import { useStudiedCoursesQuery } from '../../../queries/learning/studiedCourses';
 import { radii } from '../../../theme/metrics';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/Icon';
 import { ListRow, type ListRowProps } from '../../../components/ListRow';
 import { Tag } from '../../../components/Tag';
-import { useIsEditor } from '../../../queries/learning/courses';
+import { useIsEditor } from '../../../context/CurrentUserContext';
 import { formatLessonSummary, LESSON_KIND_ICONS } from '../appearance';
 
 interface LessonRowProps {

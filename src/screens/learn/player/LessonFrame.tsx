@@ -7,8 +7,9 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { Screen, type ScreenProps } from '../../../components/Screen';
-import { useIsEditor } from '../../../queries/learning/courses';
+import { useIsEditor } from '../../../context/CurrentUserContext';
 import { getKindLabel } from '../appearance';
+import { joinFacts } from '../../../i18n/joinFacts';
 
 /** What every player knows about the open lesson. */
 export interface PlayerSession {
@@ -37,7 +38,7 @@ export function LessonFrame({ session, ...screenProps }: LessonFrameProps): Reac
     <Screen
       {...screenProps}
       title={lesson.title}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={joinFacts(...subtitleParts)}
       backIcon="close"
       actions={
         isEditor ? (

@@ -9,7 +9,7 @@ import {
   useLastOpenedLesson,
   useStoredPageIndex,
 } from '../../../queries/learning/progress';
-import { PendingScreen } from '../components/PendingScreen';
+import { PendingScreen } from '../../../components/PendingScreen';
 import { GrammarPlayer } from './GrammarPlayer';
 import { LessonCompleted } from './LessonCompleted';
 import type { PlayerSession } from './LessonFrame';

@@ -15,6 +15,7 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { createStyles } from '../../../theme/createStyles';
 import type { PlayerSession } from './LessonFrame';
 import { PagedLesson } from './PagedLesson';
+import { joinFacts } from '../../../i18n/joinFacts';
 
 interface ReadingPlayerProps {
   session: PlayerSession;
@@ -78,7 +79,7 @@ function BookPage({ page }: { page: ReadingPage }): ReactElement {
           {selected ? (
             <Column flex gap="xxs">
               <AppText variant="label" color="primary">
-                {[selected.word, selected.reading].filter(Boolean).join(' · ')}
+                {joinFacts(selected.word, selected.reading)}
               </AppText>
               <AppText variant="bodyStrong">{selected.meaning}</AppText>
             </Column>

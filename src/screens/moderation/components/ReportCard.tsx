@@ -11,7 +11,7 @@ import { MediaImage } from '../../../components/MediaImage';
 import { Tag } from '../../../components/Tag';
 import { Touchable } from '../../../components/Touchable';
 import { formatRelativeTime } from '../../../i18n/relativeTime';
-import { joinFacts } from '../../../i18n/vacancyText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { createStyles } from '../../../theme/createStyles';
 import { ReportActions } from './ReportActions';
 
@@ -26,10 +26,10 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
       <Tag tone="red" icon="flag-outline" label={t(`moderation.reasons.${reason}.title`)} />
       <AuthorRow
         content={content}
-        subtitle={joinFacts([
+        subtitle={joinFacts(
           t(`moderation.targets.${target.targetType}`),
           formatRelativeTime(report.createdAt),
-        ])}
+        )}
       />
       {(text !== '' || photoKey !== null) && (
         <Column padding="md" style={styles.copy}>

@@ -9,7 +9,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { PaginatedList } from '../../../components/PaginatedList';
 import { showToast } from '../../../components/toast';
-import { joinFacts } from '../../../i18n/vacancyText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import {
   useLiftSuspensionMutation,
   useSuspensionsQuery,
@@ -34,7 +34,7 @@ function SuspensionRow({ suspension }: { suspension: Suspension }): ReactElement
     <ListRow
       leading={<Avatar name={user.displayName} />}
       title={user.displayName}
-      subtitle={joinFacts([t(`moderation.reasons.${reason}.title`), formatDate(createdAt)])}
+      subtitle={joinFacts(t(`moderation.reasons.${reason}.title`), formatDate(createdAt))}
       action={
         <Button
           size="small"

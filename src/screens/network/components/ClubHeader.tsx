@@ -10,7 +10,7 @@ import { GradientHeader } from '../../../components/GradientHeader';
 import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
 import { showToast } from '../../../components/toast';
-import { joinFacts } from '../../../i18n/vacancyText';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { useDeleteClubMutation } from '../../../queries/network/clubs';
 import { CLUB_STYLES } from './clubStyles';
 import { CoverActions } from './CoverActions';
@@ -64,10 +64,10 @@ export function ClubHeader({ club }: { club: ViewedClub }): ReactElement {
             {club.name}
           </AppText>
           <AppText variant="footnote" color="onPrimary">
-            {joinFacts([
+            {joinFacts(
               t(`network.clubs.categories.${club.category}`),
               t('network.clubs.memberCount', { count: club.memberCount }),
-            ])}
+            )}
           </AppText>
         </Column>
       </Row>

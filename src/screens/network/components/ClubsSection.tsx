@@ -7,7 +7,7 @@ import { ChipRow } from '../../../components/ChipRow';
 import { EmptyState } from '../../../components/EmptyState';
 import { FloatingActionButton } from '../../../components/FloatingActionButton';
 import { PaginatedList } from '../../../components/PaginatedList';
-import { useIsEditor } from '../../../queries/learning/courses';
+import { useIsEditor } from '../../../context/CurrentUserContext';
 import { useClubsQuery } from '../../../queries/network/clubs';
 import { ClubCard } from './ClubCard';
 import { NoMatches } from './NoMatches';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
 import { useShareLink } from '../../../components/feed/useShareLink';
 import { IconButton } from '../../../components/IconButton';
-import { useIsEditor } from '../../../queries/learning/courses';
+import { useIsEditor } from '../../../context/CurrentUserContext';
 
 interface CoverActionsProps {
   title: string;

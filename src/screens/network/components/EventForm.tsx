@@ -16,7 +16,7 @@ import { FormTextField } from '../../../components/form/FormTextField';
 import { useZodForm } from '../../../components/form/useZodForm';
 import { showToast } from '../../../components/toast';
 import { useSaveEventMutation } from '../../../queries/network/events';
-import { useItemId } from '../../../queries/learning/editing';
+import { useItemId } from '../../../queries/core/useNewId';
 
 export function EventForm({ event }: { event?: CommunityEvent }): ReactElement {
   const { t } = useTranslation();

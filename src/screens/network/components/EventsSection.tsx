@@ -8,7 +8,7 @@ import { FloatingActionButton } from '../../../components/FloatingActionButton';
 import { PaginatedList } from '../../../components/PaginatedList';
 import { Section } from '../../../components/Section';
 import { useOpenTab } from '../../../navigation/useOpenTab';
-import { useIsEditor } from '../../../queries/learning/courses';
+import { useIsEditor } from '../../../context/CurrentUserContext';
 import { useEventsQuery } from '../../../queries/network/events';
 import { EventCard } from './EventCard';
 import { FeaturedEventCard } from './FeaturedEventCard';

@@ -3,7 +3,7 @@ import type { QueryKey } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { invokeCallable } from '../../api/core/callables';
 import { useServices } from '../../context/ServicesContext';
-import { useAppMutation, type AppMutation } from '../core/useAppMutation';
+import { useAppMutation, type AppMutation } from './useAppMutation';
 
 export type CallableMutation<Contract extends CallableContract> = AppMutation<
   z.input<Contract['input']>,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '../../../components/ErrorState';
-import { Screen } from '../../../components/Screen';
+import { ErrorState } from './ErrorState';
+import { Screen } from './Screen';
 
-/** What a link to the console shows to someone who may not use it. */
+/** What a link shows to someone whose role may not use its screen. */
 export function ForbiddenScreen({ title }: { title: string }): ReactElement {
   return (
     <Screen title={title}>

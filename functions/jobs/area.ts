@@ -1,3 +1,0 @@
-import type { Area } from '../core/area';
-
-export const jobsArea: Area = { callables: [] };
