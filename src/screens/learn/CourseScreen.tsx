@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { RowSkeleton } from '../../components/RowSkeleton';
@@ -19,6 +20,9 @@ import { ChapterSection } from './components/ChapterSection';
 import { CourseHeader } from './components/CourseHeader';
 import { PendingScreen } from '../../components/PendingScreen';
 import { UnlockButton } from './components/UnlockButton';
+
+/** Enough to fill the screen. */
+const INITIAL_CHAPTER_COUNT = 2;
 
 export function CourseScreen({ route }: RouteProps<'Course'>): ReactElement {
   const { t } = useTranslation();
@@ -83,16 +87,23 @@ function CourseOverview({ course }: { course: StudiedCourse }): ReactElement {
               <Banner tone="green" icon="trophy-outline" message={t('learning.course.finished')} />
             )}
             {isNewToUser && description}
-            {chapters.map((chapter, index) => (
-              <ChapterSection
-                key={chapter.id}
-                course={course}
-                chapter={chapter}
-                index={index}
-                chapterCount={chapters.length}
-              />
-            ))}
-            {!isNewToUser && description}
+            {chapters.map((chapter, index) => {
+              const section = (
+                <ChapterSection
+                  key={chapter.id}
+                  course={course}
+                  chapter={chapter}
+                  index={index}
+                  chapterCount={chapters.length}
+                />
+              );
+              return index < INITIAL_CHAPTER_COUNT ? (
+                section
+              ) : (
+                <Deferred key={chapter.id}>{section}</Deferred>
+              );
+            })}
+            {!isNewToUser && <Deferred>{description}</Deferred>}
             {chapters.length === 0 && (
               <EmptyState
                 icon="book-open-page-variant-outline"

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Deferred } from '../../components/Deferred';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { ConnectionsRow } from '../../components/profile/ConnectionsRow';
@@ -42,7 +43,7 @@ export function ProfileScreen(): ReactElement {
           <ConnectionsRow />
           <PhoneRow />
         </ListGroup>
-        {isStudent ? <RoleLinks /> : <CvOverview />}
+        <Deferred>{isStudent ? <RoleLinks /> : <CvOverview />}</Deferred>
         {isCollapsed && <View style={{ height: COLLAPSED_SPACER_HEIGHT }} />}
       </ScrollContent>
     </Screen>
