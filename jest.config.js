@@ -53,7 +53,7 @@ const emulatedConfig = {
 };
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 240_000,
   // Emulated files share the emulators' data, so they run one at a time.
   maxWorkers: 1,
   // Each acceptance file leaves its copy of the app on the worker's heap.

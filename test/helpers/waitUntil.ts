@@ -1,7 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-/** Long enough for a function's cold start on a busy two-core machine. */
-export const WAIT_TIMEOUT_MS = 45_000;
+/**
+ * The Firestore emulator occasionally corrupts a listener's gRPC stream during concurrent writes.
+ * The SDK reads that as RESOURCE_EXHAUSTED and reconnects after up to 90 s.
+ */
+export const WAIT_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 100;
 
 /**
