@@ -1,3 +1,4 @@
+import { withTimeout } from '@garaa/domain/common/async';
 import { getDay, getDayEndMs } from '@garaa/domain/common/dates';
 import {
   createReviewCard,
@@ -7,8 +8,17 @@ import {
   type ReviewSchedule,
 } from '@garaa/domain/learning/review';
 import type { VocabularyWord } from '@garaa/domain/learning/vocabulary';
-import { doc, limit, orderBy, query, updateDoc, where, writeBatch } from 'firebase/firestore';
-import { fetchDocuments } from '../core/documents';
+import {
+  doc,
+  limit,
+  orderBy,
+  query,
+  updateDoc,
+  waitForPendingWrites,
+  where,
+  writeBatch,
+} from 'firebase/firestore';
+import { fetchDocuments, REQUEST_TIMEOUT_MS } from '../core/documents';
 import type { FirebaseHandles } from '../core/firebase';
 import { getUserCollection } from './userCollection';
 
@@ -16,7 +26,9 @@ import { getUserCollection } from './userCollection';
 const MAX_LESSON_CARD_COUNT = 200;
 
 /** The cards due by the end of today, the most overdue first. */
-export function fetchDueCards(firebase: FirebaseHandles): Promise<ReviewCard[]> {
+export async function fetchDueCards(firebase: FirebaseHandles): Promise<ReviewCard[]> {
+  // A card whose review is still being written would take a slot of the limit and then drop out.
+  await withTimeout(waitForPendingWrites(firebase.firestore), REQUEST_TIMEOUT_MS);
   const dueCards = query(
     getUserCollection(firebase, 'reviewCards'),
     where('schedule.dueAt', '<', getDayEndMs(getDay(Date.now()))),
