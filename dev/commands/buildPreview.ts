@@ -1,0 +1,4 @@
+import { exportPreview } from './exportPreview';
+import { runCommand } from './runCommand';
+
+runCommand(exportPreview);
