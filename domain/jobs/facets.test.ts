@@ -8,7 +8,7 @@ const index = buildVacancyIndex([
   buildVacancy({ id: 'c', title: 'Нярав', shifts: ['night'] }),
 ]);
 
-function suggest(filters) {
+function suggestRemoval(filters) {
   return suggestFilterRemoval(
     index,
     { ...EMPTY_FILTERS, ...filters },
@@ -17,19 +17,19 @@ function suggest(filters) {
 }
 
 test('offers another filter before the query', () => {
-  expect(suggest({ query: 'бариста', shifts: ['night'] })).toEqual({
+  expect(suggestRemoval({ query: 'бариста', shifts: ['night'] })).toEqual({
     name: 'shifts',
     resultCount: 1,
   });
 });
 
 test('offers the query when nothing else helps', () => {
-  expect(suggest({ query: 'нисгэгч', shifts: ['night'] })).toEqual({
+  expect(suggestRemoval({ query: 'нисгэгч', shifts: ['night'] })).toEqual({
     name: 'query',
     resultCount: 2,
   });
 });
 
 test('offers nothing when no single removal gives results', () => {
-  expect(suggest({ types: ['internship'], shifts: ['morning'] })).toBeNull();
+  expect(suggestRemoval({ types: ['internship'], shifts: ['morning'] })).toBeNull();
 });

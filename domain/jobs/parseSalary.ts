@@ -23,7 +23,7 @@ const MULTIPLIERS: [RegExp, number][] = [
   [/^(?:сая|saya?|saia)$/, 1_000_000],
 ];
 
-function reject(errorCode: SalaryErrorCode): ParsedSalary {
+function rejectSalary(errorCode: SalaryErrorCode): ParsedSalary {
   return { isValid: false, errorCode };
 }
 
@@ -40,19 +40,19 @@ function readNumber(digits: string, multiplier: number): number | null {
 export function parseSalary(input: string): ParsedSalary {
   const text = input.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
   if (text === '') return { isValid: true, amount: null };
-  if (RANGE.test(text)) return reject('salary_is_range');
+  if (RANGE.test(text)) return rejectSalary('salary_is_range');
 
   const [, digits, unit] = AMOUNT_AND_UNIT.exec(text.replace(CURRENCY, '').trim()) ?? [];
-  if (digits === undefined || unit === undefined) return reject('salary_not_a_number');
+  if (digits === undefined || unit === undefined) return rejectSalary('salary_not_a_number');
 
   const multiplier = MULTIPLIERS.find(([pattern]) => pattern.test(unit))?.[1];
-  if (multiplier === undefined) return reject('salary_unknown_unit');
+  if (multiplier === undefined) return rejectSalary('salary_unknown_unit');
 
   const value = readNumber(digits.replace(ZERO_FRACTION, '$1'), multiplier);
-  if (value === null) return reject('salary_ambiguous');
+  if (value === null) return rejectSalary('salary_ambiguous');
 
   const amount = Math.round(value * multiplier);
-  if (amount < MIN_SALARY) return reject('salary_too_low');
-  if (amount > MAX_SALARY) return reject('salary_too_high');
+  if (amount < MIN_SALARY) return rejectSalary('salary_too_low');
+  if (amount > MAX_SALARY) return rejectSalary('salary_too_high');
   return { isValid: true, amount };
 }

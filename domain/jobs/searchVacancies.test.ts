@@ -28,7 +28,7 @@ const index = buildVacancyIndex([
   }),
 ]);
 
-function search(filters, sort = { by: 'newest' }, source = index) {
+function runSearch(filters, sort = { by: 'newest' }, source = index) {
   return searchVacancies(source, { ...EMPTY_FILTERS, ...filters }, sort, CONTEXT);
 }
 
@@ -52,15 +52,15 @@ test.each(
     ['Жолооч', ['БЗД', 'bayanzurh', 'Баянзүрх дүүрэгт', 'salhi']],
   ].flatMap(([title, queries]) => queries.map((query) => [query, title])),
 )('"%s" finds only %s', (query, title) => {
-  expect(listTitles(search({ query }))).toEqual([title]);
+  expect(listTitles(runSearch({ query }))).toEqual([title]);
 });
 
 test('a typo that is one edit from two words finds both', () => {
-  expect(listTitles(search({ query: 'zuunch' }))).toEqual(['Зөөгч', 'Хоол зүйч']);
+  expect(listTitles(runSearch({ query: 'zuunch' }))).toEqual(['Зөөгч', 'Хоол зүйч']);
 });
 
 test('an unrelated query finds nothing', () => {
-  expect(listTitles(search({ query: 'нисгэгч' }))).toEqual([]);
+  expect(listTitles(runSearch({ query: 'нисгэгч' }))).toEqual([]);
 });
 
 test('a filter that hides the exact match does not bring in similar spellings', () => {
@@ -68,7 +68,7 @@ test('a filter that hides the exact match does not bring in similar spellings', 
     buildVacancy({ id: 'a', title: 'Багш', type: 'full_time' }),
     buildVacancy({ id: 'b', title: 'Багц', type: 'part_time' }),
   ]);
-  expect(listTitles(search({ query: 'багш', types: ['part_time'] }, undefined, source))).toEqual(
+  expect(listTitles(runSearch({ query: 'багш', types: ['part_time'] }, undefined, source))).toEqual(
     [],
   );
 });
@@ -79,7 +79,11 @@ test('9,000₮ an hour sorts above 1,200,000₮ a month, and no salary last', ()
     buildVacancy({ id: 'b', title: 'monthly', salaryMax: 1_200_000, salaryPeriod: 'month' }),
     buildVacancy({ id: 'c', title: 'hourly', salaryMax: 9000, salaryPeriod: 'hour' }),
   ]);
-  expect(listTitles(search({}, { by: 'salary' }, source))).toEqual(['hourly', 'monthly', 'none']);
+  expect(listTitles(runSearch({}, { by: 'salary' }, source))).toEqual([
+    'hourly',
+    'monthly',
+    'none',
+  ]);
 });
 
 test('the nearest order follows a moved origin', () => {
@@ -87,21 +91,21 @@ test('the nearest order follows a moved origin', () => {
     buildVacancy({ id: 'a', title: 'south', lat: 47.8 }),
     buildVacancy({ id: 'b', title: 'north', lat: 48 }),
   ]);
-  search({}, { by: 'nearest', origin: { lat: 47.8, lng: 106.9 } }, source);
-  const result = search({}, { by: 'nearest', origin: { lat: 48, lng: 106.9 } }, source);
+  runSearch({}, { by: 'nearest', origin: { lat: 47.8, lng: 106.9 } }, source);
+  const result = runSearch({}, { by: 'nearest', origin: { lat: 48, lng: 106.9 } }, source);
   expect(listTitles(result)).toEqual(['north', 'south']);
 });
 
 test('an alert created from a mistyped search matches what that search showed', () => {
   const filters = { ...EMPTY_FILTERS, query: 'barsta' };
   const vacancy = buildVacancy({ title: 'Ахлах бариста' });
-  expect(matchesVacancy(vacancy, filters, CONTEXT, search(filters).matchLevel)).toBe(true);
+  expect(matchesVacancy(vacancy, filters, CONTEXT, runSearch(filters).matchLevel)).toBe(true);
 });
 
 test('an alert created from an exact search ignores similar spellings', () => {
   const filters = { ...EMPTY_FILTERS, query: 'касс' };
   const vacancy = buildVacancy({ title: 'Масс' });
-  expect(matchesVacancy(vacancy, filters, CONTEXT, search(filters).matchLevel)).toBe(false);
+  expect(matchesVacancy(vacancy, filters, CONTEXT, runSearch(filters).matchLevel)).toBe(false);
 });
 
 describe('a query that folds to the start of Улаанбаатар', () => {
@@ -112,13 +116,13 @@ describe('a query that folds to the start of Улаанбаатар', () => {
   ]);
 
   test('уул finds only the vacancies with that word', () => {
-    expect(listTitles(search({ query: 'уул' }, { by: 'newest' }, cityIndex))).toEqual([
+    expect(listTitles(runSearch({ query: 'уул' }, { by: 'newest' }, cityIndex))).toEqual([
       'Зөөгч',
       'Уулын инженер',
     ]);
   });
 
   test('улаа finds the whole city', () => {
-    expect(search({ query: 'улаа' }, { by: 'newest' }, cityIndex).vacancies).toHaveLength(3);
+    expect(runSearch({ query: 'улаа' }, { by: 'newest' }, cityIndex).vacancies).toHaveLength(3);
   });
 });

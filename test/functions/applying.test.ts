@@ -21,7 +21,7 @@ import { waitUntil } from '../helpers/waitUntil';
 // The SDK logs every denied write.
 setLogLevel('silent');
 
-function apply({ firebase, user }: TestUser, vacancyId: string, coverNote = '') {
+function applyAs({ firebase, user }: TestUser, vacancyId: string, coverNote = '') {
   return submitApplication(firebase, user, { vacancyId, attemptNumber: 1, coverNote });
 }
 
@@ -36,14 +36,14 @@ async function setUp(overrides?: Parameters<typeof createHiringEmployer>[0]) {
 describe('submitApplication', () => {
   it('leaves one document after 20 concurrent applications', async () => {
     const { student, vacancy } = await setUp();
-    await Promise.all(Array.from({ length: 20 }, () => apply(student, vacancy.id)));
+    await Promise.all(Array.from({ length: 20 }, () => applyAs(student, vacancy.id)));
     expect((await fetchOwnApplications(student.firebase, null)).items).toHaveLength(1);
   });
 
   it('succeeds when repeated, and keeps the first cover note', async () => {
     const { student, vacancy, applicationId } = await setUp();
-    await apply(student, vacancy.id, 'Эхний');
-    await apply(student, vacancy.id, 'Дараагийн');
+    await applyAs(student, vacancy.id, 'Эхний');
+    await applyAs(student, vacancy.id, 'Дараагийн');
     expect((await getCoverNoteReference(applicationId).get()).data()).toEqual({ text: 'Эхний' });
   });
 
@@ -51,7 +51,7 @@ describe('submitApplication', () => {
     'names the cause for a vacancy with %j',
     async (overrides) => {
       const { student, vacancy } = await setUp(overrides);
-      await expectErrorCode(apply(student, vacancy.id), 'application_vacancy_closed');
+      await expectErrorCode(applyAs(student, vacancy.id), 'application_vacancy_closed');
     },
   );
 
@@ -63,7 +63,7 @@ describe('submitApplication', () => {
     await updateAccount(student.firebase, {
       availability: { morning: [], afternoon: [], evening: [], night: ['mon'] },
     });
-    await apply(student, vacancy.id);
+    await applyAs(student, vacancy.id);
     expect((await requireApplication(applicationId)).fitsSchedule).toBe(true);
   });
 });
@@ -73,7 +73,7 @@ describe('a new application', () => {
 
   beforeAll(async () => {
     scenario = await setUp();
-    await apply(scenario.student, scenario.vacancy.id);
+    await applyAs(scenario.student, scenario.vacancy.id);
   });
 
   it('is counted', () =>
@@ -130,7 +130,7 @@ describe('deleting an account', () => {
 
   beforeAll(async () => {
     scenario = await setUp();
-    await apply(scenario.student, scenario.vacancy.id, 'Сайн байна уу');
+    await applyAs(scenario.student, scenario.vacancy.id, 'Сайн байна уу');
     await applicationsArea.deleteUserData?.({ userId: scenario.student.id, companyId: null });
   });
 

@@ -22,7 +22,7 @@ async function setUp(stage: Stage) {
   const [hiring, student] = await Promise.all([createHiringEmployer(), createTestUser()]);
   const { id } = await createTestApplication(hiring.vacancy, student.user, { stage });
 
-  function move(
+  function moveApplication(
     nextStage: Stage,
     input?: Partial<ChangeStageInput>,
     user: TestUser = hiring.employer,
@@ -40,7 +40,7 @@ async function setUp(stage: Stage) {
     ...hiring,
     student,
     id,
-    move,
+    moveApplication,
     withdraw: () => withdrawApplication(student.firebase, id),
   };
 }
@@ -49,15 +49,15 @@ describe('changeStage', () => {
   it.each(['shortlisted', 'interview', 'offered', 'rejected'] as const)(
     'tells the applicant of a move to %s',
     async (stage) => {
-      const { move, student } = await setUp('viewed');
-      await move(stage);
+      const { moveApplication, student } = await setUp('viewed');
+      await moveApplication(stage);
       expect(await readNotificationKinds(student.id)).toEqual([`application_${stage}`]);
     },
   );
 
   it('stores the interview and the note', async () => {
-    const { move, id } = await setUp('viewed');
-    await move('interview', { note: ' Үнэмлэхээ авч ирээрэй ' });
+    const { moveApplication, id } = await setUp('viewed');
+    await moveApplication('interview', { note: ' Үнэмлэхээ авч ирээрэй ' });
     expect(await requireApplication(id)).toMatchObject({
       stage: 'interview',
       interview: INTERVIEW,
@@ -66,8 +66,8 @@ describe('changeStage', () => {
   });
 
   it("lists the interview among the company's upcoming ones", async () => {
-    const { move, id, employer, company } = await setUp('viewed');
-    await move('interview');
+    const { moveApplication, id, employer, company } = await setUp('viewed');
+    await moveApplication('interview');
     const onData = jest.fn();
     const stop = watchInterviews(employer.firebase, company.id, Date.now())(onData, onData);
     await waitUntil(() => onData.mock.calls.length > 0).finally(stop);
@@ -75,15 +75,15 @@ describe('changeStage', () => {
   });
 
   it('recounts both stages', async () => {
-    const { move, vacancy } = await setUp('viewed');
-    await move('shortlisted');
+    const { moveApplication, vacancy } = await setUp('viewed');
+    await moveApplication('shortlisted');
     expect(await readApplicantCounts(vacancy)).toMatchObject({ viewed: 0, shortlisted: 1 });
   });
 
   it('adds no entry when a request is repeated', async () => {
-    const { move, id } = await setUp('viewed');
-    await move('interview');
-    await move('interview');
+    const { moveApplication, id } = await setUp('viewed');
+    await moveApplication('interview');
+    await moveApplication('interview');
     expect(await readStages(id)).toEqual(['submitted', 'viewed', 'interview']);
   });
 
@@ -94,23 +94,26 @@ describe('changeStage', () => {
     ['interview', 'shortlisted'],
     ['withdrawn', 'offered'],
   ] as const)('refuses a member the move from %s to %s', async (from, to) => {
-    const { move } = await setUp(from);
-    await expectErrorCode(move(to), 'application_stage_changed');
+    const { moveApplication } = await setUp(from);
+    await expectErrorCode(moveApplication(to), 'application_stage_changed');
   });
 
   it('refuses an interview without its details', async () => {
-    const { move } = await setUp('viewed');
-    await expectErrorCode(move('interview', { interview: null }), 'invalid_input');
+    const { moveApplication } = await setUp('viewed');
+    await expectErrorCode(moveApplication('interview', { interview: null }), 'invalid_input');
   });
 
   it('denies the applicant', async () => {
-    const { move, student } = await setUp('viewed');
-    await expectErrorCode(move('offered', {}, student), 'forbidden');
+    const { moveApplication, student } = await setUp('viewed');
+    await expectErrorCode(moveApplication('offered', {}, student), 'forbidden');
   });
 
   it('denies a member of another company', async () => {
-    const [{ move }, { employer }] = await Promise.all([setUp('viewed'), createHiringEmployer()]);
-    await expectErrorCode(move('offered', {}, employer), 'forbidden');
+    const [{ moveApplication }, { employer }] = await Promise.all([
+      setUp('viewed'),
+      createHiringEmployer(),
+    ]);
+    await expectErrorCode(moveApplication('offered', {}, employer), 'forbidden');
   });
 });
 
@@ -133,8 +136,8 @@ describe('withdrawApplication', () => {
 });
 
 it('lets exactly one of a racing withdrawal and offer stand, and the history agrees', async () => {
-  const { move, withdraw, id } = await setUp('viewed');
-  const [withdrawal, offer] = await Promise.allSettled([withdraw(), move('offered')]);
+  const { moveApplication, withdraw, id } = await setUp('viewed');
+  const [withdrawal, offer] = await Promise.allSettled([withdraw(), moveApplication('offered')]);
   const expectedStage = offer.status === 'fulfilled' ? 'offered' : 'withdrawn';
 
   expect([withdrawal.status, offer.status].sort()).toEqual(['fulfilled', 'rejected']);

@@ -23,7 +23,11 @@ import { expectErrorCode } from '../helpers/expectErrorCode';
 
 const NOTE = 'Анкет ирүүлсэнд баярлалаа.';
 
-function close({ firebase }: TestUser, vacancyId: string, rejectionNote: string | null = NOTE) {
+function closeVacancyAs(
+  { firebase }: TestUser,
+  vacancyId: string,
+  rejectionNote: string | null = NOTE,
+) {
   return closeVacancy(firebase, { vacancyId, rejectionNote });
 }
 
@@ -35,13 +39,13 @@ async function setUp(stage: Stage) {
 
 it('leaves the applications alone without a rejection note', async () => {
   const { employer, vacancy, id } = await setUp('viewed');
-  await close(employer, vacancy.id, null);
+  await closeVacancyAs(employer, vacancy.id, null);
   expect(await readStages(id)).toEqual(['submitted', 'viewed']);
 });
 
 it('leaves an offer standing', async () => {
   const { employer, vacancy, id } = await setUp('offered');
-  await close(employer, vacancy.id);
+  await closeVacancyAs(employer, vacancy.id);
   expect(await readStages(id)).toEqual(['submitted', 'offered']);
 });
 
@@ -50,7 +54,7 @@ it('denies a member of another company', async () => {
     createHiringEmployer(),
     createHiringEmployer(),
   ]);
-  await expectErrorCode(close(employer, vacancy.id), 'forbidden');
+  await expectErrorCode(closeVacancyAs(employer, vacancy.id), 'forbidden');
 });
 
 it('notifies on a repeat an applicant whom an interrupted call had rejected', async () => {
@@ -61,7 +65,7 @@ it('notifies on a repeat an applicant whom an interrupted call had rejected', as
   await expect(closeVacancyHandler.invoke(input, caller)).rejects.toThrow('Interrupted');
   send.mockRestore();
 
-  await close(employer, vacancy.id);
+  await closeVacancyAs(employer, vacancy.id);
 
   expect(await readNotificationKinds(student.id)).toEqual(['application_rejected']);
 });
@@ -71,8 +75,8 @@ describe('closing twice with an unopened application', () => {
 
   beforeAll(async () => {
     scenario = await setUp('submitted');
-    await close(scenario.employer, scenario.vacancy.id);
-    await close(scenario.employer, scenario.vacancy.id);
+    await closeVacancyAs(scenario.employer, scenario.vacancy.id);
+    await closeVacancyAs(scenario.employer, scenario.vacancy.id);
   });
 
   it('closes the vacancy', async () => {
@@ -123,8 +127,8 @@ describe('a vacancy with 1,000 applicants', () => {
 
   it('rejects them all, and nobody on a repeat', async () => {
     const results = [
-      await close(hiring.employer, hiring.vacancy.id),
-      await close(hiring.employer, hiring.vacancy.id),
+      await closeVacancyAs(hiring.employer, hiring.vacancy.id),
+      await closeVacancyAs(hiring.employer, hiring.vacancy.id),
     ];
     expect(results).toEqual([{ rejectedCount: 1000 }, { rejectedCount: 0 }]);
     expect(await readApplicantCounts(hiring.vacancy)).toMatchObject({

@@ -43,7 +43,7 @@ interface ApplyOptions {
   signedInAs?: string;
 }
 
-function apply({
+function submitApplication({
   fields,
   attemptNumber = 1,
   path = `applications/job_anu_${attemptNumber}`,
@@ -79,19 +79,19 @@ beforeEach(() =>
 );
 
 describe('applying', () => {
-  it('allows a student to apply to an open vacancy', () => assertSucceeds(apply()));
+  it('allows a student to apply to an open vacancy', () => assertSucceeds(submitApplication()));
 
   it('allows a cover note of 1,000 characters', () =>
-    assertSucceeds(apply({ coverNote: 'ө'.repeat(1000) })));
+    assertSucceeds(submitApplication({ coverNote: 'ө'.repeat(1000) })));
 
   it('denies a cover note of 1,001 characters', () =>
-    assertFails(apply({ coverNote: 'ө'.repeat(1001) })));
+    assertFails(submitApplication({ coverNote: 'ө'.repeat(1001) })));
 
   it('denies applying in the name of another user', () =>
-    assertFails(apply({ signedInAs: 'stranger' })));
+    assertFails(submitApplication({ signedInAs: 'stranger' })));
 
   it('denies an id that does not name the attempt', () =>
-    assertFails(apply({ path: 'applications/other' })));
+    assertFails(submitApplication({ path: 'applications/other' })));
 
   it.each([
     { stage: 'offered' },
@@ -107,29 +107,31 @@ describe('applying', () => {
     { fitsSchedule: 'yes' },
     { hasCoverNote: true },
     { phone: '+97699112233' },
-  ])('denies the fields %j', (fields) => assertFails(apply({ fields })));
+  ])('denies the fields %j', (fields) => assertFails(submitApplication({ fields })));
 
   it.each([{ role: 'employer' }, { isSuspended: true }] as const)(
     'denies a user with %j',
     async (user) => {
       await writeApplicant(user);
-      await assertFails(apply());
+      await assertFails(submitApplication());
     },
   );
 
   it('denies the headline of a private profile', async () => {
     await writeApplicant({ visibility: 'private' });
-    await assertFails(apply());
+    await assertFails(submitApplication());
   });
 
   it('allows a private profile without its headline', async () => {
     await writeApplicant({ visibility: 'private' });
-    await assertSucceeds(apply({ fields: { applicantHeadline: null } }));
+    await assertSucceeds(submitApplication({ fields: { applicantHeadline: null } }));
   });
 
   it('denies a closed vacancy', async () => {
     await writeDocuments({ 'vacancies/job': { ...VACANCY, status: 'closed' } });
-    await assertFails(apply({ fields: { vacancy: { ...APPLICATION.vacancy, status: 'closed' } } }));
+    await assertFails(
+      submitApplication({ fields: { vacancy: { ...APPLICATION.vacancy, status: 'closed' } } }),
+    );
   });
 });
 
@@ -147,36 +149,36 @@ describe('a deadline of 2027-01-31', () => {
 
   it('allows applying at 23:30 on that day', async () => {
     await setUlaanbaatarTime('2027-01-31', '23:30');
-    await assertSucceeds(apply());
+    await assertSucceeds(submitApplication());
   });
 
   it('denies applying at 00:10 on the next day', async () => {
     await setUlaanbaatarTime('2027-02-01', '00:10');
-    await assertFails(apply());
+    await assertFails(submitApplication());
   });
 });
 
 describe('applying again', () => {
   it.each(['submitted', 'viewed', 'shortlisted', 'interview'])('is denied at %s', async (stage) => {
     await writeDocuments({ [PATH]: { ...APPLICATION, stage } });
-    await assertFails(apply({ attemptNumber: 2 }));
+    await assertFails(submitApplication({ attemptNumber: 2 }));
   });
 
   it.each(['offered', 'rejected', 'withdrawn'])('is allowed after %s', async (stage) => {
     await writeDocuments({ [PATH]: { ...APPLICATION, stage } });
-    await assertSucceeds(apply({ attemptNumber: 2 }));
+    await assertSucceeds(submitApplication({ attemptNumber: 2 }));
   });
 
-  it('cannot skip an attempt', () => assertFails(apply({ attemptNumber: 2 })));
+  it('cannot skip an attempt', () => assertFails(submitApplication({ attemptNumber: 2 })));
 
   it('cannot overwrite a final attempt', async () => {
     await writeDocuments({ [PATH]: { ...APPLICATION, stage: 'rejected' } });
-    await assertFails(apply());
+    await assertFails(submitApplication());
   });
 
   it('is denied a fourth time', async () => {
     await writeDocuments({ 'applications/job_anu_3': { ...APPLICATION, stage: 'rejected' } });
-    await assertFails(apply({ attemptNumber: 4 }));
+    await assertFails(submitApplication({ attemptNumber: 4 }));
   });
 });
 

@@ -19,9 +19,9 @@ export type Watch<Data> = (
 export function withResubscription<Data>(watch: Watch<Data>): Watch<Data> {
   return (onData, onError) => {
     let failureCount = 0;
-    let stop = subscribe();
+    let stop = startListener();
 
-    function subscribe(): () => void {
+    function startListener(): () => void {
       return watch(
         (data) => {
           failureCount = 0;
@@ -31,7 +31,7 @@ export function withResubscription<Data>(watch: Watch<Data>): Watch<Data> {
           stop();
           failureCount += 1;
           const timer = setTimeout(() => {
-            stop = subscribe();
+            stop = startListener();
           }, getBackoffMs(failureCount));
           stop = () => clearTimeout(timer);
           onError(error);

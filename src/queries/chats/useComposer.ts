@@ -21,7 +21,7 @@ export interface ComposerState {
   setText: (text: string) => void;
   pickPhoto: () => Promise<void>;
   removePhoto: () => void;
-  send: () => Promise<void>;
+  sendDraft: () => Promise<void>;
 }
 
 /** The draft of a conversation. Nothing leaves it until the outbox has stored it. */
@@ -56,7 +56,7 @@ export function useComposer(peer: Peer, vacancyId: string | null): ComposerState
     }
   }
 
-  async function send(): Promise<void> {
+  async function sendDraft(): Promise<void> {
     if (!canSend || isSendingRef.current) return;
     isSendingRef.current = true;
     setError(null);
@@ -75,5 +75,5 @@ export function useComposer(peer: Peer, vacancyId: string | null): ComposerState
   }
 
   const removePhoto = (): void => setPhoto(null);
-  return { text, photo, error, isTooLong, canSend, setText, pickPhoto, removePhoto, send };
+  return { text, photo, error, isTooLong, canSend, setText, pickPhoto, removePhoto, sendDraft };
 }

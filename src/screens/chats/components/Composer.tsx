@@ -82,7 +82,7 @@ export function Composer({ peer, vacancyIdToPin, hasPrivacyNotice }: ComposerPro
           isRound
           isDisabled={!composer.canSend}
           accessibilityLabel={t('common.send')}
-          onPress={() => void composer.send()}
+          onPress={() => void composer.sendDraft()}
         />
       </Row>
     </StickyFooter>
