@@ -29,7 +29,11 @@ export function FloatingTabBar({
   if (isKeyboardVisible) return null;
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom: getTabBarOffset(insets.bottom) }]}>
+    <View
+      role="tablist"
+      testID="tab-bar"
+      style={[styles.bar, { bottom: getTabBarOffset(insets.bottom) }]}
+    >
       {state.routes.map((route, index) => {
         const {
           title = route.name,

@@ -3,10 +3,12 @@ import { REQUEST_TIMEOUT_MS } from '../../../src/api/core/documents';
 import { failCallable, holdCallable } from '../../e2e/helpers/callables';
 import { goOffline } from '../../e2e/helpers/device';
 import { expect, test, type OpenAppOptions } from '../../e2e/helpers/fixtures';
+import { enlargeText } from './enlargeText';
 import { holdReads } from './holdReads';
 import { getSkeletons, waitUntilLoaded, waitUntilStable } from './waitUntilLoaded';
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
+const COMPACT_VIEWPORT = { width: 360, height: 780 };
 const SESSION_READ_PATTERN = /"documents":\["[^"]*\/documents\/users\/([^/"]+)"\]/;
 
 interface ScreenSetup extends OpenAppOptions {
@@ -78,7 +80,7 @@ async function reachState(page: Page, screen: Screen, state: ScreenState) {
 
 /**
  * Declares a test for each state, which writes screenshots/<screen>.<state>.png. The `default`
- * state also writes `dark` and `narrow`. A state's options override the screen's.
+ * state also writes `dark`, `narrow` and `large-text`. A state's options override the screen's.
  */
 export function captureScreen(screenName: string, screen: Screen) {
   for (const [stateName, state] of Object.entries(screen.states)) {
@@ -106,6 +108,12 @@ export function captureScreen(screenName: string, screen: Screen) {
       await page.setViewportSize(NARROW_VIEWPORT);
       await waitUntilLoaded(page);
       await saveScreenshot('narrow');
+
+      await page.setViewportSize(COMPACT_VIEWPORT);
+      await waitUntilLoaded(page);
+      await enlargeText(page);
+      await waitUntilStable(page);
+      await saveScreenshot('large-text');
     });
   }
 }
