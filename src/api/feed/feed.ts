@@ -1,90 +1,83 @@
-import { MAX_FILTER_VALUE_COUNT, splitIntoChunks } from '@garaa/domain/common/chunk';
-import { FEED_VACANCY_MAX_AGE_MS, type FeedItem } from '@garaa/domain/feed/feedItem';
-import { postSchema } from '@garaa/domain/feed/post';
-import { isVacancyOpen, vacancySummarySchema } from '@garaa/domain/jobs/vacancy';
-import { query, Timestamp, where, type DocumentSnapshot, type Query } from 'firebase/firestore';
-import { fetchSnapshots, parseDocument } from '../core/documents';
+import type { FeedItem } from '@garaa/domain/feed/feedItem';
+import { isVacancyOpen } from '@garaa/domain/jobs/vacancy';
 import type { FirebaseHandles } from '../core/firebase';
+import { PAGE_SIZE, type Page } from '../core/pages';
 import {
-  buildPageQuery,
-  getPageCursor,
-  PAGE_SIZE,
-  type Page,
-  type PageCursor,
-} from '../core/pages';
-import { getVacanciesReference } from '../jobs/vacancies';
-import { fetchJoinedClubIds } from '../network/clubs';
-import { fetchLikedPostIds, toViewedPost } from './likes';
-import { getPostsReference } from './posts';
+  fetchFeedSources,
+  fetchSourceItems,
+  type FeedPosition,
+  type FeedSource,
+  type PositionedItem,
+} from './feedSources';
 
-const ORDER_FIELD = 'createdAt';
+/** Up to 29 joined clubs there are two sources, which then read one page together. */
+const BUFFER_SIZE = PAGE_SIZE / 2;
 
+interface SourceReader {
+  source: FeedSource;
+  /** Items that were read and belong to a later page, newest first. */
+  buffer: PositionedItem[];
+  /** Of the last item that was read. */
+  position: FeedPosition | null;
+  isExhausted: boolean;
+}
+
+/** The sources are fixed by the first page, so that every page merges the same ones. */
 export interface FeedCursor {
-  position: PageCursor;
-  /** Read with the first page, so that every page merges the same sources. */
-  clubIds: string[];
+  readers: SourceReader[];
 }
 
-function listSources(firebase: FirebaseHandles, clubIds: string[]): Query[] {
-  const posts = getPostsReference(firebase);
-  return [
-    query(posts, where('clubId', '==', null)),
-    query(
-      getVacanciesReference(firebase),
-      where('status', '==', 'open'),
-      where(ORDER_FIELD, '>=', Timestamp.fromMillis(Date.now() - FEED_VACANCY_MAX_AGE_MS)),
-    ),
-    ...splitIntoChunks(clubIds, MAX_FILTER_VALUE_COUNT).map((chunk) =>
-      query(posts, where('clubId', 'in', chunk)),
-    ),
-  ];
+async function createReaders(firebase: FirebaseHandles): Promise<SourceReader[]> {
+  const sources = await fetchFeedSources(firebase);
+  return sources.map((source) => ({ source, buffer: [], position: null, isExhausted: false }));
 }
 
-/** Firestore's own order, to the nanosecond: any other would make a shared cursor skip items. */
-function compareNewestFirst(left: DocumentSnapshot, right: DocumentSnapshot): number {
-  const leftTime: Timestamp = left.get(ORDER_FIELD);
-  const rightTime: Timestamp = right.get(ORDER_FIELD);
+async function fillBuffer(firebase: FirebaseHandles, reader: SourceReader): Promise<SourceReader> {
+  const { source, buffer, position, isExhausted } = reader;
+  const missingCount = BUFFER_SIZE - buffer.length;
+  if (isExhausted || missingCount === 0) return reader;
+  const items = await fetchSourceItems(firebase, source, position, missingCount);
+  return {
+    source,
+    buffer: [...buffer, ...items],
+    position: items.at(-1)?.position ?? position,
+    isExhausted: items.length < missingCount,
+  };
+}
+
+/** Firestore's own order, in which each source is read. */
+function compareNewestFirst(left: PositionedItem, right: PositionedItem): number {
+  const [leftTime, rightTime] = [left.position.value, right.position.value];
   return (
     rightTime.seconds - leftTime.seconds ||
     rightTime.nanoseconds - leftTime.nanoseconds ||
-    (left.id < right.id ? 1 : -1)
+    (left.position.id < right.position.id ? 1 : -1)
   );
 }
 
-function isPostSnapshot(snapshot: DocumentSnapshot): boolean {
-  return snapshot.ref.parent.id === 'posts';
+/** Merges the buffers until one runs out, since its source's next item may be the newest. */
+function mergeBuffers(readers: SourceReader[]): PositionedItem[] {
+  const items = readers.flatMap(({ buffer }) => buffer).sort(compareNewestFirst);
+  const lastIndex = items.findIndex((item) =>
+    readers.some(({ buffer, isExhausted }) => !isExhausted && buffer.at(-1) === item),
+  );
+  return lastIndex === -1 ? items : items.slice(0, lastIndex + 1);
 }
 
-function toFeedItem(snapshot: DocumentSnapshot, likedPostIds: ReadonlySet<string>): FeedItem {
-  return isPostSnapshot(snapshot)
-    ? { kind: 'post', post: toViewedPost(parseDocument(snapshot, postSchema), likedPostIds) }
-    : { kind: 'vacancy', vacancy: parseDocument(snapshot, vacancySummarySchema) };
-}
-
-/** Reads one page from each source after the same cursor, and keeps the newest page of them all. */
+/** A k-way merge of the sources that reads each document once. */
 export async function fetchFeedPage(
   firebase: FirebaseHandles,
   cursor: FeedCursor | null,
 ): Promise<Page<FeedItem, FeedCursor>> {
-  const clubIds = cursor?.clubIds ?? (await fetchJoinedClubIds(firebase));
-  const pageOptions = { orderField: ORDER_FIELD, cursor: cursor?.position ?? null };
-  const sourcePages = await Promise.all(
-    listSources(firebase, clubIds).map((source) =>
-      fetchSnapshots(buildPageQuery(source, pageOptions)),
-    ),
-  );
-  const snapshots = sourcePages.flat().sort(compareNewestFirst).slice(0, PAGE_SIZE);
-  const likedPostIds = await fetchLikedPostIds(
-    firebase,
-    snapshots.filter(isPostSnapshot).map(({ id }) => id),
-  );
-  const lastOfFullPage = snapshots[PAGE_SIZE - 1];
+  const previousReaders = cursor?.readers ?? (await createReaders(firebase));
+  const readers = await Promise.all(previousReaders.map((reader) => fillBuffer(firebase, reader)));
+  const items = mergeBuffers(readers);
+  const nextReaders = readers.map((reader) => ({
+    ...reader,
+    buffer: reader.buffer.filter((item) => !items.includes(item)),
+  }));
   return {
-    items: snapshots
-      .map((snapshot) => toFeedItem(snapshot, likedPostIds))
-      .filter((item) => item.kind === 'post' || isVacancyOpen(item.vacancy, Date.now())),
-    nextCursor: lastOfFullPage
-      ? { position: getPageCursor(lastOfFullPage, ORDER_FIELD), clubIds }
-      : null,
+    items: items.filter((item) => item.kind === 'post' || isVacancyOpen(item.vacancy, Date.now())),
+    nextCursor: readers.every(({ isExhausted }) => isExhausted) ? null : { readers: nextReaders },
   };
 }

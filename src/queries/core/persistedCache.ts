@@ -6,7 +6,7 @@ import type { AccountStorage } from '../../storage/accountStorage';
 // every change would serialise all of it.
 
 /** Increment when the shape of any cached result changes; older entries are then refetched. */
-const CACHE_VERSION = 1;
+export const CACHE_VERSION = 2;
 const KEY_PREFIX = 'query:';
 const MAX_ENTRY_COUNT = 300;
 const MAX_PAGE_COUNT = 2;

@@ -25,3 +25,11 @@ it('keeps a deletion that a fetch in flight did not see', async () => {
   const post = await changeDuringFetch((queryClient) => removeListedPost(queryClient, POST.id));
   expect(post).toBeUndefined();
 });
+
+it('removes a deleted post from the items buffered for the next page', () => {
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  const nextCursor = { readers: [{ buffer: [{ kind: 'post', post: POST }] }] };
+  queryClient.setQueryData(FEED_KEY, { pages: [{ items: [], nextCursor }], pageParams: [null] });
+  removeListedPost(queryClient, POST.id);
+  expect(queryClient.getQueryData(FEED_KEY).pages[0].nextCursor.readers[0].buffer).toEqual([]);
+});

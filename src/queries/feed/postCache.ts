@@ -1,12 +1,16 @@
 import type { FeedItem } from '@garaa/domain/feed/feedItem';
 import type { ViewedPost } from '@garaa/domain/feed/post';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
-import { updatePagedItems, type PagedData } from '../core/usePagedQuery';
+import type { Page, PageCursor } from '../../api/core/pages';
+import type { FeedCursor } from '../../api/feed/feed';
+import type { PagedData } from '../core/usePagedQuery';
 
 /** The prefix of every list of feed items: the feed itself and each club's posts. */
 export const FEED_KEY = ['feed'] as const;
 
-type FeedData = PagedData<FeedItem, unknown>;
+type FeedPage = Page<FeedItem, FeedCursor | PageCursor>;
+type FeedData = PagedData<FeedItem, FeedCursor | PageCursor>;
+type ItemsUpdate = <Item extends FeedItem>(items: Item[]) => Item[];
 
 export function getPostKey(postId: string): QueryKey {
   return ['post', postId];
@@ -33,8 +37,22 @@ function updateQueries<Data>(
   }
 }
 
-function updateLists(queryClient: QueryClient, update: (items: FeedItem[]) => FeedItem[]): void {
-  updateQueries<FeedData>(queryClient, FEED_KEY, (data) => updatePagedItems(data, update));
+/** The feed's cursor buffers items of the next page, which a club's list may already show. */
+function updatePage({ items, nextCursor }: FeedPage, update: ItemsUpdate): FeedPage {
+  if (!nextCursor || !('readers' in nextCursor)) return { items: update(items), nextCursor };
+  const readers = nextCursor.readers.map((reader) => ({
+    ...reader,
+    buffer: update(reader.buffer),
+  }));
+  return { items: update(items), nextCursor: { readers } };
+}
+
+function updateLists(queryClient: QueryClient, update: ItemsUpdate): void {
+  updateQueries<FeedData>(
+    queryClient,
+    FEED_KEY,
+    (data) => data && { ...data, pages: data.pages.map((page) => updatePage(page, update)) },
+  );
 }
 
 export function findListedPost(queryClient: QueryClient, postId: string): ViewedPost | undefined {
