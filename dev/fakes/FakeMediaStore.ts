@@ -1,5 +1,11 @@
-import type { LocalFile, MediaSize } from '@garaa/domain/media/media';
+import { MEDIA_TOKEN_LENGTH, type LocalFile, type MediaSize } from '@garaa/domain/media/media';
 import type { MediaStore } from '../../src/services/types';
+
+/** Like the server's key, it differs from `requestedKey` and is the same for a retry. */
+function deriveKey(requestedKey: string): string {
+  const token = [...requestedKey.slice(-MEDIA_TOKEN_LENGTH)].reverse().join('');
+  return requestedKey.slice(0, -MEDIA_TOKEN_LENGTH) + token;
+}
 
 export class FakeMediaStore implements MediaStore {
   /** The finished uploads, by key. */
@@ -21,13 +27,14 @@ export class FakeMediaStore implements MediaStore {
 
   async upload(
     file: LocalFile,
-    key: string,
+    requestedKey: string,
     onProgress?: (fraction: number) => void,
   ): Promise<string> {
     this.attemptCount += 1;
     onProgress?.(0.5);
     await this.resumed;
     if (this.uploadError) throw this.uploadError;
+    const key = deriveKey(requestedKey);
     if (!this.files.has(key)) this.files.set(key, file);
     onProgress?.(1);
     return key;

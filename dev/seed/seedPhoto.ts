@@ -1,10 +1,8 @@
-import { buildMediaKey, type MediaPurpose } from '@garaa/domain/media/media';
+import { buildMediaKey, MEDIA_TOKEN_LENGTH, type MediaPurpose } from '@garaa/domain/media/media';
 import sharp from 'sharp';
 import { hashToId } from '../../functions/core/hash';
 import { encodePhoto } from '../../functions/media/encodePhoto';
 import { findMedia, storeMedia } from '../../functions/media/mediaStorage';
-
-const UUID_LENGTH = 36;
 
 /** Stores a drawing as an uploaded photo, and resolves with a key derived from `svg`. */
 export async function seedPhoto(
@@ -12,7 +10,7 @@ export async function seedPhoto(
   purpose: MediaPurpose,
   svg: string,
 ): Promise<string> {
-  const key = buildMediaKey(uploaderId, purpose, hashToId(svg).slice(0, UUID_LENGTH));
+  const key = buildMediaKey(uploaderId, purpose, hashToId(svg).slice(0, MEDIA_TOKEN_LENGTH));
   if (await findMedia(key)) return key;
   const png = await sharp(Buffer.from(svg)).png().toBuffer();
   // As in an upload, a logo belongs to its company and outlives the uploader's account.

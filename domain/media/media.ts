@@ -15,13 +15,15 @@ export type MediaPurpose = z.infer<typeof mediaPurposeSchema>;
 export const mediaSizeSchema = z.enum(['full', 'thumbnail']);
 export type MediaSize = z.infer<typeof mediaSizeSchema>;
 
+/** The length of a key's last part, which is that of a uuid. */
+export const MEDIA_TOKEN_LENGTH = 36;
 const MEDIA_KEY_PATTERN = /^([A-Za-z0-9-]{1,128})_([a-z]+)_[0-9a-f-]{36}$/;
 
-/** `{uploaderId}_{purpose}_{uuid}`. A key is written once, and knowing it grants read access. */
+/** `{uploaderId}_{purpose}_{token}`. A key is written once, and knowing it grants read access. */
 export const mediaKeySchema = z.string().regex(MEDIA_KEY_PATTERN);
 
-export function buildMediaKey(uploaderId: string, purpose: MediaPurpose, uuid: string): string {
-  return `${uploaderId}_${purpose}_${uuid}`;
+export function buildMediaKey(uploaderId: string, purpose: MediaPurpose, token: string): string {
+  return `${uploaderId}_${purpose}_${token}`;
 }
 
 /** The uploader and purpose that `key` names, or null if it is malformed. */

@@ -3,13 +3,13 @@ import { HOUR_MS, MINUTE_MS } from '@garaa/domain/common/dates';
 import { AppError, type ErrorCode } from '@garaa/domain/common/errors';
 import { timestampSchema } from '@garaa/domain/common/fields';
 import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
-import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
+import { randomInt, timingSafeEqual } from 'node:crypto';
 import { z } from 'zod';
 import { firestore } from '../core/admin';
 import { findDocument } from '../core/documents';
 import { hashToId } from '../core/hash';
 import { enforceRateLimit } from '../core/rateLimit';
-import { signInCodeSecret } from './parameters';
+import { hashWithSecret } from './hashWithSecret';
 import { sendCodeMail, type CodePurpose } from './sendCodeMail';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
@@ -29,9 +29,7 @@ function getCodeReference(email: string): DocumentReference {
 }
 
 function hashCode(purpose: CodePurpose, email: string, code: string): string {
-  return createHmac('sha256', signInCodeSecret.value())
-    .update(`${purpose}:${email}:${code}`)
-    .digest('hex');
+  return hashWithSecret(purpose, `${email}:${code}`);
 }
 
 /** Mails a new code to `email`; it replaces the previous one. */

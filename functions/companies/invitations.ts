@@ -1,8 +1,7 @@
-import { createHmac } from 'node:crypto';
 import { idSchema, timestampSchema } from '@garaa/domain/common/fields';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { signInCodeSecret } from '../auth/parameters';
+import { hashWithSecret } from '../auth/hashWithSecret';
 import { firestore } from '../core/admin';
 import { queryByCompany } from './references';
 
@@ -10,8 +9,7 @@ export const storedInvitationSchema = z.object({ companyId: idSchema, expiresAt:
 
 /** The id is a keyed hash: a copy of the database alone does not yield a usable code. */
 export function getInvitationReference(code: string): DocumentReference {
-  const hmac = createHmac('sha256', signInCodeSecret.value()).update(`invitation:${code}`);
-  return firestore.doc(`invitations/${hmac.digest('hex')}`);
+  return firestore.doc(`invitations/${hashWithSecret('invitation', code)}`);
 }
 
 /** Reads and then writes, so the caller's own writes come after it. */

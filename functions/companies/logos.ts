@@ -2,13 +2,7 @@ import { buildMediaKey } from '@garaa/domain/media/media';
 import { FieldPath } from 'firebase-admin/firestore';
 import { firestore } from '../core/admin';
 import { forEachPage } from '../core/documents';
-import { deleteMedia } from '../media/mediaStorage';
-
-/** An uploader who has changed company could name the same key in both. */
-export async function deleteUnusedLogo(logoKey: string): Promise<void> {
-  const query = firestore.collection('companies').where('logoKey', '==', logoKey).limit(1);
-  if ((await query.get()).empty) await deleteMedia(logoKey);
-}
+import { deleteUnusedPhoto } from '../media/unusedPhotos';
 
 /** Deletes the logos that the user uploaded for a save that never succeeded. */
 export function deleteAbandonedLogos(userId: string): Promise<void> {
@@ -17,5 +11,5 @@ export function deleteAbandonedLogos(userId: string): Promise<void> {
     .collection('media')
     .where(FieldPath.documentId(), '>', keyPrefix)
     .where(FieldPath.documentId(), '<', `${keyPrefix}~`);
-  return forEachPage(uploads, (page) => Promise.all(page.map(({ id }) => deleteUnusedLogo(id))));
+  return forEachPage(uploads, (page) => Promise.all(page.map(({ id }) => deleteUnusedPhoto(id))));
 }

@@ -10,8 +10,8 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { firestore } from '../core/admin';
 import { defineCallable } from '../core/callable';
 import { findDocument } from '../core/documents';
+import { deleteUnusedPhoto } from '../media/unusedPhotos';
 import { getUserReference, requireCompanyMember } from '../users/users';
-import { deleteUnusedLogo } from './logos';
 import { assertNoCompany, reloadUser } from './membership';
 import { getCompanyReference } from './references';
 import { refreshVacancyCopies } from './refreshVacancyCopies';
@@ -59,7 +59,7 @@ export const saveCompany = defineCallable(
     );
     // Unconditional, so that a retry finishes an interrupted refresh.
     await refreshVacancyCopies(input.companyId);
-    if (previous?.logoKey) await deleteUnusedLogo(previous.logoKey);
+    if (previous?.logoKey) await deleteUnusedPhoto(previous.logoKey);
     return null;
   },
 );

@@ -3,6 +3,7 @@ import { AppError } from '@garaa/domain/common/errors';
 import { mediaKeySchema } from '@garaa/domain/media/media';
 import type { Response } from 'express';
 import { onRequest, type Request } from 'firebase-functions/https';
+import { signInCodeSecret } from '../auth/parameters';
 import { auth } from '../core/admin';
 import { requireActiveUser } from '../users/users';
 import { findMedia, readMediaBytes } from './mediaStorage';
@@ -12,8 +13,7 @@ async function receiveMedia(key: string, request: Request, response: Response): 
   const idToken = request.get('authorization')?.replace('Bearer ', '') ?? '';
   const claims = await auth.verifyIdToken(idToken).catch(() => null);
   const user = await requireActiveUser(claims?.uid ?? null);
-  await uploadMedia(user, key, request.rawBody ?? Buffer.alloc(0));
-  response.sendStatus(204);
+  response.json({ key: await uploadMedia(user, key, request.rawBody ?? Buffer.alloc(0)) });
 }
 
 async function serveMedia(key: string, request: Request, response: Response): Promise<void> {
@@ -42,9 +42,18 @@ async function serveMedia(key: string, request: Request, response: Response): Pr
     .send(bytes);
 }
 
-/** `PUT /{key}` uploads, `GET /{key}?size=` downloads, and `/health` is the reachability probe. */
+/**
+ * `PUT /{requestedKey}` uploads and replies with the key, `GET /{key}?size=` downloads, and
+ * `/health` is the reachability probe.
+ */
 export const media = onRequest(
-  { region: FUNCTIONS_REGION, memory: '1GiB', concurrency: 20, cors: true },
+  {
+    region: FUNCTIONS_REGION,
+    secrets: [signInCodeSecret],
+    memory: '1GiB',
+    concurrency: 20,
+    cors: true,
+  },
   async (request, response) => {
     const key = request.path.slice(1);
     try {

@@ -1,5 +1,5 @@
 import type { MediaSize } from '@garaa/domain/media/media';
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentReference, Precondition, Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { firestore } from '../core/admin';
 import { createOnce, findDocument, forEachPage } from '../core/documents';
@@ -32,12 +32,14 @@ export function findMedia(key: string): Promise<StoredMedia | null> {
 
 /**
  * Stores the media and its chunks in one commit, unless the key exists. `ownerId` is the user with
- * whose account it is deleted, or null for media that belongs to a company or a course.
+ * whose account it is deleted, or null for media that belongs to a company or a course. Media with an
+ * `attachDeadline` is deleted if it is unattached at that time.
  */
 export async function storeMedia(
   key: string,
   ownerId: string | null,
   { contentType, variants }: EncodedMedia,
+  attachDeadline: Timestamp | null = null,
 ): Promise<void> {
   const batch = firestore.batch();
   const byteCounts: Record<string, number> = {};
@@ -49,7 +51,18 @@ export async function storeMedia(
       });
     }
   }
-  await createOnce(getMediaReference(key), { ownerId, contentType, byteCounts }, batch);
+  await createOnce(
+    getMediaReference(key),
+    { ownerId, contentType, byteCounts, attachDeadline },
+    batch,
+  );
+}
+
+export async function setAttachDeadline(
+  key: string,
+  attachDeadline: Timestamp | null,
+): Promise<void> {
+  await getMediaReference(key).update({ attachDeadline });
 }
 
 /** Reads the bytes from `start` to `end` inclusive, fetching only the chunks that hold them. */
@@ -71,9 +84,9 @@ export async function readMediaBytes(
   return bytes.subarray(start - offset, end - offset + 1);
 }
 
-export async function deleteMedia(key: string): Promise<void> {
+export async function deleteMedia(key: string, precondition?: Precondition): Promise<void> {
   const reference = getMediaReference(key);
-  const batch = firestore.batch().delete(reference);
+  const batch = firestore.batch().delete(reference, precondition);
   for (const chunk of await reference.collection('chunks').listDocuments()) batch.delete(chunk);
   await batch.commit();
 }

@@ -2,7 +2,7 @@ import { buildNameSearchKeys } from '@garaa/domain/search/nameKeys';
 import { userSummarySchema } from '@garaa/domain/users/user';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import { firestore, TRIGGER_OPTIONS } from '../core/admin';
-import { deleteMedia } from '../media/mediaStorage';
+import { deleteUnusedPhoto } from '../media/unusedPhotos';
 import { refreshSummaryCopies } from './refreshSummaryCopies';
 import { findUser, getUserReference } from './users';
 
@@ -16,11 +16,6 @@ function refreshNameKeys(userId: string): Promise<void> {
   });
 }
 
-async function deleteUnusedAvatar(userId: string, avatarKey: string): Promise<void> {
-  // A late event may concern a key that the user has since attached again.
-  if ((await findUser(userId))?.avatarKey !== avatarKey) await deleteMedia(avatarKey);
-}
-
 export const onUserUpdated = onDocumentUpdated(
   { ...TRIGGER_OPTIONS, document: 'users/{userId}' },
   async ({ data, params: { userId } }) => {
@@ -30,6 +25,6 @@ export const onUserUpdated = onDocumentUpdated(
     const hasAvatarChanged = before.avatarKey !== after.avatarKey;
     if (hasNameChanged) await refreshNameKeys(userId);
     if (hasNameChanged || hasAvatarChanged) await refreshSummaryCopies(userId);
-    if (hasAvatarChanged && before.avatarKey) await deleteUnusedAvatar(userId, before.avatarKey);
+    if (hasAvatarChanged && before.avatarKey) await deleteUnusedPhoto(before.avatarKey);
   },
 );

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@garaa/domain/common/dates';
 import { AppError, errorCodeSchema } from '@garaa/domain/common/errors';
+import { mediaKeySchema } from '@garaa/domain/media/media';
 import { z } from 'zod';
 import { getIdToken } from '../api/auth/auth';
 import type { FirebaseHandles } from '../api/core/firebase';
@@ -7,6 +8,7 @@ import type { FileStore, MediaStore } from './types';
 
 export const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
+const uploadReplySchema = z.object({ key: mediaKeySchema });
 const refusalSchema = z.object({ code: errorCodeSchema, message: z.string() });
 
 interface HttpMediaStoreOptions {
@@ -16,13 +18,13 @@ interface HttpMediaStoreOptions {
   mediaUrl: string;
 }
 
-/** Uses XMLHttpRequest because `fetch` reports no upload progress. */
+/** Resolves with the stored key. Uses XMLHttpRequest because `fetch` reports no upload progress. */
 function putBytes(
   url: string,
   idToken: string,
   bytes: Uint8Array<ArrayBuffer>,
   onProgress?: (fraction: number) => void,
-): Promise<void> {
+): Promise<string> {
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     request.open('PUT', url);
@@ -32,8 +34,9 @@ function putBytes(
     request.setRequestHeader('Content-Type', 'application/octet-stream');
     request.upload.onprogress = ({ loaded, total }) => onProgress?.(loaded / total);
     request.onloadend = () => {
+      const reply = uploadReplySchema.safeParse(request.response).data;
       const refusal = refusalSchema.safeParse(request.response).data;
-      if (request.status === 204) resolve();
+      if (reply) resolve(reply.key);
       else if (refusal) reject(new AppError(refusal.code, refusal.message));
       else reject(new AppError('unavailable', `Upload failed: status=${request.status}`));
     };
@@ -51,8 +54,7 @@ export function createHttpMediaStore({
       const bytes = await fileStore.readBytes(file).catch((error: unknown) => {
         throw new AppError('upload_failed', `Cannot read the file to upload: ${String(error)}`);
       });
-      await putBytes(`${mediaUrl}/${key}`, await getIdToken({ auth }), bytes, onProgress);
-      return key;
+      return putBytes(`${mediaUrl}/${key}`, await getIdToken({ auth }), bytes, onProgress);
     },
     urlFor: (key, size = 'full') => `${mediaUrl}/${key}?size=${size}`,
   };

@@ -7,7 +7,10 @@ import type { AudioPlayerProps, DatePickerProps, VacancyMapProps } from './compo
 export type Unsubscribe = () => void;
 
 export interface MediaStore {
-  /** Stores `file` and resolves with `key`. Repeating a finished upload succeeds unchanged. */
+  /**
+   * Stores `file` and resolves with the key to attach, which the store derives from `key`.
+   * Repeating a finished upload resolves with the same key.
+   */
   upload(file: LocalFile, key: string, onProgress?: (fraction: number) => void): Promise<string>;
   urlFor(key: string, size?: MediaSize): string;
 }

@@ -1,0 +1,2 @@
+export { media } from './mediaEndpoint';
+export { deleteAbandonedUploadsDaily } from './unusedPhotos';
