@@ -1,4 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { createLocationProvider } from './createLocationProvider';
 
 jest.mock('@react-native-community/geolocation', () => ({
@@ -39,5 +40,49 @@ test('asks for foreground access only', () => {
     skipPermissionRequests: false,
     authorizationLevel: 'whenInUse',
     enableBackgroundLocationUpdates: false,
+  });
+});
+
+describe('on Android', () => {
+  const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } = PermissionsAndroid.PERMISSIONS;
+
+  function answerPrompt(coarseResult) {
+    return jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({
+      [ACCESS_COARSE_LOCATION]: coarseResult,
+      [ACCESS_FINE_LOCATION]: 'denied',
+    });
+  }
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+    jest
+      .mocked(Geolocation.getCurrentPosition)
+      .mockImplementation((onSuccess) => onSuccess({ coords: { latitude: 47, longitude: 106 } }));
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    ['granted', 'available'],
+    ['denied', 'denied'],
+    ['never_ask_again', 'denied'],
+  ])('reports an approximate location that is %s as %s', async (coarseResult, expectedStatus) => {
+    answerPrompt(coarseResult);
+
+    expect((await createLocationProvider().requestPosition()).status).toBe(expectedStatus);
+  });
+
+  test('does not prompt again once an approximate location is allowed', async () => {
+    const requestMultiple = answerPrompt('granted');
+    jest
+      .mocked(PermissionsAndroid.check)
+      .mockImplementation(async (permission) => permission === ACCESS_COARSE_LOCATION);
+
+    await createLocationProvider().requestPosition();
+
+    expect(requestMultiple).not.toHaveBeenCalled();
+    expect(Geolocation.setRNConfiguration).toHaveBeenLastCalledWith(
+      expect.objectContaining({ skipPermissionRequests: true }),
+    );
   });
 });
