@@ -29,6 +29,10 @@ test('prints on A4', async () => {
   expect(await getPrintOptions()).toMatchObject({ width: 595, height: 842 });
 });
 
+test("ignores the phone's font size", async () => {
+  expect((await getPrintOptions()).textZoom).toBe(100);
+});
+
 test('keeps the doctype first', async () => {
   expect((await getPrintOptions()).html).toMatch(/^<!doctype html><p>Өлзий, 9,000₮<\/p><style>/);
 });

@@ -38,6 +38,8 @@ export const pdfExporter: PdfExporter = {
       html: `${html}<style>${fontFaces.join('')}</style>`,
       ...A4_SIZE_PT,
       margins: MARGINS_PT,
+      // Android's web view would otherwise scale the text by the phone's font size.
+      textZoom: 100,
     });
 
     // The recipient sees the file's name, and the printer chooses a random one.
