@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import type { AudioPlayerProps } from '../../src/services/componentTypes';
 
 /**
- * Fire `load`, `progress`, `end` or `error` on the test id `audio-player`. It is busy while it
- * plays, its label is the URL and its value is the rate.
+ * Fire `load`, `progress`, `end`, `interrupt` or `error` on the test id `audio-player`. It is busy
+ * while it plays, its label is the URL and its value is the rate.
  */
 export function FakeAudioPlayer({
   ref,

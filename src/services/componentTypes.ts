@@ -35,6 +35,8 @@ export interface AudioPlayerProps {
   onLoad: (durationSeconds: number) => void;
   onProgress: (positionSeconds: number) => void;
   onEnd: () => void;
+  /** The headphones were removed, another app took the audio, or the app left the foreground. */
+  onInterrupt: () => void;
   onError: () => void;
 }
 

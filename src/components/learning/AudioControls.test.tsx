@@ -27,7 +27,7 @@ test('stops a rewind at the start of the clip', () => {
 
   pressButton('10 секунд ухраах');
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '0:00 / 1:15' });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '0:00 / 1:15' });
 });
 
 test('plays from the start after the clip has ended', () => {
@@ -37,7 +37,15 @@ test('plays from the start after the clip has ended', () => {
   pressButton('Тоглуулах');
 
   expect(getPlayer()).toBeBusy();
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '0:00 / 1:15' });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '0:00 / 1:15' });
+});
+
+test('pauses when the playback is interrupted', () => {
+  pressButton('Тоглуулах');
+
+  fireEvent(getPlayer(), 'interrupt');
+
+  expect(getPlayer()).not.toBeBusy();
 });
 
 test('slows the clip down with the first press of the speed button', () => {

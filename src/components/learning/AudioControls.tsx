@@ -130,6 +130,7 @@ function PlayerCard({
           setStatus('ended');
           onEnd?.();
         }}
+        onInterrupt={() => setStatus((current) => (current === 'playing' ? 'paused' : current))}
         onError={onError}
       />
     </Card>

@@ -50,7 +50,8 @@ export function SeekBar({ positionSeconds, durationSeconds, onSeek }: SeekBarPro
       <GestureDetector gesture={Gesture.Race(drag, tap)}>
         <View
           accessible
-          role="slider"
+          // iOS maps `role="slider"` to no trait, so VoiceOver could not move it.
+          accessibilityRole="adjustable"
           aria-label={t('learning.audio.position')}
           aria-disabled={!onSeek}
           aria-valuetext={`${formatSeconds(shownSeconds)} / ${formatSeconds(durationSeconds)}`}

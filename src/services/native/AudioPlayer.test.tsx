@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { AppState } from 'react-native';
 import { AudioPlayer } from './AudioPlayer';
 
 const mockSeek = jest.fn();
@@ -36,6 +37,24 @@ test.each([
   const handler = jest.fn();
   fireEvent(renderPlayer({ [eventName]: handler }), eventName, event);
   expect(handler.mock.calls).toEqual([expectedArguments]);
+});
+
+test.each([
+  ['audioBecomingNoisy', undefined, 1],
+  ['audioFocusChanged', { hasAudioFocus: false }, 1],
+  ['audioFocusChanged', { hasAudioFocus: true }, 0],
+])('reports %s with %j as %i interruptions', (eventName, event, expectedCount) => {
+  const onInterrupt = jest.fn();
+  fireEvent(renderPlayer({ onInterrupt }), eventName, event);
+  expect(onInterrupt).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('reports an interruption when the app becomes inactive', () => {
+  const onInterrupt = jest.fn();
+  renderPlayer({ onInterrupt });
+  const [, changeAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  changeAppState('inactive');
+  expect(onInterrupt).toHaveBeenCalledTimes(1);
 });
 
 test('seeks through its ref', () => {

@@ -1,5 +1,12 @@
-import { useImperativeHandle, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactElement,
+} from 'react';
+import { AppState, StyleSheet, type AppStateStatus } from 'react-native';
 import Video, { type VideoRef } from 'react-native-video';
 import type { AudioPlayerProps } from '../componentTypes';
 
@@ -11,6 +18,7 @@ export function AudioPlayer({
   onLoad,
   onProgress,
   onEnd,
+  onInterrupt,
   onError,
 }: AudioPlayerProps): ReactElement {
   const videoRef = useRef<VideoRef>(null);
@@ -19,6 +27,15 @@ export function AudioPlayer({
   useImperativeHandle(ref, () => ({
     seek: (positionSeconds) => videoRef.current?.seek(positionSeconds),
   }));
+
+  // On iOS the library pauses while the app is inactive, and does not resume.
+  const handleAppState = useEffectEvent((state: AppStateStatus) => {
+    if (state !== 'active') onInterrupt();
+  });
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => handleAppState(state));
+    return () => subscription.remove();
+  }, []);
 
   return (
     <Video
@@ -30,6 +47,11 @@ export function AudioPlayer({
       onLoad={({ duration }) => onLoad(duration)}
       onProgress={({ currentTime }) => onProgress(currentTime)}
       onEnd={() => onEnd()}
+      // Android only reports these two: it would play on through the speaker, or during a call.
+      onAudioBecomingNoisy={() => onInterrupt()}
+      onAudioFocusChanged={({ hasAudioFocus }) => {
+        if (!hasAudioFocus) onInterrupt();
+      }}
       onError={() => onError()}
       style={styles.player}
     />
