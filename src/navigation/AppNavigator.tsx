@@ -8,6 +8,12 @@ import { createNavigationTheme } from '../theme/navigationTheme';
 import { RootStack, type RouteDefinition } from './defineRoute';
 import { createLinking } from './linking';
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, which would take the drags that turn a page or seek.
+  fullScreenGestureEnabled: false,
+};
+
 /** One stack of `routes`, which starts at the first. */
 export function AppNavigator({ routes }: { routes: RouteDefinition[] }): ReactElement {
   const theme = useTheme();
@@ -23,7 +29,7 @@ export function AppNavigator({ routes }: { routes: RouteDefinition[] }): ReactEl
     >
       <ConfirmProvider>
         <BottomSheetModalProvider>
-          <RootStack.Navigator screenOptions={{ headerShown: false }}>
+          <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
             {routes.map((route) => route.element)}
           </RootStack.Navigator>
         </BottomSheetModalProvider>
