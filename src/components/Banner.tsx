@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { Tone } from '../theme/colors';
 import { AppText } from './AppText';
@@ -21,9 +22,16 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { radii, sizes, tones } = useTheme();
+  const isError = tone === 'red';
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (isError && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [isError, message]);
+
   return (
     <Row
-      role={tone === 'red' ? 'alert' : undefined}
+      role={isError ? 'alert' : undefined}
       aria-live="polite"
       paddingX="md"
       style={{ borderRadius: radii.control, backgroundColor: tones[tone].background }}

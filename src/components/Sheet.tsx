@@ -3,7 +3,15 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  use,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -53,6 +61,10 @@ function PresentedSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   useAndroidBack(true, onClose);
 
+  // A link or a tapped notification opens its screen under the sheet. A nested sheet has no screen.
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
+
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
@@ -84,6 +96,7 @@ function PresentedSheet({
       enableDynamicSizing={isFitted}
       enableContentPanningGesture={isFitted}
       snapPoints={isFitted ? undefined : [`${heightPercent}%`]}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -121,6 +134,15 @@ function PresentedSheet({
   );
 }
 
+/** Keeps VoiceOver out of the screen behind the sheet. */
+function SheetContainer({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={useStyles().container}>
+      {children}
+    </View>
+  );
+}
+
 // The library's own background and handle carry English accessibility labels.
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, useStyles().background]} />;
@@ -131,6 +153,7 @@ function SheetHandle(): ReactElement {
 }
 
 const useStyles = createStyles(({ colors, radii, sizes }) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
