@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StatusBar, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles';
@@ -9,6 +8,7 @@ import { spacing } from '../theme/metrics';
 import { Column } from './Column';
 import { GradientCard } from './GradientCard';
 import { HeaderRow, type HeaderRowProps } from './HeaderRow';
+import { LightStatusBar } from './LightStatusBar';
 
 const MAX_TOP_ROW_HEIGHT = 140;
 const COLLAPSE_TIMING = { duration: 220 };
@@ -36,7 +36,6 @@ export function GradientHeader({
 }: GradientHeaderProps): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const collapseStyle = useAnimatedStyle(() => ({
     maxHeight: withTiming(isCollapsed ? 0 : MAX_TOP_ROW_HEIGHT, COLLAPSE_TIMING),
     opacity: withTiming(isCollapsed ? 0 : 1, COLLAPSE_TIMING),
@@ -47,7 +46,7 @@ export function GradientHeader({
       gradient={gradient}
       style={[styles.header, !isCover && styles.rounded, { paddingTop: top + spacing.xs }, style]}
     >
-      {isFocused && <StatusBar barStyle="light-content" />}
+      <LightStatusBar />
       <Animated.View aria-hidden={isCollapsed} style={[styles.topRow, collapseStyle]}>
         <Column paddingY="xs">{topRow ?? <HeaderRow {...headerRowProps} isOnGradient />}</Column>
       </Animated.View>

@@ -1,11 +1,12 @@
 import { mediaKeySchema } from '@garaa/domain/media/media';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Zoom from 'react-native-zoom-reanimated';
 import { BackButton } from '../../components/BackButton';
 import { ErrorState } from '../../components/ErrorState';
+import { LightStatusBar } from '../../components/LightStatusBar';
 import { MediaImage } from '../../components/MediaImage';
 import { Screen } from '../../components/Screen';
 import { useTheme } from '../../context/ThemeContext';
@@ -41,7 +42,7 @@ export function PhotoViewerScreen({ route }: RouteProps<'PhotoViewer'>): ReactEl
 
   return (
     <View style={styles.page}>
-      <StatusBar barStyle="light-content" />
+      <LightStatusBar />
       {aspectRatio === undefined && (
         <ActivityIndicator
           aria-label={t('common.loading')}
