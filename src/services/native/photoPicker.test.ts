@@ -37,6 +37,12 @@ test.each([
   expect(await pickAsset({ type })).toMatchObject({ mimeType: expectedMimeType });
 });
 
+test('opens one picker for a double tap', async () => {
+  jest.mocked(launchImageLibrary).mockClear();
+  await Promise.all([pickAsset(), pickAsset()]);
+  expect(launchImageLibrary).toHaveBeenCalledTimes(1);
+});
+
 test('returns null when the picker is cancelled', async () => {
   expect(await pickWithResponse({ didCancel: true })).toBeNull();
 });

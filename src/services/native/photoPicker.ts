@@ -33,23 +33,36 @@ function parsePhoto(asset: Asset = {}): LocalPhoto {
   return { uri, mimeType: type === 'image/png' ? type : 'image/jpeg', width, height };
 }
 
+async function launchPicker(): Promise<LocalPhoto | null> {
+  const { didCancel, errorCode, errorMessage, assets } = await launchImageLibrary({
+    mediaType: 'photo',
+    selectionLimit: 1,
+    maxWidth: MAX_PHOTO_EDGE_PX,
+    maxHeight: MAX_PHOTO_EDGE_PX,
+    // A quality below 1 re-encodes a small photo too, which converts HEIC.
+    quality: 0.8,
+  });
+  if (didCancel) return null;
+  if (errorCode) {
+    throw new AppError(
+      errorCode === 'permission' ? 'photo_permission_denied' : 'photo_unreadable',
+      `Photo picker failed: errorCode=${errorCode} errorMessage=${errorMessage}`,
+    );
+  }
+  return parsePhoto(assets?.[0]);
+}
+
+// The library holds one callback: a double tap would open two pickers, and calling it twice crashes.
+let isPickerOpen = false;
+
 export const photoPicker: PhotoPicker = {
   async pickPhoto() {
-    const { didCancel, errorCode, errorMessage, assets } = await launchImageLibrary({
-      mediaType: 'photo',
-      selectionLimit: 1,
-      maxWidth: MAX_PHOTO_EDGE_PX,
-      maxHeight: MAX_PHOTO_EDGE_PX,
-      // A quality below 1 re-encodes a small photo too, which converts HEIC.
-      quality: 0.8,
-    });
-    if (didCancel) return null;
-    if (errorCode) {
-      throw new AppError(
-        errorCode === 'permission' ? 'photo_permission_denied' : 'photo_unreadable',
-        `Photo picker failed: errorCode=${errorCode} errorMessage=${errorMessage}`,
-      );
+    if (isPickerOpen) return null;
+    isPickerOpen = true;
+    try {
+      return await launchPicker();
+    } finally {
+      isPickerOpen = false;
     }
-    return parsePhoto(assets?.[0]);
   },
 };
