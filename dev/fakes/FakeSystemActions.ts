@@ -4,6 +4,7 @@ export class FakeSystemActions implements SystemActions {
   readonly sharedTexts: string[] = [];
   openSettingsCount = 0;
   isSplashScreenVisible = true;
+  colorScheme = 'system';
 
   async shareText(text: string): Promise<void> {
     this.sharedTexts.push(text);
@@ -15,5 +16,9 @@ export class FakeSystemActions implements SystemActions {
 
   hideSplashScreen(): void {
     this.isSplashScreenVisible = false;
+  }
+
+  setColorScheme(scheme: string): void {
+    this.colorScheme = scheme;
   }
 }

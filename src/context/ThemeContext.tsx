@@ -11,6 +11,7 @@ import {
 import { StatusBar, useColorScheme } from 'react-native';
 import { z } from 'zod';
 import { darkTheme, lightTheme, type Theme } from '../theme/theme';
+import { useServices } from './ServicesContext';
 
 const STORAGE_KEY = 'themePreference';
 
@@ -27,6 +28,7 @@ const ThemeContext = createContext<Theme>(lightTheme);
 const ThemePreferenceContext = createContext<ThemePreferenceState | null>(null);
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const { systemActions } = useServices();
   const systemScheme = useColorScheme();
   const [preference, setPreference] = useState<ThemePreference>('system');
 
@@ -36,6 +38,8 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
       () => setPreference('system'),
     );
   }, []);
+
+  useEffect(() => systemActions.setColorScheme(preference), [preference, systemActions]);
 
   const preferenceState = useMemo<ThemePreferenceState>(
     () => ({

@@ -92,6 +92,8 @@ export interface SystemActions {
   shareText(text: string): Promise<void>;
   openSettings(): Promise<void>;
   hideSplashScreen(): void;
+  /** Sets the scheme of the parts that the system draws: keyboard, pickers and text menus. */
+  setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
 }
 
 /** Everything that differs between the phone, the browser preview and the tests. */

@@ -39,6 +39,7 @@ export const systemActions: SystemActions = {
   shareText: async (text) => showNotice('Share sheet', text),
   openSettings: async () => showNotice('System settings', 'Permissions are switches in the panel.'),
   hideSplashScreen: () => {},
+  setColorScheme: () => {},
 };
 
 export const locationProvider: LocationProvider = {

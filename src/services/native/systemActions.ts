@@ -1,5 +1,5 @@
 import * as SplashScreen from 'expo-splash-screen';
-import { Linking, Share } from 'react-native';
+import { Appearance, Linking, Share } from 'react-native';
 import type { SystemActions } from '../types';
 
 export const systemActions: SystemActions = {
@@ -8,4 +8,6 @@ export const systemActions: SystemActions = {
   },
   openSettings: () => Linking.openSettings(),
   hideSplashScreen: () => SplashScreen.hide(),
+  setColorScheme: (scheme) =>
+    Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
 };
