@@ -4,8 +4,9 @@ import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { firestore } from '../core/admin';
-import { createOnce, findDocument, findDocuments, requireDocument } from '../core/documents';
+import { findDocument, findDocuments } from '../core/documents';
 import { hashToId } from '../core/hash';
+import { hashWithSecret } from './hashWithSecret';
 
 // The map from address to user id lives here and not in Firebase Authentication, where a user
 // could delete their own record and so escape a suspension.
@@ -19,16 +20,29 @@ export function getIdentityReference(email: string): DocumentReference {
   return identities.doc(hashToId(email));
 }
 
+/** Outlives a suspended account's deletion, so its id is a keyed hash that discloses no address. */
+export function getSuspendedAddressReference(email: string): DocumentReference {
+  return firestore.doc(`suspendedAddresses/${hashWithSecret('suspendedAddress', email)}`);
+}
+
 export async function findUserIdByEmail(email: string): Promise<string | null> {
   return (await findDocument(getIdentityReference(email), identitySchema))?.userId ?? null;
 }
 
 /** The user id of a verified address, assigned on its first sign-in. */
-export async function assignUserId(email: string): Promise<string> {
+export function assignUserId(email: string): Promise<string> {
   const reference = getIdentityReference(email);
-  const expiresAt = Timestamp.fromMillis(Date.now() + UNUSED_IDENTITY_RETENTION_MS);
-  await createOnce(reference, { userId: randomUUID(), email, expiresAt });
-  return (await requireDocument(reference, identitySchema)).userId;
+  return firestore.runTransaction(async (transaction) => {
+    const identity = await findDocument(reference, identitySchema, transaction);
+    if (identity) return identity.userId;
+    if ((await transaction.get(getSuspendedAddressReference(email))).exists) {
+      throw new AppError('suspended', 'The address belonged to a suspended account');
+    }
+    const userId = randomUUID();
+    const expiresAt = Timestamp.fromMillis(Date.now() + UNUSED_IDENTITY_RETENTION_MS);
+    transaction.create(reference, { userId, email, expiresAt });
+    return userId;
+  });
 }
 
 export async function requireVerifiedEmail(userId: string): Promise<string> {

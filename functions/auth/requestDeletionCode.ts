@@ -6,7 +6,7 @@ import { requireVerifiedEmail } from './identities';
 
 export const requestDeletionCode = defineCallable(
   requestDeletionCodeContract,
-  {},
+  { allowsSuspended: true },
   async (_input, user) => {
     await assertAccountDeletable(user);
     await issueEmailCode('deleteAccount', await requireVerifiedEmail(user.id));

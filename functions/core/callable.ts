@@ -2,7 +2,7 @@ import type { CallableContract } from '@garaa/domain/common/callable';
 import { AppError, errorCodeSchema } from '@garaa/domain/common/errors';
 import { roleSchema, type Role, type User } from '@garaa/domain/users/user';
 import type { z } from 'zod';
-import { requireActiveUser } from '../users/users';
+import { requireActiveUser, requireUser } from '../users/users';
 import { enforceRateLimit, type RateLimit } from './rateLimit';
 
 export interface Caller {
@@ -14,9 +14,17 @@ export interface Callable {
   contract: CallableContract;
   /** The roles that may call it, or null if it does not need an account. */
   roles: readonly Role[] | null;
+  /** Whether a suspended user may call it. */
+  allowsSuspended?: boolean;
   /** The limit for each user, if it has one. */
   rateLimit?: RateLimit;
   invoke(rawInput: unknown, caller: Caller): Promise<unknown>;
+}
+
+interface CallableOptions {
+  roles?: readonly Role[];
+  allowsSuspended?: boolean;
+  rateLimit?: RateLimit;
 }
 
 type Handler<Contract extends CallableContract, Context> = (
@@ -32,18 +40,19 @@ function parseInput<Schema extends z.ZodType>(schema: Schema, rawInput: unknown)
   throw new AppError(code, `Invalid input at path=${issue?.path.join('.')}: ${issue?.message}`);
 }
 
-/** A callable for an active user. Roles are read from the user document, not from the claim. */
+/** A callable for an onboarded user. Roles are read from the user document, not from the claim. */
 export function defineCallable<Contract extends CallableContract>(
   contract: Contract,
-  { roles = roleSchema.options, rateLimit }: { roles?: readonly Role[]; rateLimit?: RateLimit },
+  { roles = roleSchema.options, allowsSuspended = false, rateLimit }: CallableOptions,
   handle: Handler<Contract, User>,
 ): Callable {
   return {
     contract,
     roles,
+    allowsSuspended,
     rateLimit,
     async invoke(rawInput, { userId }) {
-      const user = await requireActiveUser(userId);
+      const user = await (allowsSuspended ? requireUser(userId) : requireActiveUser(userId));
       if (!roles.includes(user.role)) {
         throw new AppError('forbidden', `role=${user.role} cannot call ${contract.name}`);
       }

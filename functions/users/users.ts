@@ -20,9 +20,14 @@ export function findUser(userId: string, transaction?: Transaction): Promise<Use
   return findDocument(getUserReference(userId), userSchema, transaction);
 }
 
-export async function requireActiveUser(userId: string | null): Promise<User> {
+export async function requireUser(userId: string | null): Promise<User> {
   const user = userId === null ? null : await findUser(userId);
   if (!user) throw new AppError('unauthenticated', `No account for userId=${userId}`);
+  return user;
+}
+
+export async function requireActiveUser(userId: string | null): Promise<User> {
+  const user = await requireUser(userId);
   if (user.isSuspended) throw new AppError('suspended', `userId=${userId} is suspended`);
   return user;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ChatProvider } from '../context/ChatProvider';
 import { CurrentUserContext } from '../context/CurrentUserContext';
 import { useSessionUserQuery, useSignOutOnDeletion } from '../queries/auth/session';
-import { ONBOARDING_ROUTES } from '../screens/auth/routes';
+import { ONBOARDING_ROUTES, SUSPENDED_ROUTES } from '../screens/auth/routes';
 import { SessionStatusScreen } from '../screens/auth/SessionStatusScreen';
 import { AppNavigator } from './AppNavigator';
 import { SIGNED_IN_ROUTES } from './routes';
@@ -14,12 +14,16 @@ export function SessionNavigator({ userId }: { userId: string }): ReactElement {
   const isDeleted = useSignOutOnDeletion(user);
 
   if (user === null && !isDeleted) return <AppNavigator routes={ONBOARDING_ROUTES} />;
-  if (!user || user.isSuspended) return <SessionStatusScreen query={query} />;
+  if (!user) return <SessionStatusScreen query={query} />;
   return (
     <CurrentUserContext value={user}>
-      <ChatProvider>
-        <AppNavigator routes={SIGNED_IN_ROUTES} />
-      </ChatProvider>
+      {user.isSuspended ? (
+        <AppNavigator routes={SUSPENDED_ROUTES} />
+      ) : (
+        <ChatProvider>
+          <AppNavigator routes={SIGNED_IN_ROUTES} />
+        </ChatProvider>
+      )}
     </CurrentUserContext>
   );
 }

@@ -34,6 +34,20 @@ it('deletes the account with the mailed code and returns to sign-in', async () =
   expect(await findUser(user.id)).toBeNull();
 });
 
+it('lets a suspended user delete the account', async () => {
+  const user = await createTestUser({ isSuspended: true });
+  await renderApp({ user });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Бүртгэл устгах' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Баталгаажуулах код авах' }));
+  const codeField = await screen.findByLabelText('Баталгаажуулах код');
+  fireEvent.changeText(codeField, await readSignInCode(user.email));
+  fireEvent.press(screen.getByRole('button', { name: 'Бүрмөсөн устгах' }));
+
+  expect(await screen.findByText('Код авах')).toBeOnTheScreen();
+  expect(await findUser(user.id)).toBeNull();
+});
+
 it('tells an owner with an open vacancy what to do first', async () => {
   await requestCodeOnScreen((await createHiringEmployer()).employer);
 

@@ -1,4 +1,7 @@
 import { deleteAccountContract } from '@garaa/domain/auth/accountDeletion';
+import { firestore } from '../../functions/core/admin';
+import { hashToId } from '../../functions/core/hash';
+import { suspendUser } from '../../functions/moderation/suspendUser';
 import { findUser } from '../../functions/users/users';
 import {
   completeOnboarding,
@@ -14,7 +17,9 @@ import { createTestClient } from '../helpers/createTestClient';
 import { createTestUser } from '../helpers/createTestUser';
 import { expectErrorCode } from '../helpers/expectErrorCode';
 import { createTestVacancy } from '../helpers/jobFactories';
+import { readAllDocuments } from '../helpers/readAllDocuments';
 import { readSignInCode } from '../helpers/readSignInCode';
+import { waitUntil } from '../helpers/waitUntil';
 
 async function requestCode({ firebase, email }) {
   await requestDeletionCode(firebase);
@@ -70,4 +75,44 @@ it('gives the address a new user id at its next sign-in', async () => {
   await requestSignInCode(user.firebase, user.email);
   await signInWithCode(user.firebase, user.email, await readSignInCode(user.email));
   expect(user.firebase.auth.currentUser.uid).not.toBe(user.id);
+});
+
+describe('a suspended account', () => {
+  async function deleteSuspendedUser(fields = {}) {
+    const user = await createTestUser(fields);
+    await suspendUser(user.id, 'spam');
+    await deleteAccount(user.firebase, await requestCode(user));
+    return user;
+  }
+
+  it('is deleted by its user', async () => {
+    const { id } = await deleteSuspendedUser();
+    expect(await findUser(id)).toBeNull();
+  });
+
+  it('is deleted by an owner whose vacancy the suspension closed', async () => {
+    const { employer } = await createHiringEmployer();
+    await suspendUser(employer.id, 'scam');
+    await deleteAccount(employer.firebase, await waitUntil(() => requestCode(employer)));
+    expect(await findUser(employer.id)).toBeNull();
+  });
+
+  it('stops its address from starting a new account', async () => {
+    const { firebase, email } = await deleteSuspendedUser();
+    await requestSignInCode(firebase, email);
+    await expectErrorCode(
+      signInWithCode(firebase, email, await readSignInCode(email)),
+      'suspended',
+    );
+  });
+
+  it('leaves no id, name, address or unkeyed hash of the address', async () => {
+    const { id, email, user } = await deleteSuspendedUser({ displayName: 'Ц.Түдэв' });
+    await waitUntil(async () => !(await firestore.doc(`accountDeletions/${id}`).get()).exists);
+    const traces = [id, user.displayName, email, hashToId(email)];
+    const documents = await readAllDocuments();
+    expect(documents.filter(({ json }) => traces.some((trace) => json.includes(trace)))).toEqual(
+      [],
+    );
+  });
 });

@@ -16,6 +16,7 @@ const callables = AREAS.flatMap((area) => area.callables).map((callable) => ({
 }));
 const callablesWithText = callables.filter(({ jsonSchema }) => jsonSchema.type !== 'null');
 const guardedCallables = callables.filter(({ roles }) => roles !== null);
+const activeOnlyCallables = guardedCallables.filter(({ allowsSuspended }) => !allowsSuspended);
 const refusedRoles = guardedCallables.flatMap((callable) =>
   roleSchema.options
     .filter((role) => !callable.roles.includes(role))
@@ -23,16 +24,18 @@ const refusedRoles = guardedCallables.flatMap((callable) =>
 );
 
 // Those that mail a code are limited by address, and `startConversation` by a daily count.
-const NOTIFYING_CALLABLE_NAMES = [
+const NOTIFYING_OR_UPLOADING_NAMES = [
   'acceptInvitation',
   'answerConnection',
   'cancelEvent',
   'changeStage',
   'closeVacancy',
+  'createReport',
   'decideCourseAccess',
   'openApplication',
   'recordProfileCvView',
   'removeMember',
+  'reopenVacancy',
   'requestConnection',
   'resolveReport',
   'saveEvent',
@@ -82,7 +85,12 @@ it.each(guardedCallables)('$name refuses a signed-out caller', async ({ contract
   await expectErrorCode(invokeCallable(signedOutClient, contract, {}), 'unauthenticated');
 });
 
-it.each(guardedCallables)('$name refuses a suspended user', async ({ contract }) => {
+it('opens only account deletion to a suspended user', () => {
+  const names = callables.filter(({ allowsSuspended }) => allowsSuspended).map(({ name }) => name);
+  expect(names).toEqual(['requestDeletionCode', 'deleteAccount']);
+});
+
+it.each(activeOnlyCallables)('$name refuses a suspended user', async ({ contract }) => {
   await expectErrorCode(invokeCallable(suspendedUser.firebase, contract, {}), 'suspended');
 });
 
@@ -109,9 +117,9 @@ it.each(callablesWithText)(
   },
 );
 
-it('gives a rate limit to every callable that notifies someone', () => {
+it('gives a rate limit to every callable that notifies someone or stores a photo', () => {
   const limitedNames = callables.filter(({ rateLimit }) => rateLimit).map(({ name }) => name);
-  expect(limitedNames).toEqual(expect.arrayContaining(NOTIFYING_CALLABLE_NAMES));
+  expect(limitedNames).toEqual(expect.arrayContaining(NOTIFYING_OR_UPLOADING_NAMES));
 });
 
 it('refuses the call after the last that its rate limit allows', async () => {

@@ -44,6 +44,14 @@ captureScreen('onboarding', {
   },
 });
 
+captureScreen('suspended', {
+  userId: 'sukhbat',
+  states: {
+    default: {},
+    deletion: { prepare: (page) => page.getByRole('button', { name: 'Бүртгэл устгах' }).click() },
+  },
+});
+
 captureScreen('settings', { account: 'student', path: '/settings', states: { default: {} } });
 
 captureScreen('legal', { account: 'student', path: '/legal/privacy', states: { default: {} } });

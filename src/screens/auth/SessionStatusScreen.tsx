@@ -6,13 +6,12 @@ import { ActivityIndicator } from 'react-native';
 import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
-import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { StatusPage } from '../../components/StatusPage';
 import { useTheme } from '../../context/ThemeContext';
 import { useSignOut } from '../../queries/auth/session';
 
-/** Shown while a signed-in user's document is loading or unreachable, or marks them suspended. */
+/** Shown while a signed-in user's document is loading or unreachable. */
 export function SessionStatusScreen({
   query,
 }: {
@@ -21,9 +20,8 @@ export function SessionStatusScreen({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const signOut = useSignOut();
-  const isSuspended = query.data?.isSuspended;
 
-  if (!isSuspended && !query.isPaused && !query.isError) {
+  if (!query.isPaused && !query.isError) {
     return (
       <StatusPage>
         <Column align="center" gap="xl" testID="skeleton">
@@ -35,20 +33,11 @@ export function SessionStatusScreen({
   }
   return (
     <StatusPage>
-      {isSuspended ? (
-        <EmptyState
-          icon="account-lock-outline"
-          tone="red"
-          title={t('auth.session.suspendedTitle')}
-          message={t('auth.session.suspendedMessage')}
-        />
-      ) : (
-        <ErrorState
-          error={query.error}
-          code={query.isPaused ? 'offline' : undefined}
-          onRetry={query.refetch}
-        />
-      )}
+      <ErrorState
+        error={query.error}
+        code={query.isPaused ? 'offline' : undefined}
+        onRetry={query.refetch}
+      />
       <Button variant="text" label={t('settings.signOut')} onPress={signOut} />
     </StatusPage>
   );

@@ -18,7 +18,7 @@ const CONSEQUENCES = [
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
-  const { companyId } = useCurrentUser();
+  const { companyId, isSuspended } = useCurrentUser();
   const requestCode = useRequestDeletionCodeMutation();
   const [isCodeSent, setIsCodeSent] = useState(false);
 
@@ -49,7 +49,16 @@ export function DeleteAccountScreen(): ReactElement {
               numberOfLines={4}
             />
           ))}
-          {companyId !== null && (
+          {isSuspended && (
+            <ListRow
+              icon="account-lock-outline"
+              tone="red"
+              title={t('settings.deletion.suspensionTitle')}
+              subtitle={t('settings.deletion.suspensionDescription')}
+              numberOfLines={4}
+            />
+          )}
+          {companyId !== null && !isSuspended && (
             <ListRow
               icon="domain"
               title={t('settings.deletion.companyTitle')}

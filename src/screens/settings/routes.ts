@@ -10,9 +10,14 @@ export type SettingsParamList = {
 };
 
 export const LEGAL_ROUTE = defineRoute('Legal', 'legal/:page', LegalScreen);
+export const DELETE_ACCOUNT_ROUTE = defineRoute(
+  'DeleteAccount',
+  'settings/delete-account',
+  DeleteAccountScreen,
+);
 
 export const SETTINGS_ROUTES: RouteDefinition[] = [
   defineRoute('Settings', 'settings', SettingsScreen),
-  defineRoute('DeleteAccount', 'settings/delete-account', DeleteAccountScreen),
+  DELETE_ACCOUNT_ROUTE,
   LEGAL_ROUTE,
 ];
