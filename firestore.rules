@@ -397,6 +397,10 @@ service cloud.firestore {
       }
     }
 
+    match /users/{userId}/badges/chats {
+      allow get: if isActiveOwner(userId);
+    }
+
     // ---- Feed ----
 
     function isNewAuthoredContent(contentId, maxLength) {

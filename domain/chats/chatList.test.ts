@@ -1,5 +1,5 @@
 import { buildConversation, buildOutboxEntry, buildPeer } from '../../test/helpers/chatBuilders';
-import { buildChatList, filterChatList } from './chatList';
+import { buildChatList, countUnreadChats, filterChatList } from './chatList';
 
 const company = { name: 'Өглөө Кофе', logoKey: null, isVerified: true };
 const conversations = [
@@ -45,4 +45,18 @@ it.each([
 ] as const)('filter=%s with searchText="%s" finds %s', (filter, searchText, expectedId) => {
   const items = filterChatList(buildList(), filter, searchText);
   expect(items.map(({ peer }) => peer.id)).toEqual([expectedId]);
+});
+
+describe('countUnreadChats', () => {
+  it.each([
+    ['counts a loaded conversation once', ['nomin'], [], 1],
+    ['counts a conversation that is not loaded', ['nomin', 'anar'], [], 2],
+    ['counts a loaded conversation that the badge lacks', [], [], 1],
+    ['skips a loaded conversation that has been read', ['nomin', 'saraa'], [], 1],
+    ['skips blocked peers', ['nomin', 'anar'], ['nomin', 'anar'], 0],
+  ])('%s', (_, unreadPeerIds, blockedIds, expectedCount) => {
+    const blockedUserIds = new Set(blockedIds);
+    const sources = { userId: 'me', conversations, unreadPeerIds, blockedUserIds };
+    expect(countUnreadChats(sources)).toBe(expectedCount);
+  });
 });

@@ -89,3 +89,19 @@ export function filterChatList(
       matchesText(searchText, `${peer.displayName} ${peer.company?.name ?? ''}`),
     );
 }
+
+interface UnreadSources extends Omit<ChatListSources, 'entries'> {
+  unreadPeerIds: readonly string[];
+}
+
+/** `conversations` are the loaded ones. They override `unreadPeerIds`, so the rows and count agree. */
+export function countUnreadChats(sources: UnreadSources): number {
+  const { userId, conversations, blockedUserIds, unreadPeerIds } = sources;
+  const peerIds = new Set(unreadPeerIds);
+  for (const conversation of conversations) {
+    const peerId = getPeer(conversation, userId).id;
+    if (conversation.unreadCounts[userId]) peerIds.add(peerId);
+    else peerIds.delete(peerId);
+  }
+  return [...peerIds].filter((peerId) => !blockedUserIds.has(peerId)).length;
+}

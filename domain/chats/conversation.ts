@@ -27,6 +27,10 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
+/** `users/{id}/badges/chats`, written by the server: one read covers every conversation. */
+export const chatBadgeSchema = z.object({ unreadPeerIds: z.array(idSchema) });
+export type ChatBadge = z.infer<typeof chatBadgeSchema>;
+
 /** The other member of a conversation. */
 export const peerSchema = userSummarySchema.extend({
   id: idSchema,

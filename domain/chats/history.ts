@@ -1,3 +1,4 @@
+import type { Conversation } from './conversation';
 import type { Message } from './message';
 
 /** An unbroken run of a conversation's messages, newest first. */
@@ -32,4 +33,18 @@ export function appendOlderPage<Cursor>(
 ): History<Cursor> {
   if (history.nextCursor !== requestedCursor) return history;
   return { items: [...history.items, ...page.items], nextCursor: page.nextCursor };
+}
+
+/**
+ * The time from which messages are worth fetching for offline use, or null if none is. It is that
+ * of the newest stored message, whose repetition shows that the result adjoins the stored ones.
+ * With nothing stored, it is that of the last read message, if any message is unread.
+ */
+export function getPrefetchStartMs(
+  { lastMessageAt, unreadCounts, readUntil }: Conversation,
+  userId: string,
+  newestStored: Message | undefined,
+): number | null {
+  if (newestStored) return newestStored.sentAt < (lastMessageAt ?? 0) ? newestStored.sentAt : null;
+  return unreadCounts[userId] ? (readUntil[userId] ?? 0) : null;
 }

@@ -3,7 +3,7 @@ import { idSchema, timestampSchema } from '../common/fields';
 import { mediaKeySchema, type LocalPhoto } from '../media/media';
 
 export const MAX_MESSAGE_LENGTH = 4000;
-export const MESSAGE_PAGE_SIZE = 30;
+export const MESSAGE_PAGE_SIZE = 20;
 
 /** `conversations/{getPairId(…)}/messages/{id}`: either a text or a photo. */
 export const messageSchema = z.object({

@@ -5,6 +5,7 @@ import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { firestore } from '../core/admin';
 import { findDocument, parseDocument } from '../core/documents';
 import { findUser } from '../users/users';
+import { updateChatBadges } from './chatBadges';
 import {
   getConversationReference,
   getMemberIds,
@@ -71,6 +72,7 @@ export async function refreshConversation(
   await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(reference);
     if (!snapshot.exists || isRefreshedAfter(snapshot, startedAt)) return;
+    await updateChatBadges(transaction, conversationId, snapshot.get('unreadCounts'), unreadCounts);
     transaction.update(reference, {
       lastMessage: message
         ? {

@@ -106,7 +106,7 @@ beforeAll(async () => {
 
 it('starts from data in every collection that can refer to a user', () => {
   expect(listCollectionsWithDeletedIds(documentsBefore).join(' ')).toBe(
-    'accessRequests applications blocks chunks clubMemberships comments companies connections ' +
+    'accessRequests applications badges blocks chunks clubMemberships comments companies connections ' +
       'conversations cvs devices entitlements entries eventRegistrations jobAlerts ' +
       'lessonProgress media messages notifications postLikes posts private receipts reports ' +
       'reviewCards savedVacancies signInIdentities testAttempts users vacancies views',

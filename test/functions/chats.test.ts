@@ -6,6 +6,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { setLogLevel } from 'firebase/firestore';
 import { FakeMediaStore } from '../../dev/fakes/FakeMediaStore';
 import { SAMPLE_PHOTO } from '../../dev/fakes/FakePhotoPicker';
+import { backfillChatBadges, getChatBadgeReference } from '../../functions/chats/chatBadges';
 import { getConversationReference, removeMessage } from '../../functions/chats/conversations';
 import { handleMessageCreated } from '../../functions/chats/onChatWritten';
 import { firestore } from '../../functions/core/admin';
@@ -215,6 +216,50 @@ describe('the trigger', () => {
     await waitUntil(async () => (await readPushes(peer.id)).length === 0);
     expect(await findMedia(photoKey)).toBeNull();
     await waitForConversation(conversationId, { lastMessage: null });
+  });
+});
+
+describe("the recipient's badge", () => {
+  async function readUnreadPeerIds(userId: string) {
+    return (await getChatBadgeReference(userId).get()).get('unreadPeerIds');
+  }
+
+  function waitForUnreadPeerIds(userId: string, expectedIds: string[]) {
+    return waitUntil(async () => expect(await readUnreadPeerIds(userId)).toEqual(expectedIds));
+  }
+
+  async function createUnreadChat() {
+    const chat = await createTestChat();
+    await sendTestMessage(chat.peer, chat.user);
+    await waitForUnreadPeerIds(chat.user.id, [chat.peer.id]);
+    return chat;
+  }
+
+  it('drops the sender once the messages are read', async () => {
+    const { user, peer, conversationId } = await createUnreadChat();
+    const { lastMessageAt } = await readConversation(conversationId);
+    await saveReceipt(user.firebase, peer.id, lastMessageAt);
+    await waitForUnreadPeerIds(user.id, []);
+  });
+
+  it('drops a sender who deletes their account', async () => {
+    const { user, peer } = await createUnreadChat();
+    await deleteAccount(peer.id);
+    await waitForUnreadPeerIds(user.id, []);
+  });
+
+  it('is backfilled from a conversation that became unread before badges were stored', async () => {
+    const { user, peer } = await createUnreadChat();
+    await getChatBadgeReference(user.id).delete();
+    await backfillChatBadges();
+    expect(await readUnreadPeerIds(user.id)).toEqual([peer.id]);
+  });
+
+  it('is not written again for a deleted account', async () => {
+    const { user } = await createUnreadChat();
+    await deleteAccount(user.id);
+    await backfillChatBadges();
+    expect(await readUnreadPeerIds(user.id)).toBeUndefined();
   });
 });
 

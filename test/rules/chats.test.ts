@@ -76,6 +76,19 @@ describe('a conversation', () => {
     ));
 });
 
+describe('the chat badge', () => {
+  const getBadgeAs = (userId) => doc(getFirestoreAs(userId), 'users/anu/badges/chats');
+
+  it('is readable by its owner', () => assertSucceeds(getDoc(getBadgeAs('anu'))));
+
+  it.each(['bat', 'eve', null])('is not readable by userId=%s', (userId) =>
+    assertFails(getDoc(getBadgeAs(userId))),
+  );
+
+  it('is not written by its owner', () =>
+    assertFails(setDoc(getBadgeAs('anu'), { unreadPeerIds: [] })));
+});
+
 describe('reading messages', () => {
   const listAs = (userId) =>
     getDocs(collection(getFirestoreAs(userId), `${CONVERSATION}/messages`));
@@ -93,7 +106,7 @@ describe('reading messages', () => {
     while (entries.length > 0) await writeDocuments(Object.fromEntries(entries.splice(0, 500)));
     const firebase = { auth: { currentUser: { uid: 'anu' } }, firestore: getFirestoreAs('anu') };
     const { items } = await readFirstValue(watchLatestMessages(firebase, 'bat'));
-    expect([items.length, items[0].text, items[29].text]).toEqual([30, 'm10000', 'm9971']);
+    expect([items.length, items[0].text, items[19].text]).toEqual([20, 'm10000', 'm9981']);
   }, 180_000);
 
   it('denies a query across conversations', () =>

@@ -1,7 +1,9 @@
 import {
+  chatBadgeSchema,
   conversationSchema,
   getChatPeerContract,
   startConversationContract,
+  type ChatBadge,
   type Conversation,
   type Peer,
 } from '@garaa/domain/chats/conversation';
@@ -62,6 +64,12 @@ export function watchConversation(
   peerId: string,
 ): Watch<Conversation | null> {
   return watchDocument(getConversationReference(firebase, peerId), conversationSchema);
+}
+
+/** Null until the user's first unread message. */
+export function watchChatBadge(firebase: FirebaseHandles): Watch<ChatBadge | null> {
+  const reference = doc(firebase.firestore, 'users', requireUserId(firebase), 'badges', 'chats');
+  return watchDocument(reference, chatBadgeSchema);
 }
 
 /** Resolves with null for a user whom the signed-in user may not message. */

@@ -5,11 +5,15 @@ import {
   collection,
   doc,
   getDocFromServer,
+  query,
   serverTimestamp,
   setDoc,
+  Timestamp,
+  where,
   type CollectionReference,
+  type DocumentSnapshot,
 } from 'firebase/firestore';
-import { parseDocument, REQUEST_TIMEOUT_MS } from '../core/documents';
+import { fetchSnapshots, parseDocument, REQUEST_TIMEOUT_MS } from '../core/documents';
 import type { FirebaseHandles } from '../core/firebase';
 import {
   buildPageQuery,
@@ -27,7 +31,14 @@ function getMessageCollection(firebase: FirebaseHandles, peerId: string): Collec
   return collection(getConversationReference(firebase, peerId), 'messages');
 }
 
-/** The newest page, newest first, without the writes that the server has yet to confirm. */
+/** Leaves out the writes that the server has yet to confirm. */
+function parseMessages(snapshots: DocumentSnapshot[]): Message[] {
+  return snapshots
+    .filter(({ metadata }) => !metadata.hasPendingWrites)
+    .map((snapshot) => parseDocument(snapshot, messageSchema));
+}
+
+/** The newest page, newest first. */
 export function watchLatestMessages(
   firebase: FirebaseHandles,
   peerId: string,
@@ -36,12 +47,29 @@ export function watchLatestMessages(
   return watchSnapshots(buildPageQuery(source, { ...PAGE_OPTIONS, cursor: null }), ({ docs }) => {
     const lastOfFullPage = docs[MESSAGE_PAGE_SIZE - 1];
     return {
-      items: docs
-        .filter(({ metadata }) => !metadata.hasPendingWrites)
-        .map((snapshot) => parseDocument(snapshot, messageSchema)),
+      items: parseMessages(docs),
       nextCursor: lastOfFullPage ? getPageCursor(lastOfFullPage, PAGE_OPTIONS.orderField) : null,
     };
   });
+}
+
+/** The newest messages sent at or after `startMs`, one page at most. Null if there is none. */
+export async function fetchMessagesSince(
+  firebase: FirebaseHandles,
+  peerId: string,
+  startMs: number,
+): Promise<Page<Message> | null> {
+  const source = query(
+    getMessageCollection(firebase, peerId),
+    where('sentAt', '>=', Timestamp.fromMillis(startMs)),
+  );
+  const snapshots = await fetchSnapshots(buildPageQuery(source, { ...PAGE_OPTIONS, cursor: null }));
+  const oldest = snapshots.at(-1);
+  if (!oldest) return null;
+  return {
+    items: parseMessages(snapshots),
+    nextCursor: getPageCursor(oldest, PAGE_OPTIONS.orderField),
+  };
 }
 
 export function fetchOlderMessages(

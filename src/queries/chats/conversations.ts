@@ -1,18 +1,25 @@
 import type { Stage } from '@garaa/domain/applications/stages';
-import { clearUnreadCount, type Conversation } from '@garaa/domain/chats/conversation';
+import {
+  clearUnreadCount,
+  type ChatBadge,
+  type Conversation,
+} from '@garaa/domain/chats/conversation';
 import type { VacancySummary } from '@garaa/domain/jobs/vacancy';
+import { getPairId } from '@garaa/domain/users/user';
 import type { QueryClient, QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { watchApplicationStage } from '../../api/chats/applicationStage';
 import {
+  watchChatBadge,
   watchConversation,
   watchConversations,
   type ConversationList,
 } from '../../api/chats/conversations';
+import { PAGE_SIZE } from '../../api/core/pages';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useServices } from '../../context/ServicesContext';
 import { useLiveQuery } from '../core/useLiveQuery';
 
-export const CONVERSATION_PAGE_SIZE = 50;
+const CHAT_BADGE_KEY = ['chats', 'badge'] as const;
 const CONVERSATIONS_KEY = ['chats', 'list'] as const;
 
 export function getConversationsKey(maxCount: number): QueryKey {
@@ -22,10 +29,15 @@ export function getConversationsKey(maxCount: number): QueryKey {
 /** The server recounts only after the receipt reaches it, which takes seconds or a connection. */
 export function clearCachedUnreadCount(
   queryClient: QueryClient,
-  conversationId: string,
   userId: string,
+  peerId: string,
   readUntil: number,
 ): void {
+  const conversationId = getPairId(userId, peerId);
+  queryClient.setQueryData<ChatBadge | null>(
+    CHAT_BADGE_KEY,
+    (badge) => badge && { unreadPeerIds: badge.unreadPeerIds.filter((id) => id !== peerId) },
+  );
   queryClient.setQueriesData<ConversationList>(
     { queryKey: CONVERSATIONS_KEY },
     (list) =>
@@ -40,14 +52,17 @@ export function clearCachedUnreadCount(
   );
 }
 
-export function useConversationsQuery(
-  maxCount = CONVERSATION_PAGE_SIZE,
-): UseQueryResult<ConversationList> {
+export function useChatBadgeQuery(): UseQueryResult<ChatBadge | null> {
+  const { firebase } = useServices();
+  return useLiveQuery({ queryKey: CHAT_BADGE_KEY, createWatch: () => watchChatBadge(firebase) });
+}
+
+export function useConversationsQuery(maxCount = PAGE_SIZE): UseQueryResult<ConversationList> {
   const { firebase } = useServices();
   return useLiveQuery({
     queryKey: getConversationsKey(maxCount),
     createWatch: () => watchConversations(firebase, maxCount),
-    meta: { isPersisted: maxCount === CONVERSATION_PAGE_SIZE },
+    meta: { isPersisted: maxCount === PAGE_SIZE },
   });
 }
 

@@ -1,17 +1,14 @@
 import { buildChatList, type ChatListItem } from '@garaa/domain/chats/chatList';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
+import { PAGE_SIZE } from '../../api/core/pages';
 import type { PaginatedQueryState } from '../../components/queryState';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useOutboxEntries } from '../../context/OutboxContext';
 import { useIsOnline } from '../core/useIsOnline';
 import { useStableCallback } from '../core/useStableCallback';
 import { useBlockedUserIds } from '../profile/blocks';
-import {
-  CONVERSATION_PAGE_SIZE,
-  getConversationsKey,
-  useConversationsQuery,
-} from './conversations';
+import { getConversationsKey, useConversationsQuery } from './conversations';
 
 export interface ChatList {
   query: PaginatedQueryState;
@@ -28,7 +25,7 @@ export function useChatList(shouldLoadAll = false): ChatList {
   const entries = useOutboxEntries();
   const blockedUserIds = useBlockedUserIds();
   const isOnline = useIsOnline();
-  const [maxCount, setMaxCount] = useState(CONVERSATION_PAGE_SIZE);
+  const [maxCount, setMaxCount] = useState(PAGE_SIZE);
   const { data, error, fetchStatus, refetch } = useConversationsQuery(maxCount);
 
   const isFetchingNextPage = !!data && data.maxCount < maxCount;

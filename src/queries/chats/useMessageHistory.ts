@@ -1,9 +1,8 @@
 import { appendOlderPage, mergeLatestPage } from '@garaa/domain/chats/history';
-import type { Message } from '@garaa/domain/chats/message';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { MESSAGE_PAGE_SIZE, type Message } from '@garaa/domain/chats/message';
+import { useQuery, type QueryKey } from '@tanstack/react-query';
 import { useState } from 'react';
 import { fetchOlderMessages, watchLatestMessages } from '../../api/chats/messages';
-import type { Page } from '../../api/core/pages';
 import type { PaginatedQueryState, QueryState } from '../../components/queryState';
 import { useServices } from '../../context/ServicesContext';
 import { useLiveQuery } from '../core/useLiveQuery';
@@ -17,19 +16,18 @@ export interface MessageHistory {
   olderQuery: PaginatedQueryState;
 }
 
-/** The newest page, which is live and kept for offline use. */
-export function useLatestMessagesQuery(peerId: string): UseQueryResult<Page<Message>> {
-  const { firebase } = useServices();
-  return useLiveQuery({
-    queryKey: ['chats', 'messages', peerId],
-    createWatch: () => watchLatestMessages(firebase, peerId),
-  });
+/** Of the newest page, which is live while its thread is open and kept for offline use. */
+export function getLatestMessagesKey(peerId: string): QueryKey {
+  return ['chats', 'messages', peerId];
 }
 
 /** The newest page, and the older pages that the screen has loaded. */
 export function useMessageHistory(peerId: string): MessageHistory {
   const { firebase } = useServices();
-  const latestQuery = useLatestMessagesQuery(peerId);
+  const latestQuery = useLiveQuery({
+    queryKey: getLatestMessagesKey(peerId),
+    createWatch: () => watchLatestMessages(firebase, peerId),
+  });
   const latestPage = latestQuery.data;
   const [mergedPage, setMergedPage] = useState(latestPage);
   const [history, setHistory] = useState(latestPage);
@@ -38,7 +36,8 @@ export function useMessageHistory(peerId: string): MessageHistory {
     setHistory(latestPage && mergeLatestPage(history, latestPage));
   }
 
-  const cursor = history?.nextCursor ?? null;
+  // A prefetched copy may be shorter than a page, and then the listener brings the rest.
+  const cursor = history && history.items.length >= MESSAGE_PAGE_SIZE ? history.nextCursor : null;
   const { data, error, fetchStatus, refetch } = useQuery({
     queryKey: ['chats', 'olderMessages', peerId, cursor],
     queryFn: async () => ({ cursor, page: await fetchOlderMessages(firebase, peerId, cursor) }),

@@ -1,6 +1,5 @@
 import type { Conversation } from '@garaa/domain/chats/conversation';
 import type { Message } from '@garaa/domain/chats/message';
-import { getPairId } from '@garaa/domain/users/user';
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
@@ -32,7 +31,7 @@ export function useReadReceipt(
 
   useEffect(() => {
     if (!shouldSave) return;
-    clearCachedUnreadCount(queryClient, getPairId(user.id, peerId), user.id, readUntil);
+    clearCachedUnreadCount(queryClient, user.id, peerId, readUntil);
     saveReceipt(firebase, peerId, readUntil).catch((error) => crashReporter.reportError(error));
   }, [crashReporter, firebase, peerId, queryClient, readUntil, shouldSave, user.id]);
 }

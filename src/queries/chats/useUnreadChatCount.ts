@@ -1,13 +1,13 @@
-import { buildChatList, filterChatList } from '@garaa/domain/chats/chatList';
+import { countUnreadChats } from '@garaa/domain/chats/chatList';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useBlockedUserIds } from '../profile/blocks';
-import { useConversationsQuery } from './conversations';
+import { useChatBadgeQuery, useConversationsQuery } from './conversations';
 
-/** The number of recent conversations that have unread messages. */
+/** The number of conversations that have unread messages, however old. */
 export function useUnreadChatCount(): number {
-  const user = useCurrentUser();
+  const userId = useCurrentUser().id;
   const blockedUserIds = useBlockedUserIds();
   const conversations = useConversationsQuery().data?.conversations ?? [];
-  const items = buildChatList({ userId: user.id, conversations, entries: [], blockedUserIds });
-  return filterChatList(items, 'unread').length;
+  const unreadPeerIds = useChatBadgeQuery().data?.unreadPeerIds ?? [];
+  return countUnreadChats({ userId, conversations, blockedUserIds, unreadPeerIds });
 }

@@ -12,8 +12,9 @@ import { SearchField } from '../../components/SearchField';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import type { TabRouteProps } from '../../navigation/types';
 import { useChatList } from '../../queries/chats/useChatList';
+import { usePrefetchMessages } from '../../queries/chats/usePrefetchMessages';
+import { useUnreadChatCount } from '../../queries/chats/useUnreadChatCount';
 import { ChatRow } from './components/ChatRow';
-import { RecentHistorySync } from './components/RecentHistorySync';
 
 export function ChatsScreen({ navigation }: TabRouteProps<'Chats'>): ReactElement {
   const { t } = useTranslation();
@@ -22,8 +23,9 @@ export function ChatsScreen({ navigation }: TabRouteProps<'Chats'>): ReactElemen
   const [filter, setFilter] = useState<ChatFilter>('all');
   const isSearching = searchText.trim() !== '';
   const { query, items } = useChatList(isSearching || filter !== 'all');
+  const unreadCount = useUnreadChatCount();
+  usePrefetchMessages();
 
-  const unreadCount = filterChatList(items, 'unread').length;
   const roleFilter = isEmployer ? 'candidates' : 'employers';
   const filterOptions: { value: ChatFilter; label: string }[] = [
     { value: 'all', label: t('common.all') },
@@ -100,7 +102,6 @@ export function ChatsScreen({ navigation }: TabRouteProps<'Chats'>): ReactElemen
         </>
       }
     >
-      <RecentHistorySync items={items} />
       <PaginatedList
         isGrouped
         query={query}

@@ -82,7 +82,8 @@ export function MessageList({
         listProps={{
           testID: 'message-list',
           contentContainerStyle: styles.content,
-          onEndReachedThreshold: 1,
+          // In viewports. At 1, a page of short messages would load the next one without a scroll.
+          onEndReachedThreshold: 0.4,
           // In viewports. The default of 21 keeps about 200 messages mounted.
           windowSize: 5,
           keyboardDismissMode: 'on-drag',
