@@ -16,7 +16,8 @@ export function IdentityRow({ leading, title, subtitle, tag }: IdentityRowProps)
     <Row gap="md" align="flex-start">
       {leading}
       <Row flex wrap gap="xs" justify="space-between" style={{ alignSelf: 'center' }}>
-        <Column gap="xxs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 130 }}>
+        {/* Yoga ignores the basis of an only child that both grows and shrinks, and never wraps. */}
+        <Column gap="xxs" style={{ flexGrow: 1, flexBasis: 130 }}>
           <AppText variant="subheading" numberOfLines={3}>
             {title}
           </AppText>
