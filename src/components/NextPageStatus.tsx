@@ -10,7 +10,13 @@ export function NextPageStatus({ query }: { query: PaginatedQueryState }): React
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (query.isFetchingNextPage)
-    return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
+    return (
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('common.loading')}
+        color={colors.primary}
+      />
+    );
   if (!query.isFetchNextPageError) return null;
   return (
     <Banner

@@ -22,7 +22,8 @@ export function SwitchRow({
       numberOfLines={4}
       action={
         <Switch
-          aria-label={rowProps.title}
+          // Unlike View, Switch does not read `aria-label` on the phone.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

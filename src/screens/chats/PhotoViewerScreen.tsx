@@ -45,7 +45,8 @@ export function PhotoViewerScreen({ route }: RouteProps<'PhotoViewer'>): ReactEl
       <LightStatusBar />
       {aspectRatio === undefined && (
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessible
+          accessibilityLabel={t('common.loading')}
           color={colors.onPrimary}
           style={StyleSheet.absoluteFill}
         />

@@ -28,7 +28,7 @@ export function ResultToolbar({
   const sortLabel = t(`jobs.search.sorts.${sortName}`);
   return (
     <Row gap="xs">
-      <AppText flex variant="label" aria-live="polite">
+      <AppText flex variant="label" accessibilityLiveRegion="polite">
         {resultCount !== undefined && t('jobs.search.resultCount', { count: resultCount })}
       </AppText>
       {isMapVisible ? (
