@@ -43,6 +43,11 @@ service cloud.firestore {
         : secondUserId + '_' + firstUserId;
     }
 
+    // A get, or a query for at most 100 documents. It guards lists of other people's data.
+    function isBoundedRead() {
+      return request.method == 'get' || request.query.limit <= 100;
+    }
+
     function hasExactFields(fields) {
       return request.resource.data.keys().toSet() == fields.toSet();
     }
@@ -79,7 +84,7 @@ service cloud.firestore {
     match /users/{userId} {
       // A query must filter on visibility, so a private profile is absent from search.
       allow read: if isSelf(userId)
-        || isActiveUser() && resource.data.visibility in ['public', 'connections'];
+        || isActiveUser() && isBoundedRead() && resource.data.visibility in ['public', 'connections'];
       allow update: if isActiveOwner(userId)
         && changesOnly(['displayName', 'headline', 'city', 'avatarKey', 'visibility'])
         && isText(request.resource.data.displayName, 60)
@@ -242,7 +247,8 @@ service cloud.firestore {
           && application.updatedAt == request.time;
       }
 
-      allow read: if isActiveOwner(resource.data.userId) || isCompanyMember(resource.data.companyId);
+      allow read: if isActiveOwner(resource.data.userId)
+        || isCompanyMember(resource.data.companyId) && isBoundedRead();
       allow create: if hasRole('student')
         && hasExactFields([
           'vacancyId', 'companyId', 'userId', 'cvId', 'attemptNumber', 'vacancy', 'applicant',
@@ -315,7 +321,7 @@ service cloud.firestore {
             && (entry.endDate == null || isCvDate(entry.endDate) && entry.endDate >= entry.startDate);
         }
 
-        allow read: if canReadCv();
+        allow read: if canReadCv() && isBoundedRead();
         allow create, update: if isActiveOwner(ownerId)
           && entryId.matches('[A-Za-z0-9-]{1,64}')
           && hasExactFields(['section', 'title', 'organisation', 'startDate', 'endDate', 'description', 'level'])
@@ -431,7 +437,7 @@ service cloud.firestore {
         return resource == null || isSelf(resource.data.authorId);
       }
 
-      allow read: if isActiveUser();
+      allow read: if isActiveUser() && isBoundedRead();
       allow create: if isNewAuthoredContent(postId, 2000)
         && hasExactFields(['authorId', 'author', 'clubId', 'clubName', 'text', 'photoKey',
           'photoAspectRatio', 'likeCount', 'commentCount', 'createdAt'])
@@ -442,7 +448,7 @@ service cloud.firestore {
       allow delete: if isActiveUser() && isAbsentOrOwn();
 
       match /comments/{commentId} {
-        allow read: if isActiveUser();
+        allow read: if isActiveUser() && isBoundedRead();
         allow create: if isNewAuthoredContent(commentId, 1000)
           && hasExactFields(['authorId', 'author', 'text', 'createdAt'])
           && !isBlockedEitherWay(get(/databases/$(database)/documents/posts/$(postId)).data.authorId);
@@ -484,11 +490,11 @@ service cloud.firestore {
 
     // A report holds a copy of a message or a private profile, so its reporter cannot read it.
     match /reports/{reportId} {
-      allow read: if hasRole('editor');
+      allow read: if hasRole('editor') && isBoundedRead();
     }
 
     match /suspensions/{userId} {
-      allow read: if hasRole('editor');
+      allow read: if hasRole('editor') && isBoundedRead();
     }
 
     // ---- Learning ----
@@ -527,7 +533,7 @@ service cloud.firestore {
     }
 
     match /accessRequests/{requestId} {
-      allow read: if isActiveOwner(resource.data.userId) || hasRole('editor');
+      allow read: if isActiveOwner(resource.data.userId) || hasRole('editor') && isBoundedRead();
     }
 
     match /users/{userId}/entitlements/{courseId} {

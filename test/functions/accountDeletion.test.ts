@@ -11,6 +11,7 @@ import {
   signInWithCode,
 } from '../../src/api/auth/auth';
 import { invokeCallable } from '../../src/api/core/callables';
+import { getErrorCode } from '../../src/api/core/errors';
 import { createHiringEmployer } from '../helpers/applicationFactories';
 import { createTestMember, createTestOwner } from '../helpers/companyFactories';
 import { createTestClient } from '../helpers/createTestClient';
@@ -42,6 +43,16 @@ it('signs nobody in with a deletion code', async () => {
   const user = await createTestUser();
   const code = await requestCode(user);
   await expectErrorCode(signInWithCode(createTestClient(), user.email, code), 'code_incorrect');
+});
+
+it('limits the codes mailed to one user', async () => {
+  const { firebase } = await createTestUser();
+  const results = [];
+  // More than two windows' allowance, so that a window boundary cannot hide the limit.
+  for (let index = 0; index < 13; index += 1) {
+    results.push(await requestDeletionCode(firebase).catch(getErrorCode));
+  }
+  expect(results).toContain('rate_limited');
 });
 
 it('mails no code to an owner with an open vacancy', async () => {

@@ -1,5 +1,5 @@
 import { getApplicationId } from '@garaa/domain/applications/application';
-import { collection, doc, getDoc, getDocs } from 'firebase/firestore';
+import { collection, doc, getDoc, getDocs, limit, query } from 'firebase/firestore';
 import { z } from 'zod';
 import { AREAS } from '../../functions/areas';
 import { firestore } from '../../functions/core/admin';
@@ -102,7 +102,7 @@ function ignoreDenial(error) {
 /** Gets every stored document and lists every collection under `parent`, as the client. */
 async function readAllDocuments(client, parent = firestore) {
   const results = (await parent.listCollections()).map(async (source) => [
-    await getDocs(collection(client.firestore, source.path)).then(
+    await getDocs(query(collection(client.firestore, source.path), limit(100))).then(
       ({ docs }) => docs.map((snapshot) => snapshot.data()),
       ignoreDenial,
     ),

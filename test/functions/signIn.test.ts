@@ -1,7 +1,9 @@
 import { onboardingSchema } from '@garaa/domain/auth/onboarding';
+import { HOUR_MS } from '@garaa/domain/common/dates';
 import { Timestamp } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { getIdentityReference } from '../../functions/auth/identities';
+import { requestSignInCode as requestSignInCodeCallable } from '../../functions/auth/requestSignInCode';
 import { auth, firestore } from '../../functions/core/admin';
 import { hashToId } from '../../functions/core/hash';
 import { createAccount } from '../../functions/users/createAccount';
@@ -100,6 +102,22 @@ describe('sign-in by code', () => {
       results.push(await requestSignInCode(client, 'limit@garaa.test').catch(getErrorCode));
     }
     expect(results).toContain('rate_limited');
+  });
+
+  it('refuses the 201st code in an hour for one IP address', async () => {
+    const ipAddress = '192.0.2.1';
+    const requestFromIpAddress = () =>
+      requestSignInCodeCallable.invoke(
+        { email: `${randomUUID()}@garaa.test` },
+        { userId: null, ipAddress },
+      );
+    // A fixed clock keeps every request in one window.
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    const windowId = hashToId(`requestSignInCode:${ipAddress}:${Math.floor(Date.now() / HOUR_MS)}`);
+    await firestore.doc(`rateLimits/${windowId}`).set({ count: 199 });
+    await requestFromIpAddress();
+    await expectErrorCode(requestFromIpAddress(), 'rate_limited');
+    clock.mockRestore();
   });
 });
 

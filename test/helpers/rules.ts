@@ -1,6 +1,15 @@
 import type { Role } from '@garaa/domain/users/user';
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setLogLevel, writeBatch, type DocumentData } from 'firebase/firestore';
+import {
+  doc,
+  getDocs,
+  limit,
+  query,
+  setLogLevel,
+  writeBatch,
+  type DocumentData,
+  type Query,
+} from 'firebase/firestore';
 import { readFileSync } from 'node:fs';
 import { EMULATOR_HOST, EMULATOR_PORTS } from '../../dev/emulators/addresses';
 
@@ -54,4 +63,9 @@ export function getFirestoreAs(userId: string | null, role = rolesByPath.get(`us
       ? environment.unauthenticatedContext()
       : environment.authenticatedContext(userId, role && { role });
   return context.firestore();
+}
+
+/** Runs `source` with a limit, so that a denial is never due to a missing one. */
+export function getFirstPage(source: Query) {
+  return getDocs(query(source, limit(20)));
 }

@@ -5,7 +5,6 @@ import {
   deleteDoc,
   doc,
   getDoc,
-  getDocs,
   query,
   serverTimestamp,
   setDoc,
@@ -15,7 +14,13 @@ import {
 } from 'firebase/firestore';
 import { buildUserDocument } from '../helpers/buildUserDocument';
 import { buildVacancy } from '../helpers/jobBuilders';
-import { assertFails, assertSucceeds, getFirestoreAs, writeDocuments } from '../helpers/rules';
+import {
+  assertFails,
+  assertSucceeds,
+  getFirestoreAs,
+  getFirstPage,
+  writeDocuments,
+} from '../helpers/rules';
 
 const VACANCY = buildVacancy({ id: 'job' });
 const HEADLINE = 'Маркетингийн 2-р курс';
@@ -186,7 +191,7 @@ describe('a stored application', () => {
   const COUNTS_PATH = 'companies/company/applicantCounts/job';
 
   function listApplications(userId: string, field: string, value: string) {
-    return getDocs(
+    return getFirstPage(
       query(collection(getFirestoreAs(userId), 'applications'), where(field, '==', value)),
     );
   }

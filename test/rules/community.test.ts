@@ -4,13 +4,18 @@ import {
   deleteDoc,
   doc,
   getDoc,
-  getDocs,
   serverTimestamp,
   setDoc,
   updateDoc,
 } from 'firebase/firestore';
 import { buildUserDocument } from '../helpers/buildUserDocument';
-import { assertFails, assertSucceeds, getFirestoreAs, writeDocuments } from '../helpers/rules';
+import {
+  assertFails,
+  assertSucceeds,
+  getFirestoreAs,
+  getFirstPage,
+  writeDocuments,
+} from '../helpers/rules';
 
 const UUID = '00000000-0000-4000-8000-000000000000';
 const COMMENT = {
@@ -131,7 +136,7 @@ describe.each([
   it('is denied when the field names another target', () =>
     assertFails(writeAs('bat', targetId, 'other')));
   it('is not listable across users', () =>
-    assertFails(getDocs(collectionGroup(getFirestoreAs('bat'), collectionId))));
+    assertFails(getFirstPage(collectionGroup(getFirestoreAs('bat'), collectionId))));
 });
 
 it.each([
@@ -165,7 +170,7 @@ describe.each([
   ['reports', 'editor', 'anu'],
   ['suspensions', 'editor', 'anu'],
 ])('reading %s', (path, allowedUserId, deniedUserId) => {
-  const readAs = (userId) => getDocs(collection(getFirestoreAs(userId), path));
+  const readAs = (userId) => getFirstPage(collection(getFirestoreAs(userId), path));
   it(`is allowed to ${allowedUserId}`, () => assertSucceeds(readAs(allowedUserId)));
   it(`is denied to ${deniedUserId ?? 'a signed-out client'}`, () =>
     assertFails(readAs(deniedUserId)));

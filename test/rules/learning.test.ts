@@ -4,7 +4,6 @@ import {
   deleteDoc,
   doc,
   getDoc,
-  getDocs,
   query,
   serverTimestamp,
   setDoc,
@@ -12,7 +11,13 @@ import {
   where,
 } from 'firebase/firestore';
 import { buildUserDocument } from '../helpers/buildUserDocument';
-import { assertFails, assertSucceeds, getFirestoreAs, writeDocuments } from '../helpers/rules';
+import {
+  assertFails,
+  assertSucceeds,
+  getFirestoreAs,
+  getFirstPage,
+  writeDocuments,
+} from '../helpers/rules';
 
 const WORD = {
   word: 'bus',
@@ -32,7 +37,7 @@ function readAs(userId, path) {
 }
 
 function listAs(userId, path, ...filters) {
-  return getDocs(query(collection(getFirestoreAs(userId), path), ...filters));
+  return getFirstPage(query(collection(getFirestoreAs(userId), path), ...filters));
 }
 
 function writeAs(userId, path, data) {

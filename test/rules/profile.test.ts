@@ -4,7 +4,6 @@ import {
   deleteDoc,
   doc,
   getDoc,
-  getDocs,
   query,
   serverTimestamp,
   setDoc,
@@ -13,7 +12,13 @@ import {
 } from 'firebase/firestore';
 import { buildCvEntry } from '../helpers/buildCvEntry';
 import { buildUserDocument } from '../helpers/buildUserDocument';
-import { assertFails, assertSucceeds, getFirestoreAs, writeDocuments } from '../helpers/rules';
+import {
+  assertFails,
+  assertSucceeds,
+  getFirestoreAs,
+  getFirstPage,
+  writeDocuments,
+} from '../helpers/rules';
 
 const { id: _id, ...JOB } = buildCvEntry();
 const SKILL = {
@@ -26,7 +31,7 @@ const SKILL = {
 };
 
 const getDocumentAs = (userId, path) => doc(getFirestoreAs(userId), path);
-const listAs = (userId, path) => getDocs(collection(getFirestoreAs(userId), path));
+const listAs = (userId, path) => getFirstPage(collection(getFirestoreAs(userId), path));
 
 beforeEach(() =>
   writeDocuments({
@@ -107,7 +112,7 @@ describe('reads', () => {
   it('lets a user list only their own connections', async () => {
     const isOwners = where('memberIds', 'array-contains', 'owner');
     const listConnectionsAs = (userId) =>
-      getDocs(query(collection(getFirestoreAs(userId), 'connections'), isOwners));
+      getFirstPage(query(collection(getFirestoreAs(userId), 'connections'), isOwners));
     await assertSucceeds(listConnectionsAs('owner'));
     await assertFails(listConnectionsAs('third'));
   });
@@ -119,7 +124,7 @@ describe('reads', () => {
 
   it('denies a query for the blocks that name the caller', () => {
     const blocks = collectionGroup(getFirestoreAs('third'), 'blocks');
-    return assertFails(getDocs(query(blocks, where('blockedId', '==', 'third'))));
+    return assertFails(getFirstPage(query(blocks, where('blockedId', '==', 'third'))));
   });
 });
 

@@ -1,16 +1,8 @@
 import { DAY_MS } from '@garaa/domain/common/dates';
-import {
-  collection,
-  collectionGroup,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  where,
-} from 'firebase/firestore';
+import { collection, collectionGroup, doc, getDoc, query, where } from 'firebase/firestore';
 import { buildCvEntry } from '../helpers/buildCvEntry';
 import { buildUserDocument } from '../helpers/buildUserDocument';
-import { getFirestoreAs, writeDocuments } from '../helpers/rules';
+import { getFirestoreAs, getFirstPage, writeDocuments } from '../helpers/rules';
 
 const PROFILE_PATH = 'users/owner';
 const ENTRY_PATH = 'cvs/owner/entries/entry';
@@ -124,7 +116,7 @@ async function listSuccessfulReads(viewerId, visibility) {
   const firestore = getFirestoreAs(viewerId);
   const get = async (path) => (await getDoc(doc(firestore, path))).exists();
   const list = async (source, path) =>
-    (await getDocs(source)).docs.some(({ ref }) => ref.path === path);
+    (await getFirstPage(source)).docs.some(({ ref }) => ref.path === path);
   const hasVisibility = where('visibility', '==', visibility);
 
   const reads = {
