@@ -35,11 +35,12 @@ runCommand(async (signal) => {
   if (listingsPath) accessSync(listingsPath);
 
   initializeEmulatorAdmin();
+  // Loaded only now, because the seed's modules use firebase-admin's default app, and before the
+  // first request, because loading can block the event loop past the hub's keep-alive timeout.
+  const { seedAll } = await import('../seed/seedAll');
   await fetch(HUB_URL).catch(() => {
     throw new Error(`No emulators are running at ${HUB_URL}. Start them with: npm run dev`);
   });
-  // Loaded only now, because the seed's modules use firebase-admin's default app.
-  const { seedAll } = await import('../seed/seedAll');
 
   console.log('Seeding the emulators…');
   await withTriggersDisabled(async () => {
