@@ -20,12 +20,12 @@ export async function readSession(
   return setup && state && { setup, ...state };
 }
 
-export async function readFinishedSessions(storage: AccountStorage): Promise<TestSession[]> {
+export async function readSessions(storage: AccountStorage): Promise<TestSession[]> {
   const keys = await storage.listKeys(STATE_KEY_PREFIX);
   const sessions = await Promise.all(
     keys.map((key) => readSession(storage, key.slice(STATE_KEY_PREFIX.length))),
   );
-  return sessions.flatMap((session) => (session?.progress.phase === 'finished' ? [session] : []));
+  return sessions.filter((session) => session !== null);
 }
 
 export function writeSessionState(

@@ -37,12 +37,14 @@ async function finishTest() {
 }
 
 test('resumes a half-done test at the same question with the time left', async () => {
-  const { app, link } = await answerHalf();
+  const { app } = await answerHalf();
   monotonicMs += 200_000;
   await screen.findByText('6:40');
 
-  await app.restartApp({ link });
+  await app.restartApp();
   monotonicMs += 3_600_000;
+  fireEvent.press(await screen.findByRole('tab', { name: 'Сургалт' }));
+  fireEvent.press(await screen.findByText('Дуусгаагүй шалгалт · 6:40 үлдсэн'));
   await press('Үргэлжлүүлэх');
 
   expect(await screen.findByText('Question 3')).toBeOnTheScreen();

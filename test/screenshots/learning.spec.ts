@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { MEDIA_URL } from '../../dev/emulators/addresses';
+import { openPath } from '../e2e/helpers/device';
 import { captureScreen, ERROR, LOADING, OFFLINE } from './harness/captureScreen';
 
 function pressButton(page: Page, name: string | RegExp) {
@@ -36,6 +37,15 @@ captureScreen('learn', {
     offline: OFFLINE,
     new: { account: 'newStudent' },
     editor: { account: 'editor' },
+    'unfinished-test': {
+      path: '/tests/sat_full-test',
+      async prepare(page) {
+        await pressButton(page, 'Шалгалт эхлүүлэх');
+        await pressButton(page, 'Хаах');
+        await openPath(page, '/learn');
+        await page.getByText(/^Дуусгаагүй шалгалт ·/).waitFor();
+      },
+    },
   },
 });
 
@@ -138,6 +148,7 @@ captureScreen('lesson-form', {
       prepare: (page) => pressButton(page, 'Хадгалах'),
     },
     course: { path: '/course-form?courseId=korean' },
+    chapter: { path: '/courses/korean/chapter-form' },
   },
 });
 

@@ -6,6 +6,7 @@ import { showErrorToast } from '../../components/toast';
 import { useAccountStorage } from '../../context/AccountContext';
 import {
   readSession,
+  readSessions,
   removeSession,
   replaceSession,
   writeSessionState,
@@ -15,7 +16,7 @@ import { createSessionStore, type SessionStore } from './sessionStore';
 /** The prefix of the queries that summarise stored sessions outside the runner. */
 export const SESSIONS_KEY = ['testSessions'];
 
-export const STORAGE_QUERY_OPTIONS = {
+const STORAGE_QUERY_OPTIONS = {
   networkMode: 'always',
   meta: { isPersisted: false },
 } as const;
@@ -26,6 +27,16 @@ export function useSessionQuery(lessonId: string): UseQueryResult<TestSession | 
     ...STORAGE_QUERY_OPTIONS,
     queryKey: [...SESSIONS_KEY, 'lesson', lessonId],
     queryFn: () => readSession(storage, lessonId),
+  });
+}
+
+/** The stored sessions of all lessons: unfinished, or finished and not yet submitted. */
+export function useSessionsQuery(): UseQueryResult<TestSession[]> {
+  const storage = useAccountStorage();
+  return useQuery({
+    ...STORAGE_QUERY_OPTIONS,
+    queryKey: [...SESSIONS_KEY, 'all'],
+    queryFn: () => readSessions(storage),
   });
 }
 

@@ -14,8 +14,8 @@ import { REQUEST_TIMEOUT_MS } from '../../api/core/documents';
 import { isTransientError } from '../../api/core/errors';
 import { useAccountStorage } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
-import { readFinishedSessions, readSession, removeSession } from '../../storage/testSessions';
-import { SESSIONS_KEY, STORAGE_QUERY_OPTIONS } from './sessions';
+import { readSession, removeSession } from '../../storage/testSessions';
+import { SESSIONS_KEY, useSessionsQuery } from './sessions';
 import { getAttemptKey, getAttemptsKey } from './tests';
 
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
@@ -60,12 +60,8 @@ export function useSubmissionQuery(finishedSession: TestSession): UseQueryResult
 
 /** Submits the tests that were finished offline, whichever screen is open. */
 export function useSubmitFinishedTests(): void {
-  const storage = useAccountStorage();
   const getOptions = useSubmissionOptions();
-  const { data: sessions = [] } = useQuery({
-    ...STORAGE_QUERY_OPTIONS,
-    queryKey: [...SESSIONS_KEY, 'finished'],
-    queryFn: () => readFinishedSessions(storage),
-  });
-  useQueries({ queries: sessions.map(getOptions) });
+  const { data: sessions = [] } = useSessionsQuery();
+  const finishedSessions = sessions.filter(({ progress }) => progress.phase === 'finished');
+  useQueries({ queries: finishedSessions.map(getOptions) });
 }

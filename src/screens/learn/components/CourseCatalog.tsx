@@ -18,6 +18,7 @@ import { useStudiedCoursesQuery } from '../../../queries/learning/studiedCourses
 import { radii } from '../../../theme/metrics';
 import { CategorySection } from './CategorySection';
 import { ContinueCard } from './ContinueCard';
+import { UnfinishedTests } from './UnfinishedTests';
 
 export function CourseCatalog(): ReactElement {
   const query = useStudiedCoursesQuery();
@@ -58,6 +59,7 @@ function CatalogSections({ courses, dueCount }: CatalogSectionsProps): ReactElem
     : t('learning.review.nothingDue');
   return (
     <>
+      <UnfinishedTests />
       {current?.nextLessonId && <ContinueCard course={current} lessonId={current.nextLessonId} />}
       <ListGroup>
         <ListRow
