@@ -51,3 +51,7 @@ it.each([
 it('gives no writing score from the built sentences alone', () => {
   expect(getEstimateText('toefl', 'writing', 10, 10)).toBeNull();
 });
+
+it('gives no estimate from fewer than 5 questions', () => {
+  expect(getEstimateText('ielts', 'reading', 2, 4)).toBeNull();
+});

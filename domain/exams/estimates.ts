@@ -24,6 +24,8 @@ const IELTS_THRESHOLDS = {
 const BELOW_IELTS_TABLE: Estimate = { min: 0, max: 2 };
 
 const MIN_SHARE_MARGIN = 0.04;
+/** With fewer questions, the range would cover half of the scale or more. */
+const MIN_QUESTION_COUNT = 5;
 
 function lookUpIeltsBand(skill: 'listening' | 'reading', correctCount: number): Estimate {
   const index = IELTS_THRESHOLDS[skill].findIndex((threshold) => correctCount >= threshold);
@@ -61,9 +63,10 @@ function estimateLinearly(exam: Exam, tally: Tally): Estimate {
   };
 }
 
-/** Null for writing and speaking, whose score depends on tasks that are not machine-scored. */
+/** Null for too few questions, and for writing and speaking, whose tasks are not machine-scored. */
 export function estimateScore(exam: Exam, skill: Skill, tally: Tally): Estimate | null {
-  if (skill === 'writing' || skill === 'speaking' || tally.questionCount === 0) return null;
+  if (skill === 'writing' || skill === 'speaking') return null;
+  if (tally.questionCount < MIN_QUESTION_COUNT) return null;
   if (exam === 'ielts' && (skill === 'listening' || skill === 'reading')) {
     return estimateIeltsBand(skill, tally);
   }

@@ -47,7 +47,11 @@ describe('scoreTest', () => {
 
 describe('getOverallEstimate', () => {
   it('gives no IELTS band from two skills', () => {
-    expect(getOverallEstimate({ exam: 'ielts', result: scoreFirst(TWO_SKILL_TEST, 2) })).toBeNull();
+    const sections = (['listening', 'reading'] as const).map((skill) =>
+      buildSection(buildChoices(30), { skill }),
+    );
+    const result = scoreFirst(buildPracticeTest(sections), 30);
+    expect(getOverallEstimate({ exam: 'ielts', result })).toBeNull();
   });
 
   it('adds the two SAT sections', () => {

@@ -45,7 +45,7 @@ function ResultDetails({ attempt }: { attempt: TestAttempt }): ReactElement {
       {hasEstimate && (
         <AppText variant="footnote" color="secondary" align="center">
           {t('exams.result.estimateNote')}{' '}
-          {!getOverallEstimate(attempt) && t('exams.result.noOverallNote')}
+          {exam !== 'sat' && !getOverallEstimate(attempt) && t('exams.result.noOverallNote')}
         </AppText>
       )}
     </ScrollContent>
@@ -61,6 +61,7 @@ export function TestResultScreen({ navigation, route }: RouteProps<'TestResult'>
   const footer = attempt && (
     <>
       <Button
+        flex
         variant="secondary"
         label={t('exams.result.retake')}
         onPress={() => navigation.popTo('TestIntro', { lessonId })}
