@@ -10,11 +10,11 @@ chapters:
     lessons:
       - diagnostic.yaml
       - full-test.yaml
-  - title: Reading and Writing
+  - title: Унших, бичих
     lessons:
       - reading-writing-strategy.yaml
       - reading-writing-drill.yaml
-  - title: Math
+  - title: Математик
     lessons:
       - math-strategy.yaml
       - math-drill.yaml

@@ -6,7 +6,7 @@ content:
   format: diagnostic
   sections:
     - skill: readingWriting
-      title: Reading and Writing
+      title: Унших, бичих
       minutes: 6
       instructions: >-
         Асуулт бүр өөрийн богино эхтэй. Эхийг уншаад хамгийн тохирох нэг хариултыг сонгоно уу. Буруу хариултад
@@ -89,7 +89,7 @@ content:
               answer: However,
               explanation: Цөөн хүн ирнэ гэж санаа зовсон ч эсрэгээрээ болсон тул зөрчил заасан However тохирно.
     - skill: math
-      title: Math
+      title: Математик
       minutes: 8
       instructions: >-
         Тооны машин ашиглаж болно. Хариугаа бичих бодлогод бутархай (7/2) эсвэл аравтын бутархай (3.5) хэлбэрээр

@@ -1,12 +1,12 @@
 kind: test
-title: 'Math: хугацаатай дасгал'
+title: 'Математик: хугацаатай дасгал'
 durationMinutes: 19
 content:
   exam: sat
   format: drill
   sections:
     - skill: math
-      title: Math
+      title: Математик
       minutes: 19
       instructions: >-
         Тооны машин ашиглаж болно. Хариугаа бичих бодлогод бутархай (7/2) эсвэл аравтын бутархай (3.5) хэлбэрээр

@@ -1,5 +1,5 @@
 kind: grammar
-title: 'Math: арга барил'
+title: 'Математик: арга барил'
 durationMinutes: 15
 content:
   sections:

@@ -1,12 +1,12 @@
 kind: test
-title: 'Reading and Writing: хугацаатай дасгал'
+title: 'Унших, бичих: хугацаатай дасгал'
 durationMinutes: 12
 content:
   exam: sat
   format: drill
   sections:
     - skill: readingWriting
-      title: Reading and Writing
+      title: Унших, бичих
       minutes: 12
       instructions: >-
         Асуулт бүр өөрийн богино эхтэй. Эхийг уншаад хамгийн тохирох нэг хариултыг сонгоно уу. Буруу хариултад

@@ -1,5 +1,5 @@
 kind: grammar
-title: 'Reading and Writing: арга барил'
+title: 'Унших, бичих: арга барил'
 durationMinutes: 15
 content:
   sections:
