@@ -7,6 +7,8 @@ test.each([
   ['a missing choice', z.enum(['a']), null, 'Энэ талбарыг бөглөнө үү.'],
   ['short text', createLineSchema(2, 5), 'а', 'Хамгийн багадаа 2 тэмдэгт бичнэ үү.'],
   ['long text', createLineSchema(2, 5), 'абвгде', 'Хамгийн ихдээ 5 тэмдэгт бичнэ үү.'],
+  ['a number with a unit', z.int(), Number('5 мин'), 'Зөвхөн бүхэл тоо бичнэ үү.'],
+  ['a fraction', z.int(), 2.5, 'Зөвхөн бүхэл тоо бичнэ үү.'],
   ['too many items', z.array(z.number()).max(1), [1, 2], 'Хамгийн ихдээ 1 байж болно.'],
   [
     'an error code',

@@ -25,6 +25,9 @@ function describeIssue(issue: z.core.$ZodRawIssue): string {
       limit,
     });
   }
+  if (issue.code === 'invalid_type' && ['number', 'int'].includes(issue.expected)) {
+    return i18n.t('common.form.notInteger');
+  }
   return i18n.t('common.form.invalid');
 }
 
