@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createLineSchema, createTextSchema } from '../common/fields';
+import { createUniquenessCheck } from '../learning/uniqueItems';
 
 export const MAX_OPTION_COUNT = 5;
 /** Of a question's tiles, accepted answers or checklist. */
@@ -19,10 +20,7 @@ export function createOptionsSchema(maxCount: number): z.ZodArray<z.ZodString> {
     .array(optionSchema)
     .min(2)
     .max(maxCount)
-    .refine((options) => new Set(options).size === options.length, {
-      message: 'duplicate_item',
-      params: { description: 'options must be distinct' },
-    });
+    .superRefine(createUniquenessCheck((option) => option));
 }
 
 const basePaperSchema = z.object({ prompt: createTextSchema(1, 3000) });

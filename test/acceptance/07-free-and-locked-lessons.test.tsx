@@ -183,6 +183,29 @@ describe('an editor', () => {
     expect((await findOutline(courseId))?.course.isPublished).toBe(false);
   });
 
+  test('publishes a draft course from its banner', async () => {
+    const courseId = await createTestCourse();
+    const input = { courseId, itemType: 'course', itemId: courseId, isPublished: false };
+    await invokeCallable(user.firebase, publishOutlineItemContract, input);
+    await renderApp({ user, link: `courses/${courseId}` });
+
+    await pressButton('Нийтлэх');
+
+    await screen.findByText('Нийтэллээ');
+    expect((await findOutline(courseId))?.course.isPublished).toBe(true);
+  });
+
+  test('is asked for the choices before the correct answer', async () => {
+    const courseId = await createTestCourse();
+    const link = `courses/${courseId}/chapters/${courseId}_chapter-1/new/grammar`;
+    await renderApp({ user, link });
+    await screen.findByText(/^Эхлээд сонголтуудаа бичээд/);
+
+    await fillFields({ 'Сонголт 1': 'bin' });
+
+    expect(await screen.findByRole('button', { name: /^Зөв хариулт/ })).toBeOnTheScreen();
+  });
+
   test('cannot save a lesson while its clip is uploading', async () => {
     const courseId = await createTestCourse();
     const link = `courses/${courseId}/chapters/${courseId}_chapter-1/new/listening`;

@@ -17,7 +17,7 @@ export const examsForm = {
     add: 'Хэсэг нэмэх',
     skill: 'Чадвар',
     minutes: 'Хугацаа',
-    breakMinutes: 'Дараах завсарлага',
+    breakMinutes: 'Хэсгийн дараах завсарлага',
     instructions: 'Заавар',
   },
   group: {
@@ -47,7 +47,7 @@ export const examsForm = {
     matchingHint: 'Сонголтуудыг даалгаврын хуудсанд оруулна.',
     acceptedAnswers: 'Зөв хариултууд',
     acceptedAnswer: 'Хариулт',
-    spellingHint: 'Британи, америк бичлэгийг тус тусад нь оруулна.',
+    spellingHint: 'Бичих хувилбар бүрийг тусад нь оруулна: colour, color.',
     numberHint: 'Яг утгыг нь оруулна: 0.667 биш, 2/3.',
     wordLimit: 'Үгийн хязгаар',
     wordStart: 'Үгийн эхлэл',

@@ -11,6 +11,7 @@ export const learningEditor = {
   moved: 'Дарааллыг өөрчиллөө',
   freeRule: 'Бүлэг бүрийн нийтлэгдсэн эхний хичээл үнэгүй байна.',
   draftCourse: 'Энэ сургалт суралцагчдад харагдахгүй.',
+  noChoices: 'Эхлээд сонголтуудаа бичээд зөвийг нь эндээс сонгоно.',
   title: 'Гарчиг',
   course: {
     add: 'Сургалт нэмэх',
@@ -19,10 +20,17 @@ export const learningEditor = {
     subject: 'Сэдэв',
     subjectHint: 'Латин үсгээр, зайгүй. Жишээ нь: german',
     level: 'Түвшин',
-    levelPlaceholder: 'Анхан шат',
+    levelHint: 'Жишээ нь: Анхан шат',
     description: 'Танилцуулга',
+    emptyTitle: 'Эхний бүлгээ нэмээрэй',
+    emptyMessage: 'Бүлэгтээ хичээл, сорил оруулаад бэлэн болмогц сургалтаа нийтэлнэ.',
   },
-  chapter: { add: 'Бүлэг нэмэх', edit: 'Бүлэг засах' },
+  chapter: {
+    add: 'Бүлэг нэмэх',
+    edit: 'Бүлэг засах',
+    titleHint: 'Дугаар бичих хэрэггүй. Жишээ нь: Мэндлэх, танилцах',
+    notice: 'Бүлэг нийтлэгдсэн хичээлтэй болмогц суралцагчдад харагдана.',
+  },
   lesson: {
     add: 'Хичээл нэмэх',
     kind: 'Хичээлийн төрөл',
@@ -30,7 +38,7 @@ export const learningEditor = {
     duration: 'Үргэлжлэх хугацаа',
     minutes: 'мин',
     isPublished: 'Нийтлэх',
-    isPublishedHint: 'Унтраавал зөвхөн редакторууд харна.',
+    isPublishedHint: 'Нийтлээгүй хичээлийг зөвхөн редакторууд харна.',
   },
   lists: {
     sections: { label: 'Хэсгүүд', item: 'Хэсэг', add: 'Хэсэг нэмэх' },

@@ -36,6 +36,7 @@ function RequestQueue(): ReactElement {
     >
       <PaginatedList
         key={status}
+        isGrouped={status === 'granted'}
         query={query}
         items={query.data ?? []}
         keyExtractor={({ id }) => id}

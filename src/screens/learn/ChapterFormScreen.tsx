@@ -3,6 +3,7 @@ import { saveChapterContract } from '@garaa/domain/learning/editing';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
 import { useZodForm } from '../../components/form/useZodForm';
@@ -55,7 +56,13 @@ function ChapterForm({ title, courseId, chapter }: ChapterFormProps): ReactEleme
   });
   return (
     <FormScreen form={form} title={title} submitLabel={t('common.save')}>
-      <FormTextField name="title" label={t('learning.editor.title')} autoFocus />
+      <FormTextField
+        name="title"
+        label={t('learning.editor.title')}
+        hint={t('learning.editor.chapter.titleHint')}
+        autoFocus
+      />
+      <Banner message={t('learning.editor.chapter.notice')} />
     </FormScreen>
   );
 }

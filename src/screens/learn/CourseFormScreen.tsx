@@ -71,7 +71,7 @@ function CourseForm({ title, course }: { title: string; course?: Course }): Reac
       <FormTextField
         name="level"
         label={t('learning.editor.course.level')}
-        placeholder={t('learning.editor.course.levelPlaceholder')}
+        hint={t('learning.editor.course.levelHint')}
       />
       <FormTextField name="description" label={t('learning.editor.course.description')} multiline />
     </FormScreen>

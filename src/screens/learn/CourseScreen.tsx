@@ -20,6 +20,7 @@ import { ChapterSection } from './components/ChapterSection';
 import { CourseHeader } from './components/CourseHeader';
 import { PendingScreen } from '../../components/PendingScreen';
 import { UnlockButton } from './components/UnlockButton';
+import { DraftBanner } from './editor/DraftBanner';
 
 /** Enough to fill the screen. */
 const INITIAL_CHAPTER_COUNT = 2;
@@ -75,14 +76,8 @@ function CourseOverview({ course }: { course: StudiedCourse }): ReactElement {
       <QueryContent query={chaptersQuery} skeleton={<RowSkeleton />}>
         {(chapters) => (
           <ScrollContent onRefresh={chaptersQuery.refetch}>
-            {!course.isPublished && (
-              <Banner
-                tone="amber"
-                icon="eye-off-outline"
-                message={t('learning.editor.draftCourse')}
-              />
-            )}
-            {isEditor && <Banner message={t('learning.editor.freeRule')} />}
+            {!course.isPublished && <DraftBanner course={course} />}
+            {isEditor && chapters.length > 0 && <Banner message={t('learning.editor.freeRule')} />}
             {progress.fraction === 1 && (
               <Banner tone="green" icon="trophy-outline" message={t('learning.course.finished')} />
             )}
@@ -107,8 +102,8 @@ function CourseOverview({ course }: { course: StudiedCourse }): ReactElement {
             {chapters.length === 0 && (
               <EmptyState
                 icon="book-open-page-variant-outline"
-                title={t('learning.course.emptyTitle')}
-                message={t('learning.course.emptyMessage')}
+                title={t(`learning.${isEditor ? 'editor.course' : 'course'}.emptyTitle`)}
+                message={t(`learning.${isEditor ? 'editor.course' : 'course'}.emptyMessage`)}
               />
             )}
           </ScrollContent>

@@ -2,20 +2,13 @@ import { MAX_LIST_LENGTH, MAX_OPTION_COUNT } from '@garaa/domain/exams/paperQues
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormChipsField } from '../../../components/form/FormChipsField';
-import { FormSelectField } from '../../../components/form/FormSelectField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useFormField } from '../../../components/form/useFormField';
-import type { SelectOption } from '../../../components/SegmentedControl';
+import { CorrectChoiceField } from '../../../components/learning/CorrectChoiceField';
 import { listVerdictOptions } from '../components/options';
 import { LinesField } from './LinesField';
 import { NumberField } from './NumberField';
 import type { QuestionDraft } from './testDraft';
-
-function toOptions(texts: readonly string[]): SelectOption<string>[] {
-  return [...new Set(texts)]
-    .filter((text) => text.trim())
-    .map((text) => ({ value: text, label: text }));
-}
 
 /** The fields that are particular to the question's type, its key among them. */
 export function KeyFields({
@@ -27,7 +20,7 @@ export function KeyFields({
 }): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'exams.form' });
   const question = useFormField<QuestionDraft>(name).value;
-  const answerProps = { name: `${name}.answer`, label: t('question.answer') };
+  const answerName = `${name}.answer`;
   const acceptedAnswersProps = {
     name: `${name}.acceptedAnswers`,
     label: t('question.acceptedAnswers'),
@@ -56,19 +49,25 @@ export function KeyFields({
             itemLabel={t('question.option')}
             maxCount={MAX_OPTION_COUNT}
           />
-          <FormSelectField {...answerProps} options={toOptions(question.options)} />
+          <CorrectChoiceField name={answerName} choices={question.options} />
         </>
       );
     case 'matching':
       return (
-        <FormSelectField
-          {...answerProps}
+        <CorrectChoiceField
+          name={answerName}
           hint={t('question.matchingHint')}
-          options={toOptions(matchingOptions)}
+          choices={matchingOptions}
         />
       );
     case 'trueFalseNotGiven':
-      return <FormChipsField {...answerProps} options={listVerdictOptions()} />;
+      return (
+        <FormChipsField
+          name={answerName}
+          label={t('question.answer')}
+          options={listVerdictOptions()}
+        />
+      );
     case 'text':
       return (
         <>
@@ -88,7 +87,7 @@ export function KeyFields({
             autoCorrect={false}
           />
           <FormTextField
-            name={`${name}.answer`}
+            name={answerName}
             label={t('question.missingLetters')}
             autoCapitalize="none"
             autoCorrect={false}

@@ -30,6 +30,12 @@ it('leaves out an optional field that was cleared', () => {
 
 it.each([
   [0, { prompt: ' ' }, 'prompt', 'Энэ талбарыг бөглөнө үү.'],
+  [
+    0,
+    { options: ['a', 'b', ' a '], answer: 'b' },
+    'options.2',
+    'Энэ нь дээрх мөртэй давхардаж байна.',
+  ],
   [2, { wordLimit: '1' }, 'acceptedAnswers', 'Зөв хариулт үгийн хязгаараас хэтэрсэн байна.'],
   [
     3,

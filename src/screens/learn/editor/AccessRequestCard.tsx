@@ -7,13 +7,18 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Column';
 import { useConfirm } from '../../../components/ConfirmProvider';
+import { ListRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
 import { showToast } from '../../../components/toast';
 import { getDisplayName } from '../../../i18n/displayName';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { formatRelativeTime } from '../../../i18n/relativeTime';
 import { useDecideAccessMutation } from '../../../queries/learning/access';
 
+const BUTTON_VARIANTS = { granted: 'primary', declined: 'secondary', revoked: 'text' } as const;
+
+/** A card for a pending request, and a list row for a granted one. */
 export function AccessRequestCard({ request }: { request: AccessRequest }): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
@@ -38,13 +43,12 @@ export function AccessRequestCard({ request }: { request: AccessRequest }): Reac
 
   function renderButton(decision: AccessDecision): ReactElement {
     const action = t(`learning.editor.requests.actions.${decision}`);
-    const isGrant = decision === 'granted';
     return (
       <Button
-        flex
+        flex={decision !== 'revoked'}
         size="small"
-        variant={isGrant ? 'primary' : 'secondary'}
-        color={isGrant ? undefined : 'red'}
+        variant={BUTTON_VARIANTS[decision]}
+        color={decision === 'granted' ? undefined : 'red'}
         label={action}
         accessibilityLabel={t('learning.editor.requests.actionLabel', { action, name, course })}
         isLoading={decide.isPending && decide.variables?.decision === decision}
@@ -54,27 +58,35 @@ export function AccessRequestCard({ request }: { request: AccessRequest }): Reac
     );
   }
 
+  const avatar = <Avatar name={name} mediaKey={request.user.avatarKey} size={44} />;
+  const time = formatRelativeTime(request.updatedAt);
+  if (request.status !== 'pending') {
+    return (
+      <ListRow
+        leading={avatar}
+        title={name}
+        subtitle={joinFacts(course, time)}
+        action={renderButton('revoked')}
+      />
+    );
+  }
   return (
     <Card gap="md">
       <Row gap="md">
-        <Avatar name={name} mediaKey={request.user.avatarKey} size={44} />
+        {avatar}
         <Column flex gap="xxs">
           <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="footnote" color="secondary">
-            {formatRelativeTime(request.updatedAt)}
+            {time}
           </AppText>
         </Column>
       </Row>
       <Tag tone="blue" icon="school-outline" label={course} />
       {!!request.note && <AppText variant="small">{request.note}</AppText>}
-      {request.status === 'pending' ? (
-        <Row>
-          {renderButton('declined')}
-          {renderButton('granted')}
-        </Row>
-      ) : (
-        <Row>{renderButton('revoked')}</Row>
-      )}
+      <Row>
+        {renderButton('declined')}
+        {renderButton('granted')}
+      </Row>
     </Card>
   );
 }

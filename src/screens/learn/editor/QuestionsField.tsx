@@ -2,9 +2,9 @@ import { MAX_CHOICE_COUNT } from '@garaa/domain/learning/checkQuestion';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormListField } from '../../../components/form/FormListField';
-import { FormSelectField } from '../../../components/form/FormSelectField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useFormField } from '../../../components/form/useFormField';
+import { CorrectChoiceField } from '../../../components/learning/CorrectChoiceField';
 import { BLANK_QUESTION } from './blankItems';
 import { ContentTextField } from './ContentTextField';
 import { ItemListField } from './ItemListField';
@@ -23,9 +23,6 @@ export function QuestionsField({ parentName }: { parentName: string }): ReactEle
 function QuestionFields({ name }: { name: string }): ReactElement {
   const { t } = useTranslation();
   const { value: choices } = useFormField<string[]>(`${name}.choices`);
-  const answerOptions = [...new Set(choices)]
-    .filter((choice) => choice.trim() !== '')
-    .map((choice) => ({ value: choice, label: choice }));
   return (
     <>
       <ContentTextField parentName={name} field="prompt" multiline />
@@ -47,11 +44,7 @@ function QuestionFields({ name }: { name: string }): ReactElement {
           />
         )}
       />
-      <FormSelectField
-        name={`${name}.answer`}
-        label={t('learning.editor.fields.answer')}
-        options={answerOptions}
-      />
+      <CorrectChoiceField name={`${name}.answer`} choices={choices} />
       <ContentTextField parentName={name} field="explanation" multiline />
     </>
   );
