@@ -1,4 +1,4 @@
-import { getEventStatus } from './event';
+import { getEventStatus, listUpcomingEvents } from './event';
 import { eventFormSchema } from './eventContracts';
 
 const EVENT = { startsAt: 2000, capacity: 10, registrationCount: 9, isCancelled: false };
@@ -12,6 +12,15 @@ it.each([
   ['cancelled', { isCancelled: true, startsAt: 500 }],
 ])('has the status %s with %j', (expectedStatus, overrides) => {
   expect(getEventStatus({ ...EVENT, ...overrides }, 1000)).toBe(expectedStatus);
+});
+
+it('lists a cancelled event after the scheduled ones', () => {
+  const events = [
+    { ...EVENT, id: 'past', startsAt: 500 },
+    { ...EVENT, id: 'cancelled', isCancelled: true },
+    { ...EVENT, id: 'scheduled', startsAt: 3000 },
+  ];
+  expect(listUpcomingEvents(events, 1000).map(({ id }) => id)).toEqual(['scheduled', 'cancelled']);
 });
 
 it.each([

@@ -41,6 +41,15 @@ export function isEventScheduled(event: CommunityEvent, nowMs: number): boolean 
   return !event.isCancelled && event.startsAt > nowMs;
 }
 
+/** The events that have not started, in their given order but with the cancelled ones last. */
+export function listUpcomingEvents(events: readonly ViewedEvent[], nowMs: number): ViewedEvent[] {
+  const upcomingEvents = events.filter(({ startsAt }) => startsAt > nowMs);
+  return [
+    ...upcomingEvents.filter(({ isCancelled }) => !isCancelled),
+    ...upcomingEvents.filter(({ isCancelled }) => isCancelled),
+  ];
+}
+
 export function getEventPath(eventId: string): string {
   return `events/${eventId}`;
 }

@@ -1,4 +1,4 @@
-import { matchesText } from './matchesText';
+import { matchesInflectedText, matchesText } from './matchesText';
 
 test.each([
   ['kofe ugluu', 'Өглөө Кофе', true],
@@ -8,4 +8,14 @@ test.each([
   ['coffee', '\u0421offee House', true],
 ])('query "%s" against "%s" is %s', (query, text, expected) => {
   expect(matchesText(query, text)).toBe(expected);
+});
+
+test.each([
+  ['ШАТАР', 'Шатрын клуб', true],
+  ['shatar klub', 'Шатрын клуб', true],
+  ['мэтгэлцээний', 'Мэтгэлцээн', true],
+  ['шат', 'Шатрын клуб', true],
+  ['шагай', 'Шатрын клуб', false],
+])('inflected query "%s" against "%s" is %s', (query, text, expected) => {
+  expect(matchesInflectedText(query, text)).toBe(expected);
 });

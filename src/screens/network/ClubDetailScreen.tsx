@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { useConfirm } from '../../components/ConfirmProvider';
 import { EmptyState } from '../../components/EmptyState';
 import { FeedList } from '../../components/feed/FeedList';
 import { Screen } from '../../components/Screen';
@@ -46,6 +47,17 @@ export function ClubDetailScreen({ navigation, route }: RouteProps<'ClubDetail'>
   const { clubId } = route.params;
   const query = useClubQuery(clubId);
   const setJoined = useSetClubJoined();
+  const confirm = useConfirm();
+
+  async function confirmLeaving(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('network.clubs.leaveTitle'),
+      message: t('network.clubs.leaveMessage'),
+      confirmLabel: t('network.clubs.leave'),
+      isDestructive: true,
+    });
+    if (isConfirmed) setJoined(clubId, false);
+  }
 
   const memberButtons = (
     <>
@@ -53,7 +65,7 @@ export function ClubDetailScreen({ navigation, route }: RouteProps<'ClubDetail'>
         variant="secondary"
         label={t('network.clubs.leave')}
         accessibilityLabel={t('network.clubs.leaveLabel')}
-        onPress={() => setJoined(clubId, false)}
+        onPress={confirmLeaving}
       />
       <Button
         flex

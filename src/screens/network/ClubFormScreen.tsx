@@ -5,7 +5,7 @@ import {
   MAX_CLUB_NAME_LENGTH,
   type Club,
 } from '@garaa/domain/network/club';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../../components/ErrorState';
@@ -36,7 +36,7 @@ function ClubForm({ club }: { club?: Club }): ReactElement {
     async onSubmit(fields) {
       await saveClub({ clubId, ...fields });
       showToast(t('common.saved'));
-      navigation.goBack();
+      navigation.dispatch(StackActions.popTo('ClubDetail', { clubId }));
     },
   });
 

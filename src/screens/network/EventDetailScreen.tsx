@@ -15,7 +15,7 @@ import { useEventQuery } from '../../queries/network/events';
 import { QueryScreen } from '../../components/QueryScreen';
 import { EventHeader } from './components/EventHeader';
 import type { EventStatusProps } from './components/EventTag';
-import { formatSeats } from './components/eventText';
+import { formatSeats, formatWeekday } from './components/eventText';
 import { RegistrationButton } from './components/RegistrationButton';
 import { SeatBar } from './components/SeatBar';
 import { useNowMs } from '../../components/useNowMs';
@@ -54,7 +54,7 @@ function EventPage({
           <ListRow
             icon="calendar-blank-outline"
             title={formatDateTime(event.startsAt)}
-            subtitle={t('network.events.time')}
+            subtitle={formatWeekday(event)}
           />
           <ListRow
             icon="map-marker-outline"

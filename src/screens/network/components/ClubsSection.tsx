@@ -1,4 +1,4 @@
-import { matchesText } from '@garaa/domain/search/matchesText';
+import { matchesInflectedText } from '@garaa/domain/search/matchesText';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ export function ClubsSection({ searchText }: { searchText: string }): ReactEleme
   const joinedClubs = allClubs.filter(({ isJoined }) => isJoined);
   const isJoinedOnly = isJoinedSelected && joinedClubs.length > 0;
   const clubs = (isJoinedOnly ? joinedClubs : allClubs).filter(({ name, category }) =>
-    matchesText(searchText, `${name} ${t(`network.clubs.categories.${category}`)}`),
+    matchesInflectedText(searchText, `${name} ${t(`network.clubs.categories.${category}`)}`),
   );
   const createAction = {
     label: t('network.clubs.create'),

@@ -6,7 +6,7 @@ import {
   MAX_EVENT_PLACE_LENGTH,
   MAX_EVENT_TITLE_LENGTH,
 } from '@garaa/domain/network/eventContracts';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
@@ -37,7 +37,7 @@ export function EventForm({ event }: { event?: CommunityEvent }): ReactElement {
     async onSubmit(fields) {
       await saveEvent({ eventId, ...fields });
       showToast(t('common.saved'));
-      navigation.goBack();
+      navigation.dispatch(StackActions.popTo('EventDetail', { eventId }));
     },
   });
 

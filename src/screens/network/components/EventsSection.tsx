@@ -1,5 +1,10 @@
-import { getEventStatus, isEventScheduled, type ViewedEvent } from '@garaa/domain/network/event';
-import { matchesText } from '@garaa/domain/search/matchesText';
+import {
+  getEventStatus,
+  isEventScheduled,
+  listUpcomingEvents,
+  type ViewedEvent,
+} from '@garaa/domain/network/event';
+import { matchesInflectedText } from '@garaa/domain/search/matchesText';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,10 +29,10 @@ export function EventsSection({ searchText }: { searchText: string }): ReactElem
   const nowMs = useNowMs();
   const isSearching = searchText.trim() !== '';
   const matches = (query.data ?? []).filter(({ title, place }) =>
-    matchesText(searchText, `${title} ${place}`),
+    matchesInflectedText(searchText, `${title} ${place}`),
   );
   const pastEvents = matches.filter(({ startsAt }) => startsAt <= nowMs);
-  const upcomingEvents = matches.filter(({ startsAt }) => startsAt > nowMs);
+  const upcomingEvents = listUpcomingEvents(matches, nowMs);
   const createAction = {
     label: t('network.events.create'),
     onPress: () => navigation.navigate('EventForm'),
