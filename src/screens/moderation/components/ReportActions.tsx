@@ -6,6 +6,8 @@ import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { Row } from '../../../components/Row';
 import { showToast } from '../../../components/toast';
+import { getDisplayName } from '../../../i18n/displayName';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { useResolveReportMutation } from '../../../queries/moderation/reports';
 
 const REMOVAL_TEXT_KEYS = {
@@ -22,13 +24,14 @@ export function ReportActions({ report }: { report: Report }): ReactElement {
   const { mutate, isPending, variables } = useResolveReportMutation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const removalKey = REMOVAL_TEXT_KEYS[report.target.targetType];
+  const name = getDisplayName(report.content.author);
   const isDismissing = isPending && variables?.resolution === 'dismiss';
 
   async function confirmResolution(resolution: Resolution): Promise<void> {
     const textKey = resolution === 'remove' ? removalKey : resolution;
     const isConfirmed = await confirm({
       title: t(`moderation.actions.${textKey}.title`),
-      message: t(`moderation.actions.${textKey}.message`),
+      message: t(`moderation.actions.${textKey}.message`, { name }),
       confirmLabel: t(`moderation.actions.${textKey}.label`),
       isDestructive: resolution !== 'dismiss',
     });
@@ -58,6 +61,7 @@ export function ReportActions({ report }: { report: Report }): ReactElement {
       <ActionSheet
         isVisible={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
+        title={joinFacts(name, t(`moderation.targets.${report.target.targetType}`))}
         actions={[
           {
             label: t(`moderation.actions.${removalKey}.label`),

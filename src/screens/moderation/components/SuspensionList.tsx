@@ -40,6 +40,7 @@ function SuspensionRow({ suspension }: { suspension: Suspension }): ReactElement
           size="small"
           variant="tonal"
           label={t('moderation.suspensions.lift')}
+          accessibilityLabel={t('moderation.suspensions.liftNamed', { name: user.displayName })}
           isLoading={isPending}
           onPress={confirmLift}
         />
