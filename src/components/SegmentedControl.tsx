@@ -32,7 +32,8 @@ export function SegmentedControl<Value extends string | number>({
             accessibilityLabel={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            // Only a label of several words may wrap: a single word would break in the middle.
+            style={[styles.target, option.label.includes(' ') && styles.shrink]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -58,7 +59,8 @@ const useStyles = createStyles(({ colors, isDark, radii, shadows, sizes }) => ({
     borderRadius: radii.control + 2,
     backgroundColor: isDark ? colors.card : colors.tint,
   },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: 3 },
+  target: { flexGrow: 1, minHeight: sizes.touchTarget, paddingVertical: 3 },
+  shrink: { flexShrink: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
