@@ -12,7 +12,7 @@ export const exams = {
     math: 'Математик',
   },
   types: {
-    choice: 'Сонгох',
+    choice: 'Хариулт сонгох',
     matching: 'Харгалзуулах',
     trueFalseNotGiven: 'True / False / Not Given',
     text: 'Нөхөж бичих',
@@ -103,7 +103,7 @@ export const exams = {
       malformed: 'Таслал, нэгжгүйгээр 12, 7/2 эсвэл 3.5 гэж бичнэ.',
     },
     missingLetters: 'Эхлэл нь «{{prefix}}». Дутуу {{count}} үсгийг бичнэ.',
-    tilesHint: 'Үгсийг дарааллаар нь товшино уу. Буцаахдаа дахин товшино.',
+    tilesHint: 'Үгсийг дарааллаар нь дарна уу. Буцаахдаа дахин дарна.',
     removeTile: '{{tile}}: буцаах',
     words: '{{count}} үг',
     wordsOfMinimum: '{{count}} / {{minimum}} үг',

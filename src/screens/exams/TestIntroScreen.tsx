@@ -7,6 +7,7 @@ import { useConfirm } from '../../components/ConfirmProvider';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { getVisibleData } from '../../components/queryState';
+import { RowSkeleton } from '../../components/RowSkeleton';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { showErrorToast } from '../../components/toast';
@@ -67,7 +68,7 @@ export function TestIntroScreen({ navigation, route }: RouteProps<'TestIntro'>):
     return (
       <>
         <Button
-          flex={isFinished}
+          flex
           variant="secondary"
           label={t('exams.intro.restart')}
           onPress={confirmDiscard}
@@ -82,6 +83,7 @@ export function TestIntroScreen({ navigation, route }: RouteProps<'TestIntro'>):
       {isLocked && lesson ? (
         <EmptyState
           icon="lock-outline"
+          tone="amber"
           title={t('exams.intro.lockedTitle')}
           message={t('exams.intro.lockedMessage')}
           action={{
@@ -90,7 +92,10 @@ export function TestIntroScreen({ navigation, route }: RouteProps<'TestIntro'>):
           }}
         />
       ) : (
-        <QueryContent query={paper ? { ...paperQuery, data: paper, error: null } : paperQuery}>
+        <QueryContent
+          query={paper ? { ...paperQuery, data: paper, error: null } : paperQuery}
+          skeleton={<RowSkeleton count={4} />}
+        >
           {(shownPaper) => (
             <ScrollContent>
               {session && <SessionCard session={session} />}

@@ -12,9 +12,8 @@ import { combineQueries } from '../../queries/learning/combineQueries';
 import { useLessonQuery } from '../../queries/learning/courses';
 import { useIsEditor } from '../../context/CurrentUserContext';
 import { useStudiedCoursesQuery } from '../../queries/learning/studiedCourses';
-import { formatLessonSummary } from './appearance';
 import { PendingScreen } from '../../components/PendingScreen';
-import { UnlockButton } from './components/UnlockButton';
+import { LockedLesson } from './components/LockedLesson';
 import { LessonSession } from './player/LessonSession';
 
 /** Decides by live access, so a grant or a revocation changes an open lesson at once. */
@@ -32,24 +31,7 @@ export function LessonScreen({ route }: RouteProps<'Lesson'>): ReactElement {
   }
   const course = coursesQuery.data.find(({ id }) => id === lesson.courseId);
   if (!course || !(isEditor || course.lessonIds.includes(lesson.id))) return <UnavailableLesson />;
-  if (!canOpenLesson(course, lesson.id)) {
-    return (
-      <Screen
-        title={lesson.title}
-        subtitle={formatLessonSummary(lesson, course.category)}
-        footer={<UnlockButton courseId={course.id} />}
-      >
-        <ScrollContent>
-          <EmptyState
-            icon="lock-outline"
-            tone="amber"
-            title={t('learning.unlock.lockedTitle')}
-            message={t('learning.unlock.lockedMessage')}
-          />
-        </ScrollContent>
-      </Screen>
-    );
-  }
+  if (!canOpenLesson(course, lesson.id)) return <LockedLesson course={course} lesson={lesson} />;
   if (lesson.kind === 'test') return <TestRedirect lesson={lesson} />;
   return <LessonSession key={lesson.id} course={course} lesson={lesson} />;
 }

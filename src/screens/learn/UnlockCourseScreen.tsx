@@ -11,7 +11,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
 import { useZodForm } from '../../components/form/useZodForm';
-import { GradientCard } from '../../components/GradientCard';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -20,9 +19,8 @@ import type { RouteProps } from '../../navigation/types';
 import { useAccessStatusQuery, useRequestAccessMutation } from '../../queries/learning/access';
 import { combineQueries } from '../../queries/learning/combineQueries';
 import { useStudiedCourseQuery } from '../../queries/learning/studiedCourses';
-import { getCourseAppearance } from './appearance';
-import { CourseIdentity } from './components/CourseIdentity';
 import { PendingScreen } from '../../components/PendingScreen';
+import { CourseCover } from './components/CourseCover';
 
 export function UnlockCourseScreen({
   route,
@@ -63,14 +61,6 @@ export function UnlockCourseScreen({
         />
       </ScrollContent>
     </Screen>
-  );
-}
-
-function CourseCover({ course }: { course: StudiedCourse }): ReactElement {
-  return (
-    <GradientCard gradient={getCourseAppearance(course).gradient}>
-      <CourseIdentity course={course} />
-    </GradientCard>
   );
 }
 

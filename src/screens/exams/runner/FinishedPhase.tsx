@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Column';
 import { IconTile } from '../../../components/IconTile';
 import { Screen } from '../../../components/Screen';
@@ -17,6 +19,7 @@ interface FinishedPhaseProps {
 
 export function FinishedPhase({ store, onSubmitted }: FinishedPhaseProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const session = useSessionValue(store, (finishedSession) => finishedSession);
   const query = useSubmissionQuery(session);
   const attemptId = query.data?.id;
@@ -27,7 +30,15 @@ export function FinishedPhase({ store, onSubmitted }: FinishedPhaseProps): React
   }, [attemptId]);
 
   return (
-    <Screen backIcon="close" title={getExamTitle(session.setup.paper.exam, session.setup.skill)}>
+    <Screen
+      backIcon="close"
+      title={getExamTitle(session.setup.paper.exam, session.setup.skill)}
+      footer={
+        query.fetchStatus === 'paused' && (
+          <Button flex label={t('common.done')} onPress={() => navigation.goBack()} />
+        )
+      }
+    >
       <ScrollContent>
         <Column flex justify="center" gap="xl">
           <Column align="center" gap="xl">

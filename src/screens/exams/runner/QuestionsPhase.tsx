@@ -50,10 +50,10 @@ export function QuestionsPhase({ store }: { store: SessionStore }): ReactElement
   return (
     <Screen
       backIcon="close"
-      title={getExamTitle(setup.paper.exam, getSection(setup.paper, sectionIndex).skill)}
+      title={t(`exams.skills.${getSection(setup.paper, sectionIndex).skill}`)}
       subtitle={joinFacts(
+        getExamTitle(setup.paper.exam),
         getModuleLabel(setup.paper.sections, sectionIndex),
-        t('exams.runner.questionPosition', { number: item.number }),
       )}
       actions={<SectionTimer store={store} />}
       toolbar={

@@ -2,7 +2,6 @@ import type { StudiedCourse } from '@garaa/domain/learning/studiedCourse';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Column';
 import { GradientCard } from '../../../components/GradientCard';
@@ -11,7 +10,6 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Row';
 import { Touchable } from '../../../components/Touchable';
 import { useLessonQuery } from '../../../queries/learning/courses';
-import { createStyles } from '../../../theme/createStyles';
 import { formatCourseSize } from '../appearance';
 
 interface ContinueCardProps {
@@ -21,7 +19,6 @@ interface ContinueCardProps {
 
 export function ContinueCard({ course, lessonId }: ContinueCardProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const lessonTitle = useLessonQuery(lessonId).data?.title ?? t('learning.lesson.next');
   const { completedCount, lessonCount, fraction } = course.progress;
@@ -54,22 +51,9 @@ export function ContinueCard({ course, lessonId }: ContinueCardProps): ReactElem
                 : formatCourseSize(course)}
             </AppText>
           </Column>
-          <View style={styles.playButton}>
-            <Icon name="play" size={28} color="primary" />
-          </View>
+          <Icon name="play-circle" size={60} color="onPrimary" />
         </Row>
       </GradientCard>
     </Touchable>
   );
 }
-
-const useStyles = createStyles(({ colors, radii }) => ({
-  playButton: {
-    width: 52,
-    height: 52,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: colors.card,
-  },
-}));

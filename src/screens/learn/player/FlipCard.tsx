@@ -36,6 +36,7 @@ export function FlipCard({ word, gradient, isFlipped, onFlip }: FlipCardProps): 
     opacity: angle.get() < 90 ? 0 : 1,
     transform: [{ perspective: PERSPECTIVE }, { rotateY: `${angle.get() - 180}deg` }],
   }));
+  const isShortWord = word.word.length <= MAX_HUGE_WORD_LENGTH;
   const backText = [word.word, word.meaning, word.example, word.exampleTranslation].join('. ');
 
   return (
@@ -48,7 +49,7 @@ export function FlipCard({ word, gradient, isFlipped, onFlip }: FlipCardProps): 
       <Animated.View aria-hidden={!isFlipped} style={[styles.face, styles.back, backStyle]}>
         <Column align="center" justify="center" gap="xl" style={styles.grow}>
           <Column gap="xxs">
-            <AppText variant="title" color="primary" align="center">
+            <AppText variant={isShortWord ? 'score' : 'title'} color="primary" align="center">
               {word.word}
             </AppText>
             {!!word.reading && (
@@ -75,7 +76,7 @@ export function FlipCard({ word, gradient, isFlipped, onFlip }: FlipCardProps): 
           <Column align="center" justify="center" style={styles.grow}>
             <AppText
               variant={word.word.length > MAX_LARGE_WORD_LENGTH ? 'display' : 'score'}
-              style={word.word.length <= MAX_HUGE_WORD_LENGTH && styles.hugeWord}
+              style={isShortWord && styles.hugeWord}
               color="onPrimary"
               align="center"
             >

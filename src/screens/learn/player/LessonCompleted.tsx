@@ -24,7 +24,7 @@ interface LessonCompletedProps {
 export function LessonCompleted({ course, lesson, score }: LessonCompletedProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { completedCount, lessonCount, fraction } = course.progress;
+  const { completedCount, lessonCount } = course.progress;
   const nextLessonId = course.lessonIds[course.lessonIds.indexOf(lesson.id) + 1];
 
   function describeResult(): string {
@@ -55,13 +55,17 @@ export function LessonCompleted({ course, lesson, score }: LessonCompletedProps)
     >
       <ScrollContent>
         <Column align="center" justify="center" gap="xl" paddingY="lg" style={{ flexGrow: 1 }}>
-          <ProgressRing
-            progress={fraction}
-            color="green"
-            accessibilityLabel={t('learning.course.progressLabel')}
-          >
-            <IconTile icon="check-bold" tone="green" size={104} isRound />
-          </ProgressRing>
+          {score === null ? (
+            <IconTile icon="check-bold" tone="green" size={128} isRound />
+          ) : (
+            <ProgressRing
+              progress={score / 100}
+              color="green"
+              accessibilityLabel={describeResult()}
+            >
+              <AppText variant="display" maxFontSizeMultiplier={1.1}>{`${score}%`}</AppText>
+            </ProgressRing>
+          )}
           <Column align="center" aria-live="polite">
             <AppText role="heading" variant="display" align="center">
               {t('learning.lesson.completedTitle')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
+import { PreviousButton } from '../../../components/learning/PreviousButton';
 import { showErrorToast } from '../../../components/toast';
 import { useStoredPageIndex } from '../../../queries/learning/progress';
 import { CompleteButton, LessonFrame, type PlayerSession } from './LessonFrame';
@@ -51,9 +51,7 @@ export function PagedLesson({
       toolbar={<StepProgress stepNumber={pageIndex + 1} stepCount={pageCount} />}
       footer={
         <>
-          <IconButton
-            icon="chevron-left"
-            variant="outlined"
+          <PreviousButton
             accessibilityLabel={t('learning.lesson.previous')}
             isDisabled={pageIndex === 0}
             onPress={() => turnPage(-1)}
