@@ -72,6 +72,23 @@ test("the student's timeline follows a hire from the posting to the offer", asyn
   ]);
 });
 
+test('a refused form scrolls to its first invalid field', async ({ openApp }) => {
+  const page = await openApp({ account: 'employer', path: '/console/vacancy?vacancyId=barista' });
+  await page.getByRole('textbox', { name: 'Хаяг' }).fill('');
+  await page.getByRole('textbox', { name: 'Доод дүн' }).fill('1.5');
+  await page.getByRole('textbox', { name: 'Албан тушаал' }).scrollIntoViewIfNeeded();
+
+  await pressButton(page, 'Хадгалах');
+
+  await expect(page.getByRole('textbox', { name: 'Доод дүн' })).toBeInViewport();
+});
+
+test('an added requirement takes the focus', async ({ openApp }) => {
+  const page = await openApp({ account: 'employer', path: '/console/vacancy' });
+  await pressButton(page, 'Шаардлага нэмэх');
+  await expect(page.getByRole('textbox', { name: 'Шаардлага 1' })).toBeFocused();
+});
+
 test('closing a vacancy answers an applicant who was still waiting', async ({ openApp }) => {
   const student = await openApp({ userId: 'tsetsegmaa', path: '/jobs/nalaikh-greens-packer' });
   const card = await applyToVacancy(student, 'Савлагч');

@@ -51,7 +51,6 @@ captureScreen('vacancy-form', {
       async prepare(page) {
         await page.getByLabel('Доод дүн').fill('1.5');
         await pressButton(page, 'Нийтлэх');
-        await scrollToText('Албан тушаал')(page);
       },
     },
     preview: { prepare: (page) => pressButton(page, 'Урьдчилан харах') },

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../AppText';
-import { Column } from '../Column';
 import { Row } from '../Row';
+import { InvalidFieldContext } from './useInvalidFieldScroll';
 
 export interface FieldLabelProps {
   label: string;
@@ -28,8 +29,14 @@ export function FieldFrame({
   const { t } = useTranslation();
   const note = error ?? hint;
   const noteColor = error ? 'red' : 'secondary';
+  const frameRef = useRef<View>(null);
+  const registerInvalidField = use(InvalidFieldContext);
+  useLayoutEffect(() => {
+    if (error && frameRef.current) return registerInvalidField?.(frameRef.current);
+  }, [error, registerInvalidField]);
+
   return (
-    <Column style={{ gap: 6 }}>
+    <View ref={frameRef} style={{ gap: 6 }}>
       {!!label && (
         <Row align="baseline">
           <AppText variant="label">{label}</AppText>
@@ -59,6 +66,6 @@ export function FieldFrame({
           )}
         </Row>
       )}
-    </Column>
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -15,8 +15,11 @@ interface FormListFieldProps<Item> extends FieldLabelProps {
   itemLabel: string;
   addLabel: string;
   createItem: () => Item;
-  /** `itemName` is the row's path, such as `words.0`; `rowLabel` is its numbered label. */
-  renderItem: (itemName: string, index: number, rowLabel: string) => ReactNode;
+  /**
+   * `itemName` is the row's path, such as `words.0`, and `rowLabel` its numbered label. `isAdded`
+   * marks the row that the add button made last, for `autoFocus`.
+   */
+  renderItem: (itemName: string, index: number, rowLabel: string, isAdded: boolean) => ReactNode;
   maxCount?: number;
   /** One field a row beside a remove button, without a card or reordering. */
   isCompact?: boolean;
@@ -34,6 +37,12 @@ export function FormListField<Item>({
 }: FormListFieldProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { value: items, error, setValue } = useFormField<Item[]>(name);
+  const [addedIndex, setAddedIndex] = useState<number | null>(null);
+
+  function addItem(): void {
+    setAddedIndex(items.length);
+    setValue([...items, createItem()]);
+  }
 
   function moveItem(fromIndex: number, toIndex: number): void {
     const nextItems = [...items];
@@ -43,7 +52,7 @@ export function FormListField<Item>({
 
   function renderRow(index: number): ReactElement {
     const label = `${itemLabel} ${index + 1}`;
-    const fields = renderItem(`${name}.${index}`, index, label);
+    const fields = renderItem(`${name}.${index}`, index, label, index === addedIndex);
     const removeButton = (
       <IconButton
         icon="trash-can-outline"
@@ -89,13 +98,7 @@ export function FormListField<Item>({
       <Column>
         {items.map((_, index) => renderRow(index))}
         {items.length < maxCount && (
-          <Button
-            variant="tonal"
-            size="small"
-            icon="plus"
-            label={addLabel}
-            onPress={() => setValue([...items, createItem()])}
-          />
+          <Button variant="tonal" size="small" icon="plus" label={addLabel} onPress={addItem} />
         )}
       </Column>
     </FieldFrame>

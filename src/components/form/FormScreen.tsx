@@ -5,13 +5,13 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/metrics';
 import { Button } from '../Button';
-import { Column } from '../Column';
 import type { IconName } from '../Icon';
 import { Screen, type ScreenProps } from '../Screen';
 import { StickyFooter } from '../StickyFooter';
 import { FormError } from './FormError';
 import { useBackLock } from './useBackLock';
 import { useDiscardGuard } from './useDiscardGuard';
+import { InvalidFieldContext, useInvalidFieldScroll } from './useInvalidFieldScroll';
 import type { ZodForm } from './useZodForm';
 
 interface FormScreenProps<Values> extends Omit<ScreenProps, 'footer'> {
@@ -46,17 +46,19 @@ export function FormScreen<Values>({
   // While submitting, `onSubmit` may navigate but the back buttons may not: a failure must find the input.
   useDiscardGuard(hasUnsavedInput && !form.isSubmitting);
   useBackLock(form.isSubmitting);
+  const { scrollRef, contentRef, registerInvalidField } = useInvalidFieldScroll(form);
 
   return (
     <FormikProvider value={form}>
       <Screen {...screenProps} onBack={form.isSubmitting ? () => undefined : onBack}>
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={footerHeight + spacing.lg}
           keyboardShouldPersistTaps="handled"
         >
-          <Column gap="lg" padding="lg">
-            {children}
-          </Column>
+          <View ref={contentRef} style={{ gap: spacing.lg, padding: spacing.lg }}>
+            <InvalidFieldContext value={registerInvalidField}>{children}</InvalidFieldContext>
+          </View>
         </KeyboardAwareScrollView>
         <KeyboardStickyView offset={{ opened: bottom }}>
           <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>

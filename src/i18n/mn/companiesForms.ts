@@ -3,6 +3,9 @@ export const companyForm = {
   editTitle: 'Компанийн мэдээлэл засах',
   create: 'Бүртгэх',
   created: 'Компанийг бүртгэлээ',
+  addPhoto: 'Лого оруулах',
+  changePhoto: 'Лого солих',
+  removePhoto: 'Лого хасах',
   name: 'Компанийн нэр',
   namePlaceholder: 'Үйлчлүүлэгчдийн тань мэддэг нэр',
   renameWarning: 'Нэрээ өөрчилбөл баталгаажсан тэмдэг хасагдана.',
@@ -22,7 +25,7 @@ export const locationFields = {
   addPin: 'Цэг тэмдэглэх',
   movePin: 'Цэгийг өөрчлөх',
   removePin: 'Цэгийг хасах',
-  pickerHelp: 'Ажлын байрны байршил дээр дарж тэмдэглэнэ үү.',
+  pickerHelp: 'Газрын зураг дээр дарж байршлаа тэмдэглэнэ үү.',
   confirmPin: 'Энэ цэгийг сонгох',
   locate: 'Миний байршил',
   noMap:
@@ -44,6 +47,7 @@ export const vacancyForm = {
   description: 'Ажлын тухай',
   descriptionPlaceholder: 'Юу хийх, юу сурах, ямар нөхцөлтэй вэ?',
   requirements: 'Шаардлага',
+  requirementPlaceholder: 'Жишээ нь: Харилцааны соёлтой',
   addRequirement: 'Шаардлага нэмэх',
   salary: {
     title: 'Цалин',
@@ -51,7 +55,7 @@ export const vacancyForm = {
     periods: { hour: 'Цагаар', day: 'Өдрөөр', month: 'Сараар' },
     min: 'Доод дүн',
     max: 'Дээд дүн',
-    hint: '9,000, 800 мянга, 1.5 сая гэж бичиж болно.',
+    hint: '«9000», «800 мянга», «1.5 сая» гэж бичиж болно.',
     shownAs: 'Зарт харагдах нь: {{salary}}',
   },
   schedule: {

@@ -1,7 +1,6 @@
 import { SHIFTS, WEEKDAYS } from '@garaa/domain/jobs/schedule';
 import {
   MAX_REQUIREMENT_COUNT,
-  MAX_REQUIREMENT_LENGTH,
   MAX_VACANCY_DESCRIPTION_LENGTH,
   MAX_VACANCY_TITLE_LENGTH,
   VACANCY_TYPES,
@@ -53,12 +52,16 @@ export function VacancyFields({
         addLabel={t('companies.vacancyForm.addRequirement')}
         maxCount={MAX_REQUIREMENT_COUNT}
         createItem={() => ''}
-        renderItem={(name, _index, label) => (
+        renderItem={(name, _index, label, isAdded) => (
           <FormTextField
             isLabelHidden
             name={name}
             label={label}
-            maxLength={MAX_REQUIREMENT_LENGTH}
+            placeholder={t('companies.vacancyForm.requirementPlaceholder')}
+            autoFocus={isAdded}
+            multiline
+            submitBehavior="blurAndSubmit"
+            style={{ minHeight: 0 }}
           />
         )}
       />

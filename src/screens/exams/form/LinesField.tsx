@@ -19,11 +19,12 @@ export function LinesField(props: LinesFieldProps): ReactElement {
       isCompact
       addLabel={t('exams.form.addRow', { label: props.itemLabel })}
       createItem={() => ''}
-      renderItem={(itemName, _index, rowLabel) => (
+      renderItem={(itemName, _index, rowLabel, isAdded) => (
         <FormTextField
           name={itemName}
           label={rowLabel}
           placeholder={rowLabel}
+          autoFocus={isAdded}
           isLabelHidden
           multiline
           submitBehavior="blurAndSubmit"
