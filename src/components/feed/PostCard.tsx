@@ -8,6 +8,7 @@ import { useDeletePostMutation } from '../../queries/feed/posts';
 import { radii } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { LinkedText } from '../LinkedText';
 import { MediaImage } from '../MediaImage';
 import { Touchable } from '../Touchable';
 import { AuthorRow } from './AuthorRow';
@@ -56,7 +57,7 @@ export function PostCard({ post, detail }: PostCardProps): ReactElement {
         action={menu}
       />
       {detail ? (
-        <AppText selectable>{post.text}</AppText>
+        <LinkedText selectable text={post.text} />
       ) : (
         <Touchable accessibilityLabel={post.text} onPress={openPost}>
           <AppText numberOfLines={PREVIEW_LINE_COUNT}>{post.text}</AppText>

@@ -1,9 +1,9 @@
 import type { Comment } from '@garaa/domain/feed/comment';
 import type { ReactElement } from 'react';
-import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Column';
 import { AuthorRow } from '../../../components/feed/AuthorRow';
 import { ContentMenu } from '../../../components/feed/ContentMenu';
+import { LinkedText } from '../../../components/LinkedText';
 import { formatRelativeTime } from '../../../i18n/relativeTime';
 import { useDeleteCommentMutation } from '../../../queries/feed/comments';
 import { spacing } from '../../../theme/metrics';
@@ -31,9 +31,12 @@ export function CommentRow({ postId, comment }: CommentRowProps): ReactElement {
           />
         }
       />
-      <AppText selectable variant="small" style={{ paddingLeft: AVATAR_SIZE + spacing.md }}>
-        {comment.text}
-      </AppText>
+      <LinkedText
+        selectable
+        variant="small"
+        text={comment.text}
+        style={{ paddingLeft: AVATAR_SIZE + spacing.md }}
+      />
     </Column>
   );
 }
