@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { setUserBlocked } from '../../src/api/profile/blocks';
 import { answerDialog } from '../helpers/answerDialog';
 import {
@@ -29,6 +30,24 @@ it('lists and counts a sent comment', async () => {
   await pressButton('Илгээх');
   await screen.findByText('<b>&" {{name}}');
   expect(screen.getByLabelText('Сэтгэгдэл: 1')).toBeOnTheScreen();
+});
+
+it('shows a comment on the open post when its push arrives', async () => {
+  const post = await createTestPost(user.user);
+  const link = `posts/${post.id}`;
+  const app = await renderApp({ user, link });
+  await screen.findByText('Сэтгэгдэл алга');
+  await createTestComment(post.id, author.user, 'Баяр хүргэе');
+  act(() => app.pushService.emit({ id: 'commented', title: '', body: '', link }));
+  expect(await screen.findByText('Баяр хүргэе')).toBeOnTheScreen();
+});
+
+it('opens a web address in a post', async () => {
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
+  const post = await createTestPost(author.user, { text: 'Бүртгэл: www.example.mn.' });
+  await renderApp({ user, link: `posts/${post.id}` });
+  fireEvent.press(await screen.findByRole('link', { name: 'www.example.mn' }));
+  expect(Linking.openURL).toHaveBeenCalledWith('https://www.example.mn');
 });
 
 it('shares a post by its deep link', async () => {

@@ -5,6 +5,7 @@ import { submitApplication, type ApplicationDraft } from '../../api/applications
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAppMutation, type AppMutation } from '../core/useAppMutation';
+import { FEED_KEY } from '../feed/postCache';
 import { VACANCIES_KEY } from '../jobs/vacancies';
 import { APPLICANTS_KEY } from './applicants';
 
@@ -38,7 +39,7 @@ export function useCloseVacancyMutation(): AppMutation<
   const { firebase } = useServices();
   return useAppMutation({
     mutationFn: (input: CloseVacancyInput) => closeVacancy(firebase, input),
-    invalidates: [VACANCIES_KEY],
+    invalidates: [VACANCIES_KEY, FEED_KEY],
     // Rejecting and notifying a thousand applicants outlasts the default timeout.
     timeoutMs: MINUTE_MS,
   });

@@ -8,6 +8,7 @@ import { fetchCompany, searchCompanies } from '../../api/companies/companies';
 import type { PageCursor } from '../../api/core/pages';
 import { useServices } from '../../context/ServicesContext';
 import { usePagedQuery } from '../core/usePagedQuery';
+import { FEED_KEY } from '../feed/postCache';
 import { VACANCIES_KEY } from '../jobs/vacancies';
 import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 
@@ -33,7 +34,7 @@ export function useCompaniesQuery(searchText: string): UseInfiniteQueryResult<Co
 }
 
 export function useSaveCompanyMutation(): CallableMutation<typeof saveCompanyContract> {
-  return useCallableMutation(saveCompanyContract, [COMPANIES_KEY, VACANCIES_KEY]);
+  return useCallableMutation(saveCompanyContract, [COMPANIES_KEY, VACANCIES_KEY, FEED_KEY]);
 }
 
 export function useSetVerifiedMutation(): CallableMutation<typeof setCompanyVerifiedContract> {

@@ -13,6 +13,7 @@ import {
 import type { PageCursor } from '../../api/core/pages';
 import { useServices } from '../../context/ServicesContext';
 import { usePagedQuery } from '../core/usePagedQuery';
+import { FEED_KEY } from '../feed/postCache';
 import { VACANCIES_KEY } from '../jobs/vacancies';
 import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 
@@ -37,9 +38,9 @@ export function useVacancyCountsQuery(companyId: string): UseQueryResult<Vacancy
 }
 
 export function useSaveVacancyMutation(): CallableMutation<typeof saveVacancyContract> {
-  return useCallableMutation(saveVacancyContract, [VACANCIES_KEY]);
+  return useCallableMutation(saveVacancyContract, [VACANCIES_KEY, FEED_KEY]);
 }
 
 export function useReopenVacancyMutation(): CallableMutation<typeof reopenVacancyContract> {
-  return useCallableMutation(reopenVacancyContract, [VACANCIES_KEY]);
+  return useCallableMutation(reopenVacancyContract, [VACANCIES_KEY, FEED_KEY]);
 }

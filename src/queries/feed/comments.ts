@@ -11,7 +11,7 @@ import { usePagedQuery } from '../core/usePagedQuery';
 import { getPostKey, updateCachedPost } from './postCache';
 import { useUnblockedItems, type FilteredList } from './useUnblockedItems';
 
-function getCommentsKey(postId: string): QueryKey {
+export function getCommentsKey(postId: string): QueryKey {
   return ['comments', postId];
 }
 

@@ -14,7 +14,7 @@ import { fetchEvent, fetchEvents } from '../../api/network/events';
 import { useServices } from '../../context/ServicesContext';
 import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 
-const EVENTS_KEY = ['events'] as const;
+export const EVENTS_KEY = ['events'] as const;
 const EVENT_LIST_KEY = [...EVENTS_KEY, 'list'] as const;
 
 export function useEventsQuery(): UseQueryResult<ViewedEvent[]> {
