@@ -1,12 +1,18 @@
 import { HOUR_MS } from '@garaa/domain/common/dates';
-import { commentSchema } from '@garaa/domain/feed/comment';
+import { commentSchema, type Comment } from '@garaa/domain/feed/comment';
 import { getPostPath, postSchema } from '@garaa/domain/feed/post';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { TRIGGER_OPTIONS } from '../core/admin';
 import { storeCount } from '../core/counters';
-import { findDocument } from '../core/documents';
+import { findDocument, parseDocument } from '../core/documents';
 import { pushService } from '../notifications/pushService';
+import { getUserReference } from '../users/users';
 import { getCommentsReference, posts } from './references';
+
+/** The id limits a commenter to one notification for each post and hour. */
+function getNotificationId(postId: string, { authorId, createdAt }: Comment): string {
+  return `post_commented_${postId}_${authorId}_${Math.floor(createdAt / HOUR_MS)}`;
+}
 
 async function notifyPostAuthor(postId: string, commentId: string): Promise<void> {
   const [post, comment] = await Promise.all([
@@ -14,10 +20,8 @@ async function notifyPostAuthor(postId: string, commentId: string): Promise<void
     findDocument(getCommentsReference(postId).doc(commentId), commentSchema),
   ]);
   if (!post || !comment || comment.authorId === post.authorId) return;
-  const hourIndex = Math.floor(comment.createdAt / HOUR_MS);
   await pushService.send({
-    // The id limits a commenter to one notification for each post and hour.
-    id: `post_commented_${postId}_${comment.authorId}_${hourIndex}`,
+    id: getNotificationId(postId, comment),
     recipientId: post.authorId,
     kind: 'post_commented',
     actorId: comment.authorId,
@@ -27,6 +31,19 @@ async function notifyPostAuthor(postId: string, commentId: string): Promise<void
   });
 }
 
+/** Erases a deleted comment's text from its notification, which stays to keep the hourly limit. */
+async function eraseQuotedText(postId: string, comment: Comment): Promise<void> {
+  const post = await findDocument(posts.doc(postId), postSchema);
+  if (!post) return;
+  const notification = await getUserReference(post.authorId)
+    .collection('notifications')
+    .doc(getNotificationId(postId, comment))
+    .get();
+  if (notification.exists && comment.text.startsWith(notification.get('subject'))) {
+    await notification.ref.update({ subject: '' });
+  }
+}
+
 export const onCommentWritten = onDocumentWritten(
   { ...TRIGGER_OPTIONS, document: 'posts/{postId}/comments/{commentId}' },
   async ({ data, params: { postId, commentId } }) => {
@@ -34,5 +51,6 @@ export const onCommentWritten = onDocumentWritten(
     if (data?.before.exists && data.after.exists) return;
     await storeCount(posts.doc(postId), 'commentCount', getCommentsReference(postId));
     if (data?.after.exists) await notifyPostAuthor(postId, commentId);
+    else if (data) await eraseQuotedText(postId, parseDocument(data.before, commentSchema));
   },
 );

@@ -141,6 +141,17 @@ it("notifies the post's author of a comment", async () => {
   );
 });
 
+it("erases a deleted comment's text from its notification", async () => {
+  const poster = await createTestUser();
+  const comment = await createTestComment((await createTestPost(poster.user)).id, reader.user);
+  const notifications = firestore.collection(`users/${poster.id}/notifications`);
+  const listSubjects = async () =>
+    (await notifications.get()).docs.map((item) => item.get('subject'));
+  await waitUntil(async () => expect(await listSubjects()).toEqual(['Баярлалаа']));
+  await comment.delete();
+  await waitUntil(async () => expect(await listSubjects()).toEqual(['']));
+});
+
 it('deletes the likes, comments and photo of a deleted post', async () => {
   const { photoKey, post } = await createPostWithPhoto();
   await setPostLiked(reader.firebase, post.id, true);
