@@ -50,7 +50,14 @@ captureScreen('applicants', {
 captureScreen('applicant-detail', {
   account: 'employer',
   path: '/console/applications/barista_anu_1',
-  states: { default: {}, withdrawn: { path: '/console/applications/barista_ulzii_1' } },
+  states: {
+    default: {},
+    contact: {
+      prepare: (page) =>
+        page.getByText('anu@example.mn').evaluate((row) => row.scrollIntoView({ block: 'center' })),
+    },
+    withdrawn: { path: '/console/applications/barista_ulzii_1' },
+  },
 });
 
 captureScreen('stage-change', {

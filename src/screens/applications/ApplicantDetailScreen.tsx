@@ -8,6 +8,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import type { RouteProps } from '../../navigation/types';
 import { useApplicationQuery } from '../../queries/applications/applicants';
 import { AccessEnded } from './components/AccessEnded';
+import { ApplicantHeader } from './components/ApplicantHeader';
 import { ApplicantProfile } from './components/ApplicantProfile';
 import { MemberScreen } from './components/MemberScreen';
 
@@ -44,8 +45,12 @@ export function ApplicantDetailScreen({
     <MemberScreen title={title} query={query}>
       {(application) => (
         <Screen
-          title={title}
-          subtitle={application.vacancy.title}
+          header={
+            <ApplicantHeader
+              application={application}
+              canMessage={hasApplicantAccess(application, nowMs)}
+            />
+          }
           footer={renderActions(application)}
         >
           {hasApplicantAccess(application, nowMs) ? (

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
-import { ApplicantIdentity } from './ApplicantIdentity';
 import { ProgressCard } from './ProgressCard';
 
 interface AccessEndedProps {
@@ -16,9 +15,6 @@ export function AccessEnded({ application, reason }: AccessEndedProps): ReactEle
   const { t } = useTranslation();
   return (
     <>
-      <Card>
-        <ApplicantIdentity application={application} subtitle={application.applicantHeadline} />
-      </Card>
       <Card>
         <EmptyState
           isCompact

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { CardSkeleton } from '../../../components/CardSkeleton';
-import { Divider } from '../../../components/Divider';
+import { LinkedText } from '../../../components/LinkedText';
 import { CvSections } from '../../../components/profile/CvSections';
 import { QueryContent } from '../../../components/QueryContent';
 import { ScrollContent } from '../../../components/ScrollContent';
@@ -12,7 +12,6 @@ import { getUserSubtitle } from '../../../i18n/profileText';
 import { useApplicantDetails } from '../../../queries/applications/applicants';
 import { AccessEnded } from './AccessEnded';
 import { ApplicantContact } from './ApplicantContact';
-import { ApplicantIdentity } from './ApplicantIdentity';
 import { ApplicantTags } from './ApplicantTags';
 import { InterviewDetails } from './InterviewDetails';
 import { ProgressCard } from './ProgressCard';
@@ -21,7 +20,6 @@ import { ProgressCard } from './ProgressCard';
 export function ApplicantProfile({ application }: { application: Application }): ReactElement {
   const { t } = useTranslation();
   const { query, isDenied } = useApplicantDetails(application.id);
-  const subtitle = query.data ? getUserSubtitle(query.data) : application.applicantHeadline;
 
   if (isDenied) {
     return (
@@ -32,28 +30,25 @@ export function ApplicantProfile({ application }: { application: Application }):
   }
   return (
     <ScrollContent onRefresh={query.refetch}>
-      <Card gap="md">
-        <ApplicantIdentity application={application} subtitle={subtitle} />
-        <ApplicantTags application={application} />
-        {application.interview && (
-          <>
-            <Divider />
-            <InterviewDetails interview={application.interview} />
-          </>
-        )}
-      </Card>
+      {application.interview && (
+        <Card title={t('applications.interview.upcoming')}>
+          <InterviewDetails interview={application.interview} />
+        </Card>
+      )}
       <QueryContent isInline query={query} skeleton={<CardSkeleton count={3} />}>
         {(details) => (
           <>
-            <ApplicantContact application={application} details={details} />
+            <Card>
+              <AppText variant="bodyStrong">{getUserSubtitle(details)}</AppText>
+              <ApplicantTags application={application} />
+            </Card>
             {details.coverNote !== null && (
               <Card title={t('applications.detail.coverNote')}>
-                <AppText variant="small" color="secondary" selectable>
-                  {details.coverNote}
-                </AppText>
+                <LinkedText selectable variant="small" text={details.coverNote} />
               </Card>
             )}
             <CvSections entries={details.cvEntries} />
+            <ApplicantContact phone={details.phone} email={details.email} />
           </>
         )}
       </QueryContent>
