@@ -7,6 +7,7 @@ import { Linking } from 'react-native';
 import { writeMessages } from '../../dev/seed/chats/writeConversation';
 import { getConversationReference } from '../../functions/chats/conversations';
 import { MessageText } from '../../src/screens/chats/components/MessageText';
+import { createHiringEmployer, createTestApplication } from '../helpers/applicationFactories';
 import { buildMessages, buildOutboxEntry, buildPeer } from '../helpers/chatBuilders';
 import { createTestChat, readStoredTexts, sendTestMessage } from '../helpers/chatFactories';
 import { findComposer, findMessageList, listMessageTexts, submitText } from '../helpers/chatScreen';
@@ -180,6 +181,23 @@ it('links only web addresses, without the closing full stop', async () => {
   fireEvent.press(screen.getByText('1,500,000₮, Node.js:'));
   fireEvent.press(screen.getByText('Https://example.mn/a'));
   expect(jest.mocked(Linking.openURL).mock.calls).toEqual([['https://example.mn/a']]);
+});
+
+it("opens the peer's profile from the header", async () => {
+  await openChat();
+  fireEvent.press(screen.getByRole('button', { name: 'О.Номин' }));
+  expect(await screen.findByRole('heading', { name: 'Профайл' })).toBeOnTheScreen();
+});
+
+it("opens the applicant's CV from an employer's pinned vacancy", async () => {
+  const [{ employer, vacancy }, student] = await Promise.all([
+    createHiringEmployer(),
+    createTestUser(),
+  ]);
+  await createTestApplication(vacancy, student.user, { coverNote: 'Оройд чөлөөтэй' });
+  await renderApp({ user: employer, link: `chats/${student.id}?vacancyId=${vacancy.id}` });
+  fireEvent.press(await screen.findByText('Шинэ'));
+  expect(await screen.findByText('Оройд чөлөөтэй')).toBeOnTheScreen();
 });
 
 it('copies a long-pressed message', async () => {

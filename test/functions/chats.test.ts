@@ -14,7 +14,7 @@ import { requireDocument } from '../../functions/core/documents';
 import { findMedia, storeMedia } from '../../functions/media/mediaStorage';
 import { eraseAccount } from '../../functions/users/eraseAccount';
 import { getBlockReference, getUserReference } from '../../functions/users/users';
-import { watchApplicationStage } from '../../src/api/chats/applicationStage';
+import { watchLatestApplication } from '../../src/api/chats/latestApplication';
 import {
   fetchPeer,
   saveReceipt,
@@ -126,10 +126,13 @@ describe('starting a conversation', () => {
     const student = await createTestUser();
     await createTestApplication(vacancy, student.user, { stage: 'shortlisted' });
     const subject = { companyId: company.id, vacancyId: vacancy.id, userId: student.id };
-    const stages = [student, employer].map(({ firebase }) =>
-      readFirstValue(watchApplicationStage(firebase, subject)),
+    const applications = [student, employer].map(({ firebase }) =>
+      readFirstValue(watchLatestApplication(firebase, subject)),
     );
-    expect(await Promise.all(stages)).toEqual(['shortlisted', 'shortlisted']);
+    expect(await Promise.all(applications)).toMatchObject([
+      { stage: 'shortlisted' },
+      { stage: 'shortlisted' },
+    ]);
   });
 });
 

@@ -1,4 +1,3 @@
-import type { Stage } from '@garaa/domain/applications/stages';
 import {
   clearUnreadCount,
   type ChatBadge,
@@ -7,7 +6,6 @@ import {
 import type { VacancySummary } from '@garaa/domain/jobs/vacancy';
 import { getPairId } from '@garaa/domain/users/user';
 import type { QueryClient, QueryKey, UseQueryResult } from '@tanstack/react-query';
-import { watchApplicationStage } from '../../api/chats/applicationStage';
 import {
   watchChatBadge,
   watchConversation,
@@ -15,6 +13,7 @@ import {
   type ConversationList,
 } from '../../api/chats/conversations';
 import { PAGE_SIZE } from '../../api/core/pages';
+import { watchLatestApplication, type ApplicationStatus } from '../../api/chats/latestApplication';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useServices } from '../../context/ServicesContext';
 import { useLiveQuery } from '../core/useLiveQuery';
@@ -79,15 +78,18 @@ export function useConversation(peerId: string): Conversation | null | undefined
   return listed ?? data;
 }
 
-/** The stage of the peer's application if the vacancy is the user's company's, else of the user's. */
-export function useApplicationStage(vacancy: VacancySummary, peerId: string): Stage | null {
+/** The peer's application if the vacancy is the user's company's, else the user's. */
+export function useLatestApplication(
+  vacancy: VacancySummary,
+  peerId: string,
+): ApplicationStatus | null {
   const { firebase } = useServices();
   const user = useCurrentUser();
   const { id: vacancyId, companyId } = vacancy;
   const userId = user.companyId === companyId ? peerId : user.id;
   const { data } = useLiveQuery({
-    queryKey: ['chats', 'stage', vacancyId, userId],
-    createWatch: () => watchApplicationStage(firebase, { companyId, vacancyId, userId }),
+    queryKey: ['chats', 'application', vacancyId, userId],
+    createWatch: () => watchLatestApplication(firebase, { companyId, vacancyId, userId }),
     meta: { isPersisted: userId === user.id },
   });
   return data ?? null;

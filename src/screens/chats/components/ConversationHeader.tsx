@@ -3,6 +3,7 @@ import { isDeletedUser, type User } from '@garaa/domain/users/user';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { AppText } from '../../../components/AppText';
@@ -12,6 +13,7 @@ import { Column } from '../../../components/Column';
 import { IconButton } from '../../../components/IconButton';
 import { useBlockActions } from '../../../components/profile/useBlockActions';
 import { Row } from '../../../components/Row';
+import { Touchable } from '../../../components/Touchable';
 import { VerifiedMark } from '../../../components/VerifiedMark';
 import { getDisplayName } from '../../../i18n/displayName';
 import { useBlockedUserIds } from '../../../queries/profile/blocks';
@@ -34,26 +36,42 @@ export function ConversationHeader({ peer, profile }: ConversationHeaderProps): 
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const name = getDisplayName(peer);
   const subtitle = peer.company?.name ?? profile?.headline;
+  const openProfile = (): void => navigation.navigate('UserProfile', { userId: peer.id });
+
+  const identity = (
+    <>
+      <Avatar name={name} mediaKey={peer.avatarKey} size={40} />
+      <Column flex gap="none">
+        <AppText role="heading" variant="subheading" numberOfLines={1}>
+          {name}
+        </AppText>
+        {!!subtitle && (
+          <Row gap="xs">
+            <AppText variant="caption" color="secondary" numberOfLines={1}>
+              {subtitle}
+            </AppText>
+            {peer.company?.isVerified && <VerifiedMark />}
+          </Row>
+        )}
+      </Column>
+    </>
+  );
 
   return (
     <Row gap="xs" style={[styles.header, { paddingTop: top + spacing.sm }]}>
       <BackButton variant="plain" />
-      <Row flex gap="md">
-        <Avatar name={name} mediaKey={peer.avatarKey} size={40} />
-        <Column flex gap="none">
-          <AppText role="heading" variant="subheading" numberOfLines={1}>
-            {name}
-          </AppText>
-          {!!subtitle && (
-            <Row gap="xs">
-              <AppText variant="caption" color="secondary" numberOfLines={1}>
-                {subtitle}
-              </AppText>
-              {peer.company?.isVerified && <VerifiedMark />}
-            </Row>
-          )}
-        </Column>
-      </Row>
+      {profile !== null && !isDeletedUser(peer) ? (
+        <Touchable
+          accessibilityLabel={name}
+          accessibilityHint={t('chats.conversation.viewProfile')}
+          onPress={openProfile}
+          style={styles.identity}
+        >
+          {identity}
+        </Touchable>
+      ) : (
+        <View style={styles.identity}>{identity}</View>
+      )}
       {!isDeletedUser(peer) && (
         <IconButton
           icon="dots-vertical"
@@ -69,7 +87,7 @@ export function ConversationHeader({ peer, profile }: ConversationHeaderProps): 
           profile !== null && {
             label: t('chats.conversation.viewProfile'),
             icon: 'account-outline',
-            onPress: () => navigation.navigate('UserProfile', { userId: peer.id }),
+            onPress: openProfile,
           },
           {
             label: t(isBlocked ? 'profile.blocks.unblock.label' : 'profile.blocks.block.label'),
@@ -90,7 +108,14 @@ export function ConversationHeader({ peer, profile }: ConversationHeaderProps): 
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, sizes }) => ({
+  identity: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   header: {
     paddingHorizontal: spacing.xs,
     paddingBottom: spacing.sm,

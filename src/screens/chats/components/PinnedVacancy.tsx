@@ -9,8 +9,9 @@ import { Column } from '../../../components/Column';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
+import { useCurrentUser } from '../../../context/CurrentUserContext';
 import { formatSalary } from '../../../i18n/vacancyText';
-import { useApplicationStage } from '../../../queries/chats/conversations';
+import { useLatestApplication } from '../../../queries/chats/conversations';
 import { createStyles } from '../../../theme/createStyles';
 
 interface PinnedVacancyProps {
@@ -22,15 +23,24 @@ export function PinnedVacancy({ vacancy, peerId }: PinnedVacancyProps): ReactEle
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const stage = useApplicationStage(vacancy, peerId);
+  const application = useLatestApplication(vacancy, peerId);
+  const isMember = useCurrentUser().companyId === vacancy.companyId;
   const isClosed = vacancy.status === 'closed';
+
+  function openSubject(): void {
+    if (isMember && application) {
+      navigation.navigate('ApplicantDetail', { applicationId: application.id }, { pop: true });
+    } else {
+      navigation.navigate('JobDetail', { vacancyId: vacancy.id });
+    }
+  }
 
   return (
     <Card
       isPadded={false}
       style={styles.card}
       accessibilityLabel={t('chats.conversation.pinnedVacancy', { title: vacancy.title })}
-      onPress={() => navigation.navigate('JobDetail', { vacancyId: vacancy.id })}
+      onPress={openSubject}
     >
       <Row gap="md" style={styles.content}>
         <IconTile icon="briefcase-outline" tone={isClosed ? 'neutral' : 'blue'} size={36} />
@@ -43,7 +53,11 @@ export function PinnedVacancy({ vacancy, peerId }: PinnedVacancyProps): ReactEle
           </AppText>
         </Column>
         <Column style={styles.stage}>
-          {stage ? <StageTag stage={stage} /> : <Icon name="chevron-right" />}
+          {application ? (
+            <StageTag stage={application.stage} isForEmployer={isMember} />
+          ) : (
+            <Icon name="chevron-right" />
+          )}
         </Column>
       </Row>
     </Card>
@@ -51,7 +65,13 @@ export function PinnedVacancy({ vacancy, peerId }: PinnedVacancyProps): ReactEle
 }
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
-  card: { marginTop: spacing.md, marginHorizontal: sizes.gutter },
+  // Messages scroll under the rounded corners instead of being cut off below them.
+  card: {
+    marginTop: spacing.md,
+    marginBottom: -spacing.sm,
+    marginHorizontal: sizes.gutter,
+    zIndex: 1,
+  },
   content: { padding: 10 },
   stage: { maxWidth: '42%' },
 }));

@@ -1,5 +1,8 @@
-import { applicationSchema, MAX_ATTEMPT_COUNT } from '@garaa/domain/applications/application';
-import type { Stage } from '@garaa/domain/applications/stages';
+import {
+  applicationSchema,
+  MAX_ATTEMPT_COUNT,
+  type Application,
+} from '@garaa/domain/applications/application';
 import { collection, limit, query, where } from 'firebase/firestore';
 import { parseDocument } from '../core/documents';
 import type { FirebaseHandles } from '../core/firebase';
@@ -11,11 +14,13 @@ export interface ApplicationSubject {
   userId: string;
 }
 
-/** The stage of the latest attempt. The filters satisfy the applicant's and the company's rule. */
-export function watchApplicationStage(
+export type ApplicationStatus = Pick<Application, 'id' | 'stage'>;
+
+/** The latest attempt. The filters satisfy the applicant's and the company's rule. */
+export function watchLatestApplication(
   { firestore }: FirebaseHandles,
   { companyId, vacancyId, userId }: ApplicationSubject,
-): Watch<Stage | null> {
+): Watch<ApplicationStatus | null> {
   const attempts = query(
     collection(firestore, 'applications'),
     where('companyId', '==', companyId),
@@ -26,6 +31,6 @@ export function watchApplicationStage(
   // Results are ordered by id, which ends in the attempt number.
   return watchSnapshots(attempts, ({ docs }) => {
     const latest = docs.at(-1);
-    return latest ? parseDocument(latest, applicationSchema).stage : null;
+    return latest ? { id: latest.id, stage: parseDocument(latest, applicationSchema).stage } : null;
   });
 }
