@@ -14,8 +14,9 @@ export function GroupedRow({ isFirst, isLast, children }: GroupedRowProps): Reac
   const styles = useStyles();
   return (
     <View testID="list-row" style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+      {/* In place of the first row's border, so that a recycled row keeps its height. */}
+      {!isFirst && <Divider />}
       {children}
-      {!isLast && <Divider />}
     </View>
   );
 }
