@@ -36,6 +36,28 @@ test("a student's search finds the vacancy that an employer posts through the fo
   expect(await screen.findByLabelText('Зөөгч, Өглөө Кофе, 1,500,000₮ / сар')).toBeOnTheScreen();
 });
 
+test("a posted vacancy appears in its author's feed without a refresh", async () => {
+  const { owner } = await createTestOwner();
+  await renderApp({ user: owner });
+  await pressButton('Зар нийтлэх');
+  await fillField('Албан тушаал', 'Талхчин');
+  await fillField('Ажлын тухай', 'Гурил зуурч, талх барина.');
+  await pressButton('Нийтлэх');
+
+  expect(await screen.findByLabelText(/^Талхчин, Өглөө Кофе/)).toBeOnTheScreen();
+});
+
+test('the open team screen lists a new member when the push arrives', async () => {
+  const { owner, company } = await createTestOwner();
+  const { pushService } = await renderApp({ user: owner, link: 'console/team' });
+  await screen.findByText('Гишүүд · 1');
+  await createTestMember(company);
+
+  act(() => pushService.emit({ id: 'joined', title: '', body: '', link: 'console/team' }));
+
+  expect(await screen.findByText('Гишүүд · 2')).toBeOnTheScreen();
+});
+
 test('a new employer creates a company and reaches its console', async () => {
   await renderApp({ user: await createTestEmployer(), link: 'console' });
   await pressButton('Компани бүртгэх');
@@ -52,8 +74,8 @@ test('a new employer creates a company and reaches its console', async () => {
 test('a failed logo upload keeps the form, and a retry saves the logo', async () => {
   const { owner, company } = await createTestOwner();
   const { mediaStore } = await renderApp({ user: owner, link: 'console/company' });
-  await pressButton('Зураг оруулах');
-  await screen.findByText('Зураг солих');
+  await pressButton('Лого оруулах');
+  await screen.findByText('Лого солих');
   mediaStore.uploadError = new AppError('upload_failed', 'Simulated failure');
   await pressButton('Хадгалах');
   await screen.findByText('Файлыг илгээж чадсангүй. Дахин оролдоно уу.');
@@ -128,4 +150,16 @@ test('reopening a vacancy past its deadline asks for a new one', async () => {
 
   await screen.findByText('Нээлттэй · 1');
   expect((await readVacancy(vacancy.id)).deadlineEndsAt).toBeGreaterThan(Date.now());
+});
+
+test('an expired vacancy is extended from its menu', async () => {
+  const { owner, company } = await createTestOwner();
+  await createTestVacancy(company, { deadline: '2020-01-31' });
+  await renderApp({ user: owner, link: 'console' });
+  await pressButton('Бариста: үйлдлүүд');
+  await pressButton('Хугацааг сунгах');
+
+  await pressButton('Сунгах');
+
+  expect(await screen.findByText('Хугацааг сунгалаа')).toBeOnTheScreen();
 });

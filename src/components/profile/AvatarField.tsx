@@ -7,7 +7,7 @@ import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { Column } from '../Column';
 import { CompanyLogo } from '../CompanyLogo';
-import { getTileRadius } from '../IconTile';
+import { getTileRadius, IconTile } from '../IconTile';
 import { PhotoErrorBanner } from '../PhotoErrorBanner';
 import { ProgressBar } from '../ProgressBar';
 import { Row } from '../Row';
@@ -42,7 +42,14 @@ export function AvatarField({
   const { photoPicker, fileStore } = useServices();
   const [pickerError, setPickerError] = useState<unknown>(null);
   const StoredImage = isLogo ? CompanyLogo : Avatar;
+  const labels = isLogo ? 'companies.form' : 'profile.form';
   const hasAvatar = photo !== null || mediaKey !== null;
+  const storedImage =
+    isLogo && !hasAvatar && name.trim() === '' ? (
+      <IconTile icon="domain" size={AVATAR_SIZE} />
+    ) : (
+      <StoredImage name={name} mediaKey={mediaKey} size={AVATAR_SIZE} />
+    );
 
   async function pickPhoto(): Promise<void> {
     setPickerError(null);
@@ -68,14 +75,14 @@ export function AvatarField({
             }}
           />
         ) : (
-          <StoredImage name={name} mediaKey={mediaKey} size={AVATAR_SIZE} />
+          storedImage
         )}
         <Row wrap justify="center">
           <Button
             size="small"
             variant="tonal"
             icon="camera-outline"
-            label={t(hasAvatar ? 'profile.form.changePhoto' : 'profile.form.addPhoto')}
+            label={t(hasAvatar ? `${labels}.changePhoto` : `${labels}.addPhoto`)}
             isDisabled={isDisabled}
             onPress={pickPhoto}
           />
@@ -84,7 +91,7 @@ export function AvatarField({
               size="small"
               variant="secondary"
               color="red"
-              label={t('profile.form.removePhoto')}
+              label={t(`${labels}.removePhoto`)}
               isDisabled={isDisabled}
               onPress={onRemove}
             />

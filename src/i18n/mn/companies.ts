@@ -11,7 +11,7 @@ export const companies = {
   vacancyForm,
   employeeCount: '{{range}} ажилтан',
   metrics: {
-    opened: 'Ирсэн анкетын {{percent}}%-ийг нээж үзсэн',
+    opened: 'Ирсэн анкетын {{percent}} хувийг нээж үзсэн',
     hours: 'Ихэвчлэн {{count}} цагийн дотор үздэг',
     days: 'Ихэвчлэн {{count}} хоногийн дотор үздэг',
   },

@@ -26,6 +26,8 @@ function ReopenForm({ vacancy }: { vacancy: Vacancy }): ReactElement {
   const reopenVacancy = useReopenVacancyMutation();
   const [nowMs] = useState(Date.now);
   const pastDeadline = isDeadlinePast(vacancy.deadline, nowMs) ? vacancy.deadline : null;
+  // The save opens the vacancy, which must not reword the form that is submitting.
+  const [action] = useState<'extend' | 'reopen'>(vacancy.status === 'open' ? 'extend' : 'reopen');
 
   const form = useZodForm({
     schema: reopenVacancyContract.input,
@@ -35,7 +37,7 @@ function ReopenForm({ vacancy }: { vacancy: Vacancy }): ReactElement {
     },
     async onSubmit(input) {
       await reopenVacancy.mutateAsync(input);
-      showToast(t('companies.console.reopen.done'));
+      showToast(t(`companies.console.${action}.done`));
       navigation.goBack();
     },
   });
@@ -44,16 +46,16 @@ function ReopenForm({ vacancy }: { vacancy: Vacancy }): ReactElement {
     <FormScreen
       form={form}
       backIcon="close"
-      title={t('companies.console.reopen.title')}
-      submitLabel={t('companies.console.reopen.submit')}
+      title={t(`companies.console.${action}.title`)}
+      submitLabel={t(`companies.console.${action}.submit`)}
     >
       <VacancyCardPreview vacancy={vacancy} />
-      <AppText color="secondary">{t('companies.console.reopen.help')}</AppText>
+      <AppText color="secondary">{t('companies.console.renewal.help')}</AppText>
       {pastDeadline && (
         <Banner
           tone="amber"
           icon="clock-alert-outline"
-          message={t('companies.console.reopen.expired', { day: formatDay(pastDeadline) })}
+          message={t('companies.console.renewal.expired', { day: formatDay(pastDeadline) })}
         />
       )}
       <DeadlineField />
