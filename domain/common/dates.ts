@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -34,7 +34,7 @@ export function countCalendarDays(earlierMs: number, laterMs: number): number {
 
 /** `2027-02-10` as `2027.02.10`. */
 export function formatDay(day: string): string {
-  return format(new Date(`${day}T12:00:00`), 'yyyy.MM.dd');
+  return lightFormat(new Date(`${day}T12:00:00`), 'yyyy.MM.dd');
 }
 
 /** `timeMs` as `2027.02.10` in Ulaanbaatar. */

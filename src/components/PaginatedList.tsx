@@ -18,6 +18,8 @@ import { useTabBarInset } from './useTabBarInset';
 
 /** About one card beyond each edge of the viewport. */
 const DRAW_DISTANCE = 250;
+/** The default of 2 rows costs a render and a layout pass for each pair in the first viewport. */
+const INITIAL_DRAW = { initialDrawBatchSize: 10 };
 
 interface PaginatedListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
@@ -89,6 +91,7 @@ export function PaginatedList<Item>({
       }
       CellRendererComponent={ListCell}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={INITIAL_DRAW}
       onEndReached={requestNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}

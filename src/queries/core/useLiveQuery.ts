@@ -10,6 +10,7 @@ import { useEffect } from 'react';
 import { REQUEST_TIMEOUT_MS } from '../../api/core/documents';
 import type { Watch } from '../../api/core/watch';
 import { useStableCallback } from './useStableCallback';
+import { waitForNextTask } from './waitForNextTask';
 
 export interface LiveQueryOptions<Data, Selected> {
   queryKey: QueryKey;
@@ -19,6 +20,21 @@ export interface LiveQueryOptions<Data, Selected> {
   staleTime?: number;
   gcTime?: number;
   meta?: { isPersisted?: boolean };
+}
+
+/** Starts `watch` after the current render is drawn, unless it has been stopped by then. */
+function deferWatch<Data>(watch: Watch<Data>): Watch<Data> {
+  return (onData, onError) => {
+    let isStopped = false;
+    let stop: (() => void) | undefined;
+    void waitForNextTask().then(() => {
+      if (!isStopped) stop = watch(onData, onError);
+    });
+    return () => {
+      isStopped = true;
+      stop?.();
+    };
+  };
 }
 
 async function readFirstValue<Data>(watch: Watch<Data>): Promise<Data> {
@@ -43,7 +59,7 @@ export function useLiveQuery<Data, Selected = Data>({
   const queryHash = hashKey(queryKey);
 
   const subscribe = useStableCallback(() =>
-    createWatch()(
+    deferWatch(createWatch())(
       (data) => queryClient.setQueryData(queryKey, () => data),
       // The refetch fails in the same way and so puts the query in its error state.
       () => void queryClient.refetchQueries({ queryKey, exact: true }, { cancelRefetch: false }),
@@ -51,5 +67,5 @@ export function useLiveQuery<Data, Selected = Data>({
   );
   useEffect(() => (enabled ? subscribe() : undefined), [enabled, queryHash, subscribe]);
 
-  return useQuery({ ...options, enabled, queryFn: () => readFirstValue(createWatch()) });
+  return useQuery({ ...options, enabled, queryFn: () => readFirstValue(deferWatch(createWatch())) });
 }

@@ -5,6 +5,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { Page, PageCursor } from '../../api/core/pages';
+import { waitForNextTask } from './waitForNextTask';
 
 /** The cached form of a paged query. */
 export type PagedData<Item, Cursor = PageCursor> = InfiniteData<Page<Item, Cursor>>;
@@ -30,7 +31,10 @@ export function usePagedQuery<Item, Cursor = PageCursor>({
   return useInfiniteQuery<Page<Item, Cursor>, Error, Item[], QueryKey, { cursor: Cursor | null }>({
     ...options,
     initialPageParam: { cursor: null },
-    queryFn: ({ pageParam }) => fetchPage(pageParam.cursor),
+    queryFn: async ({ pageParam }) => {
+      await waitForNextTask();
+      return fetchPage(pageParam.cursor);
+    },
     getNextPageParam: ({ nextCursor }) => (nextCursor === null ? null : { cursor: nextCursor }),
     select: listItems,
   });
