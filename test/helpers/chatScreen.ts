@@ -9,10 +9,7 @@ export async function submitText(text: string) {
   fireEvent.press(screen.getByLabelText('Илгээх'));
 }
 
-/** gifted-chat renders its list after a layout event, which Jest does not send. */
-export async function findMessageList() {
-  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 600 } };
-  fireEvent(await screen.findByTestId('GC_WRAPPER'), 'layout', { nativeEvent });
+export function findMessageList() {
   return screen.findByTestId('message-list');
 }
 

@@ -3,15 +3,13 @@ import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
-import { disableMaintenanceNotice, GiftedChat, type IMessage } from 'react-native-gifted-chat';
+import { MessagesContainer, type IMessage } from 'react-native-gifted-chat';
 import { Column } from '../../../components/Column';
 import { IconButton } from '../../../components/IconButton';
 import { NextPageStatus } from '../../../components/NextPageStatus';
 import type { PaginatedQueryState } from '../../../components/queryState';
 import { createStyles } from '../../../theme/createStyles';
 import { MessageRow } from './MessageRow';
-
-disableMaintenanceNotice();
 
 const SCROLLED_UP_OFFSET = 240;
 const renderNothing = (): null => null;
@@ -54,9 +52,10 @@ export function MessageList({
 
   return (
     <View style={styles.container}>
-      <GiftedChat
+      {/* `GiftedChat` adds a composer, which the screen owns, and waits two layouts to draw a row. */}
+      <MessagesContainer
         messages={messages}
-        messagesContainerRef={listRef}
+        forwardRef={listRef}
         renderMessage={({ currentMessage }) => (
           <MessageRow {...currentMessage.item} peerName={peerName} onOpenMenu={onOpenMenu} />
         )}
@@ -64,10 +63,6 @@ export function MessageList({
         renderDay={renderNothing}
         isDayAnimationEnabled={false}
         renderFooter={renderNothing}
-        // The screen owns the composer and the keyboard, which its empty states need too.
-        renderInputToolbar={renderNothing}
-        disableKeyboardProvider
-        keyboardAvoidingViewProps={{ enabled: false }}
         loadEarlierMessagesProps={{
           isAvailable: !!olderQuery.hasNextPage,
           isLoading: olderQuery.fetchStatus !== 'idle',
