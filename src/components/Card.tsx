@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import { spacing, type Spacing } from '../theme/metrics';
 import { AppText } from './AppText';
+import { gapStyles } from './Column';
 import { Touchable } from './Touchable';
 
 export type OptionalPressProps =
@@ -40,19 +41,21 @@ export function Card({
   accessibilityLabel,
 }: CardProps): ReactElement {
   const styles = useStyles();
-  const content = (
+  const bodyStyle = [gapStyles[gap], isPadded && styles.padded, !!footer && styles.aboveFooter];
+  const body = (
+    <>
+      {!!title && (
+        <AppText role="heading" variant="subheading">
+          {title}
+        </AppText>
+      )}
+      {children}
+    </>
+  );
+  const coverAndBody = (
     <>
       {cover}
-      <View
-        style={[{ gap: spacing[gap] }, isPadded && styles.padded, !!footer && styles.aboveFooter]}
-      >
-        {!!title && (
-          <AppText role="heading" variant="subheading">
-            {title}
-          </AppText>
-        )}
-        {children}
-      </View>
+      <View style={bodyStyle}>{body}</View>
     </>
   );
   return (
@@ -61,12 +64,12 @@ export function Card({
         <Touchable
           accessibilityLabel={accessibilityLabel}
           onPress={() => onPress()}
-          style={styles.pressable}
+          style={[styles.pressable, !cover && bodyStyle]}
         >
-          {content}
+          {cover ? coverAndBody : body}
         </Touchable>
       ) : (
-        content
+        coverAndBody
       )}
       {footer && <View style={styles.footer}>{footer}</View>}
       {action && <View style={styles.action}>{action}</View>}

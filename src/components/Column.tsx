@@ -41,7 +41,7 @@ export function Column({
   );
 }
 
-const gapStyles = createVariantStyles(spacing, (gap) => ({ gap }));
+export const gapStyles = createVariantStyles(spacing, (gap) => ({ gap }));
 const paddingXStyles = createVariantStyles(spacing, (size) => ({ paddingHorizontal: size }));
 const paddingYStyles = createVariantStyles(spacing, (size) => ({ paddingVertical: size }));
 const styles = StyleSheet.create({ centered: { alignItems: 'center' }, flex: { flex: 1 } });

@@ -39,6 +39,7 @@ export function IconButton({
   ...touchableProps
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
+  const glyph = <Icon name={icon} size={22} color={color} />;
   return (
     <Touchable
       {...touchableProps}
@@ -46,9 +47,11 @@ export function IconButton({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.surface, styles[variant], isRound && styles.round]}>
-        <Icon name={icon} size={22} color={color} />
-      </View>
+      {variant === 'plain' ? (
+        glyph
+      ) : (
+        <View style={[styles.surface, styles[variant], isRound && styles.round]}>{glyph}</View>
+      )}
       {badgeCount > 0 && (
         <View style={styles.badge}>
           <CountBadge count={badgeCount} isAlert />
@@ -59,11 +62,22 @@ export function IconButton({
 }
 
 const useStyles = createStyles(({ colors, onGradient, radii, sizes, spacing }) => ({
-  target: { width: sizes.touchTarget, height: sizes.touchTarget, padding: spacing.xxs },
-  surface: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.control },
+  target: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    padding: spacing.xxs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  surface: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
   round: { borderRadius: radii.full },
   badge: { position: 'absolute', top: -2, right: -2 },
-  plain: {},
   outlined: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
   muted: { backgroundColor: colors.muted },
   filled: { backgroundColor: colors.primaryFill },

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ForegroundColor } from '../theme/theme';
 import { typography, type TextVariant } from '../theme/typography';
 import { AppText } from './AppText';
@@ -21,7 +22,7 @@ export function IconLabel({
   numberOfLines,
 }: IconLabelProps): ReactElement {
   return (
-    <Row gap="xs" style={{ flexShrink: 1 }}>
+    <Row gap="xs" style={styles.row}>
       <Icon name={icon} size={typography[variant].fontSize + 3} color={color} />
       <AppText variant={variant} color={color} numberOfLines={numberOfLines}>
         {label}
@@ -29,3 +30,5 @@ export function IconLabel({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { flexShrink: 1 } });

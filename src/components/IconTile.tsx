@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { Tone } from '../theme/colors';
 import type { Theme } from '../theme/theme';
@@ -15,6 +15,9 @@ interface IconTileProps {
   tone?: TileTone;
   size?: number;
   isRound?: boolean;
+  /** Drawn over the icon or text, and clipped to the tile. */
+  overlay?: ReactNode;
+  'aria-hidden'?: boolean;
 }
 
 export function getTileRadius(size: number, isRound?: boolean): number {
@@ -32,20 +35,25 @@ export function IconTile({
   tone = 'blue',
   size = 40,
   isRound,
+  overlay,
+  ...viewProps
 }: IconTileProps): ReactElement {
   const theme = useTheme();
   const color = tone === 'filled' || tone === 'onGradient' ? 'onPrimary' : tone;
   const fontSize = Math.max(12, Math.round(size * 0.37));
   return (
     <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: getTileRadius(size, isRound),
-        backgroundColor: getBackgroundColor(theme, tone),
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
+      {...viewProps}
+      style={[
+        styles.tile,
+        !!overlay && styles.clipped,
+        {
+          width: size,
+          height: size,
+          borderRadius: getTileRadius(size, isRound),
+          backgroundColor: getBackgroundColor(theme, tone),
+        },
+      ]}
     >
       {icon ? (
         <Icon name={icon} size={Math.round(size / 2)} color={color} />
@@ -59,6 +67,12 @@ export function IconTile({
           {text}
         </AppText>
       )}
+      {overlay}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+  clipped: { overflow: 'hidden' },
+});

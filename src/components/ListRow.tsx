@@ -58,20 +58,23 @@ export function ListRow({
       {hasChevron ? <Icon name="chevron-right" /> : trailing}
     </>
   );
+  const style = [styles.content, !!action && styles.besideAction];
+  const row = onPress ? (
+    <Touchable
+      accessibilityLabel={accessibilityLabel ?? title}
+      accessibilityHint={subtitle}
+      onPress={() => onPress()}
+      style={style}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+  if (!action) return row;
   return (
     <Row>
-      {onPress ? (
-        <Touchable
-          accessibilityLabel={accessibilityLabel ?? title}
-          accessibilityHint={subtitle}
-          onPress={() => onPress()}
-          style={styles.content}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.content}>{content}</View>
-      )}
+      {row}
       {action}
     </Row>
   );
@@ -79,11 +82,11 @@ export function ListRow({
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.control,
     paddingVertical: 10,
   },
+  besideAction: { flex: 1 },
 }));

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { selectTone } from '../theme/seededColors';
-import { getTileRadius, IconTile } from './IconTile';
+import { IconTile } from './IconTile';
 import { MediaImage } from './MediaImage';
 
 export interface NamedImageProps {
@@ -25,25 +25,22 @@ export function MonogramImage({
   isRound,
 }: MonogramImageProps): ReactElement {
   const { colors } = useTheme();
+  const photo = !!mediaKey && (
+    <MediaImage
+      mediaKey={mediaKey}
+      size="thumbnail"
+      accessibilityLabel=""
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.transparent }]}
+    />
+  );
   return (
-    <View
+    <IconTile
       aria-hidden
-      style={{
-        width: size,
-        height: size,
-        borderRadius: getTileRadius(size, isRound),
-        overflow: 'hidden',
-      }}
-    >
-      <IconTile text={monogram} tone={selectTone(name)} size={size} isRound={isRound} />
-      {!!mediaKey && (
-        <MediaImage
-          mediaKey={mediaKey}
-          size="thumbnail"
-          accessibilityLabel=""
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.transparent }]}
-        />
-      )}
-    </View>
+      text={monogram}
+      tone={selectTone(name)}
+      size={size}
+      isRound={isRound}
+      overlay={photo}
+    />
   );
 }

@@ -17,15 +17,23 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
   const styles = useStyles();
   const color = tone === 'onGradient' ? 'onPrimary' : tone;
   const backgroundColor = tone === 'onGradient' ? onGradient.fill : tones[tone].background;
+  const tagStyle = [styles.tag, { backgroundColor }];
+  const text = (
+    <AppText variant="caption" weight="medium" color={color} style={!icon && tagStyle}>
+      {label}
+    </AppText>
+  );
   return (
     // The wrapper keeps the tag at its own width in a Column and centred in a Row.
     <View style={styles.wrapper}>
-      <View style={[styles.tag, { backgroundColor }]}>
-        {icon && <Icon name={icon} size={14} color={color} />}
-        <AppText variant="caption" weight="medium" color={color}>
-          {label}
-        </AppText>
-      </View>
+      {icon ? (
+        <View style={[tagStyle, styles.withIcon]}>
+          <Icon name={icon} size={14} color={color} />
+          {text}
+        </View>
+      ) : (
+        text
+      )}
     </View>
   );
 }
@@ -34,11 +42,9 @@ const useStyles = createStyles(({ radii, spacing }) => ({
   wrapper: { flexDirection: 'row', maxWidth: '100%' },
   tag: {
     flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.tag,
   },
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

@@ -8,12 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { formatRelativeDay } from '../../i18n/relativeTime';
 import { formatDistance, formatSalary, formatShifts } from '../../i18n/vacancyText';
 import { joinFacts } from '../../i18n/joinFacts';
-import { spacing } from '../../theme/metrics';
+import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Column } from '../Column';
 import { CompanyLogo } from '../CompanyLogo';
-import { Divider } from '../Divider';
 import { IconLabel } from '../IconLabel';
 import { Row } from '../Row';
 import { Tag } from '../Tag';
@@ -61,6 +60,7 @@ export function VacancyCardPreview({ vacancy }: { vacancy: VacancySummary }): Re
 
 function CardContent({ vacancy, origin }: VacancyCardProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const nowMs = useNowMs();
   const { company, shifts } = vacancy;
   const isOpen = isVacancyOpen(vacancy, nowMs);
@@ -71,7 +71,7 @@ function CardContent({ vacancy, origin }: VacancyCardProps): ReactElement {
   );
   return (
     <>
-      <Row gap="md" align="flex-start" style={{ paddingRight: spacing.xxl }}>
+      <Row gap="md" align="flex-start" style={styles.heading}>
         <CompanyLogo name={company.name} mediaKey={company.logoKey} />
         <Column flex gap="xxs">
           <AppText variant="subheading" color={isOpen ? 'text' : 'secondary'} numberOfLines={2}>
@@ -100,9 +100,8 @@ function CardContent({ vacancy, origin }: VacancyCardProps): ReactElement {
           <Tag tone="red" label={t(vacancy.status === 'closed' ? 'jobs.closed' : 'jobs.expired')} />
         )}
       </Row>
-      <Divider />
-      <Row align="flex-start">
-        <Row flex wrap gap="md" style={{ rowGap: spacing.xs }}>
+      <Row align="flex-start" style={styles.facts}>
+        <Row flex wrap gap="md" style={styles.labels}>
           <IconLabel variant="caption" icon="map-marker-outline" label={location} />
           {shifts.length > 0 && (
             <IconLabel variant="caption" icon="clock-outline" label={formatShifts(shifts)} />
@@ -115,3 +114,9 @@ function CardContent({ vacancy, origin }: VacancyCardProps): ReactElement {
     </>
   );
 }
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  heading: { paddingRight: spacing.xxl },
+  facts: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
+  labels: { rowGap: spacing.xs },
+}));

@@ -6,19 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Column } from '../../../components/Column';
-import { Divider } from '../../../components/Divider';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { getDisplayName } from '../../../i18n/displayName';
 import { useApplicantPhoneMutation } from '../../../queries/applications/applicants';
-import { spacing } from '../../../theme/metrics';
+import { createStyles } from '../../../theme/createStyles';
 import { ApplicantIdentity } from './ApplicantIdentity';
 import { ApplicantTags } from './ApplicantTags';
 import { dialPhone } from './contactActions';
 
 export function ApplicantCard({ application }: { application: Application }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const phoneMutation = useApplicantPhoneMutation();
   const [nowMs] = useState(Date.now);
@@ -28,37 +27,34 @@ export function ApplicantCard({ application }: { application: Application }): Re
   const openDetail = (): void => navigation.navigate('ApplicantDetail', { applicationId: id });
 
   const footer = (
-    <Column gap="xxs" style={{ marginBottom: -spacing.sm }}>
-      <Divider />
-      <Row gap="none">
-        <AppText variant="footnote" color="secondary" flex>
-          {formatDate(createdAt)}
-        </AppText>
-        {hasAccess && (
-          <IconButton
-            icon="chat-outline"
-            accessibilityLabel={t('applications.applicants.messageName', { name })}
-            onPress={() => navigation.navigate('Conversation', { userId, vacancyId })}
-          />
-        )}
-        {/* Calling opens the application, so it is not offered before the CV has been seen. */}
-        {hasAccess && stage !== 'submitted' && (
-          <IconButton
-            icon="phone-outline"
-            accessibilityLabel={t('applications.applicants.callName', { name })}
-            isDisabled={phoneMutation.isPending}
-            onPress={() => phoneMutation.mutate(id, dialPhone)}
-          />
-        )}
-        <Button
-          variant="text"
-          size="small"
-          label={t(`applications.applicants.${hasAccess ? 'openCv' : 'openHistory'}`)}
-          onPress={openDetail}
-          style={{ marginLeft: spacing.sm }}
+    <Row gap="none" style={styles.footer}>
+      <AppText variant="footnote" color="secondary" flex>
+        {formatDate(createdAt)}
+      </AppText>
+      {hasAccess && (
+        <IconButton
+          icon="chat-outline"
+          accessibilityLabel={t('applications.applicants.messageName', { name })}
+          onPress={() => navigation.navigate('Conversation', { userId, vacancyId })}
         />
-      </Row>
-    </Column>
+      )}
+      {/* Calling opens the application, so it is not offered before the CV has been seen. */}
+      {hasAccess && stage !== 'submitted' && (
+        <IconButton
+          icon="phone-outline"
+          accessibilityLabel={t('applications.applicants.callName', { name })}
+          isDisabled={phoneMutation.isPending}
+          onPress={() => phoneMutation.mutate(id, dialPhone)}
+        />
+      )}
+      <Button
+        variant="text"
+        size="small"
+        label={t(`applications.applicants.${hasAccess ? 'openCv' : 'openHistory'}`)}
+        onPress={openDetail}
+        style={styles.openButton}
+      />
+    </Row>
   );
 
   return (
@@ -68,3 +64,13 @@ export function ApplicantCard({ application }: { application: Application }): Re
     </Card>
   );
 }
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  footer: {
+    marginBottom: -spacing.sm,
+    paddingTop: spacing.xxs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  openButton: { marginLeft: spacing.sm },
+}));

@@ -3,6 +3,7 @@ import type { LessonContent } from '@garaa/domain/learning/lessonContent';
 import type { StudiedCourse } from '@garaa/domain/learning/studiedCourse';
 import { useEffect, useState, type ReactElement } from 'react';
 import { showErrorToast } from '../../../components/toast';
+import { waitForNextTask } from '../../../queries/core/waitForNextTask';
 import { useLessonContentQuery } from '../../../queries/learning/courses';
 import {
   useCompleteLessonMutation,
@@ -27,7 +28,10 @@ export function LessonSession({ course, lesson }: LessonSessionProps): ReactElem
   const { setValue: setLastOpened } = useLastOpenedLesson();
 
   useEffect(() => {
-    setLastOpened({ lessonId: lesson.id, visitedAt: Date.now() }).catch(showErrorToast);
+    // The course and the catalogue under this screen render again, so the lesson is drawn first.
+    waitForNextTask()
+      .then(() => setLastOpened({ lessonId: lesson.id, visitedAt: Date.now() }))
+      .catch(showErrorToast);
   }, [lesson.id, setLastOpened]);
 
   if (!contentQuery.data) return <PendingScreen title={lesson.title} query={contentQuery} />;
