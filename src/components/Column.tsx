@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { createVariantStyles } from '../theme/createVariantStyles';
 import { spacing, type Spacing } from '../theme/metrics';
 
@@ -8,8 +8,8 @@ export interface ColumnProps extends ViewProps {
   padding?: Spacing;
   paddingX?: Spacing;
   paddingY?: Spacing;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the remaining space of its parent. */
   flex?: boolean;
 }
@@ -30,8 +30,8 @@ export function Column({
       {...viewProps}
       style={[
         gapStyles[gap],
-        align && (align === 'center' ? styles.centered : { alignItems: align }),
-        justify && { justifyContent: justify },
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
         paddingX !== 'none' && paddingXStyles[paddingX],
         paddingY !== 'none' && paddingYStyles[paddingY],
         flex && styles.flex,
@@ -44,4 +44,16 @@ export function Column({
 export const gapStyles = createVariantStyles(spacing, (gap) => ({ gap }));
 const paddingXStyles = createVariantStyles(spacing, (size) => ({ paddingHorizontal: size }));
 const paddingYStyles = createVariantStyles(spacing, (size) => ({ paddingVertical: size }));
-const styles = StyleSheet.create({ centered: { alignItems: 'center' }, flex: { flex: 1 } });
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+});
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+});
+const styles = StyleSheet.create({ flex: { flex: 1 } });

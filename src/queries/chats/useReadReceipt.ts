@@ -6,6 +6,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { saveReceipt } from '../../api/chats/conversations';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useServices } from '../../context/ServicesContext';
+import { waitForNextTask } from '../core/waitForNextTask';
 import { clearCachedUnreadCount } from './conversations';
 
 const subscribeToAppFocus = (listener: () => void): (() => void) =>
@@ -31,7 +32,12 @@ export function useReadReceipt(
 
   useEffect(() => {
     if (!shouldSave) return;
-    clearCachedUnreadCount(queryClient, user.id, peerId, readUntil);
-    saveReceipt(firebase, peerId, readUntil).catch((error) => crashReporter.reportError(error));
+    // The chat list and the tab bar render again, so the messages are drawn first.
+    waitForNextTask()
+      .then(() => {
+        clearCachedUnreadCount(queryClient, user.id, peerId, readUntil);
+        return saveReceipt(firebase, peerId, readUntil);
+      })
+      .catch((error) => crashReporter.reportError(error));
   }, [crashReporter, firebase, peerId, queryClient, readUntil, shouldSave, user.id]);
 }

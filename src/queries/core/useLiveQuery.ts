@@ -67,5 +67,9 @@ export function useLiveQuery<Data, Selected = Data>({
   );
   useEffect(() => (enabled ? subscribe() : undefined), [enabled, queryHash, subscribe]);
 
-  return useQuery({ ...options, enabled, queryFn: () => readFirstValue(deferWatch(createWatch())) });
+  return useQuery({
+    ...options,
+    enabled,
+    queryFn: () => readFirstValue(deferWatch(createWatch())),
+  });
 }

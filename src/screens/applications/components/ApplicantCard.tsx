@@ -1,7 +1,7 @@
 import { hasApplicantAccess, type Application } from '@garaa/domain/applications/application';
 import { formatDate } from '@garaa/domain/common/dates';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -15,7 +15,11 @@ import { ApplicantIdentity } from './ApplicantIdentity';
 import { ApplicantTags } from './ApplicantTags';
 import { dialPhone } from './contactActions';
 
-export function ApplicantCard({ application }: { application: Application }): ReactElement {
+export const ApplicantCard = memo(function ApplicantCard({
+  application,
+}: {
+  application: Application;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -63,7 +67,7 @@ export function ApplicantCard({ application }: { application: Application }): Re
       <ApplicantTags application={application} />
     </Card>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   footer: {

@@ -1,7 +1,7 @@
 import type { Application } from '@garaa/domain/applications/application';
 import { canChangeStage } from '@garaa/domain/applications/stages';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StageTag } from '../../../components/applications/StageTag';
 import { Button } from '../../../components/Button';
@@ -23,7 +23,10 @@ interface ApplicationCardProps {
   canReapply: boolean;
 }
 
-export function ApplicationCard({ application, canReapply }: ApplicationCardProps): ReactElement {
+export const ApplicationCard = memo(function ApplicationCard({
+  application,
+  canReapply,
+}: ApplicationCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -93,4 +96,4 @@ export function ApplicationCard({ application, canReapply }: ApplicationCardProp
       )}
     </Card>
   );
-}
+});
