@@ -7,6 +7,7 @@ import { Column } from '../Column';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { FieldFrame, type FieldLabelProps } from './FieldFrame';
+import { useConfirmRemoval } from './useConfirmRemoval';
 import { useFormField } from './useFormField';
 
 interface FormListFieldProps<Item> extends FieldLabelProps {
@@ -36,6 +37,7 @@ export function FormListField<Item>({
   ...frameProps
 }: FormListFieldProps<Item>): ReactElement {
   const { t } = useTranslation();
+  const confirmRemoval = useConfirmRemoval();
   const { value: items, error, setValue } = useFormField<Item[]>(name);
   const [addedIndex, setAddedIndex] = useState<number | null>(null);
 
@@ -50,6 +52,13 @@ export function FormListField<Item>({
     setValue(nextItems);
   }
 
+  async function removeItem(index: number, label: string): Promise<void> {
+    const isFilledCard =
+      !isCompact && JSON.stringify(items[index]) !== JSON.stringify(createItem());
+    if (isFilledCard && !(await confirmRemoval(label))) return;
+    setValue(items.filter((_, itemIndex) => itemIndex !== index));
+  }
+
   function renderRow(index: number): ReactElement {
     const label = `${itemLabel} ${index + 1}`;
     const fields = renderItem(`${name}.${index}`, index, label, index === addedIndex);
@@ -57,7 +66,7 @@ export function FormListField<Item>({
       <IconButton
         icon="trash-can-outline"
         accessibilityLabel={t('common.form.removeRow', { label })}
-        onPress={() => setValue(items.filter((_, itemIndex) => itemIndex !== index))}
+        onPress={() => void removeItem(index, label)}
       />
     );
     if (isCompact) {

@@ -54,6 +54,8 @@ export const common = {
     moveUp: '{{label}}: дээш зөөх',
     moveDown: '{{label}}: доош зөөх',
     removeRow: '{{label}}: хасах',
+    removeTitle: '{{label}}: устгах уу?',
+    removeMessage: 'Доторх бүх агуулга нь хамт устана.',
     discardTitle: 'Хадгалахгүй гарах уу?',
     discardMessage: 'Таны оруулсан өөрчлөлт устана.',
     discard: 'Гарах',

@@ -6,8 +6,6 @@ export const examsForm = {
   moveUp: 'Дээш зөөх',
   moveDown: 'Доош зөөх',
   rowActions: '{{label}}: бусад үйлдэл',
-  removeTitle: '{{label}}: устгах уу?',
-  removeMessage: 'Доторх бүх агуулга нь хамт устана.',
   title: 'Нэр',
   exam: 'Шалгалт',
   format: 'Төрөл',

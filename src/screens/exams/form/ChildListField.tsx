@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
-import { useConfirm } from '../../../components/ConfirmProvider';
 import { FieldFrame } from '../../../components/form/FieldFrame';
+import { useConfirmRemoval } from '../../../components/form/useConfirmRemoval';
 import { useFormField } from '../../../components/form/useFormField';
 import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
@@ -33,7 +33,7 @@ export function ChildListField<Child>({
   onOpen,
 }: ChildListFieldProps<Child>): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmRemoval = useConfirmRemoval();
   const { errors, submitCount } = useFormikContext();
   const { value: children, error, setValue } = useFormField<Child[]>(name);
   const [menuIndex, setMenuIndex] = useState<number | null>(null);
@@ -52,12 +52,7 @@ export function ChildListField<Child>({
   }
 
   async function removeChild(index: number): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('exams.form.removeTitle', { label: getLabel(index) }),
-      message: t('exams.form.removeMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmRemoval(getLabel(index));
     if (isConfirmed) setValue(children.filter((_, childIndex) => childIndex !== index));
   }
 
