@@ -1,5 +1,13 @@
 import { foldQuery, mergeRoundedVowels } from '../search/fold';
 
+/** `оройн ээлж` asks for a shift. Without the shift's name, ээлж is a title word: `ээлжийн ахлах`. */
+const SHIFT_PHRASES = ['өглөөний', 'өдрийн', 'оройн', 'шөнийн'].flatMap((shift) =>
+  ['ээлж', 'ээлжийн', 'ээлжинд', 'ээлжээр'].map((word): [string, string] => [
+    `${shift} ${word}`,
+    shift,
+  ]),
+);
+
 /** What a phrase adds to a search. Most of these only say that the user is looking for work. */
 const REPLACEMENT_BY_PHRASE = {
   ажил: '',
@@ -10,9 +18,13 @@ const REPLACEMENT_BY_PHRASE = {
   бна: '',
   зар: '',
   орно: '',
+  оюутан: '',
+  оюутанд: '',
+  оюутны: '',
   хайж: '',
   хайна: '',
   хийнэ: '',
+  хийх: '',
   'бүтэн цаг': 'бүтэн',
   'бүтэн цагийн': 'бүтэн',
   'цагийн ажилтан': 'цагийн',
@@ -23,6 +35,7 @@ const REPLACEMENT_BY_PHRASE = {
   'сонгино хайрхан': 'сонгинохайрхан',
   'сүх баатар': 'сүхбаатар',
   уб: 'улаанбаатар',
+  ...Object.fromEntries(SHIFT_PHRASES),
 };
 
 const PHRASES = Object.entries(REPLACEMENT_BY_PHRASE).map(([phrase, replacement]) => ({

@@ -23,7 +23,7 @@ const WORDS_BY_ATTRIBUTE: [VacancyType | Shift, string][] = [
   ['night', 'шөнө шөнийн шөнөөр'],
 ];
 
-/** Abbreviations, and English spellings too far from the Cyrillic one to pass as a typo. */
+/** Abbreviations, other names of a job, and English spellings too far from the Cyrillic one to pass as a typo. */
 const WORDS_BY_TITLE_WORD = {
   график: 'graphic',
   дизайн: 'design designer',
@@ -33,6 +33,7 @@ const WORDS_BY_TITLE_WORD = {
   нягтлан: 'нябо',
   оффис: 'office',
   ресепш: 'reception receptionist',
+  хөгжүүлэгч: 'developer programmer программист программч',
 };
 
 function listEntries(words: string, synonymKey: string): [string, string][] {
