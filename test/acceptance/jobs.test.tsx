@@ -36,6 +36,11 @@ it('finds a vacancy as the query is typed in Latin letters', async () => {
   expect(listCardIds()).toEqual(['waiter']);
 });
 
+it("names the area of the results, not the profile's city", async () => {
+  await renderJobs();
+  expect(screen.getByText('Бүх хот, аймаг')).toBeOnTheScreen();
+});
+
 it('offers a submitted query again', async () => {
   await renderJobs();
   typeQuery('zuugch');

@@ -30,7 +30,7 @@ export function JobsHeader({
 }: JobsHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role, city } = useCurrentUser();
+  const { role } = useCurrentUser();
   const filterCity = filters.districts.length > 0 ? CAPITAL_CODE : filters.city;
   const activeFilters = listActiveFilters(filters);
   const alertParams = activeFilters.length > 0 ? { filters: JSON.stringify(filters) } : undefined;
@@ -45,7 +45,7 @@ export function JobsHeader({
           icon="map-marker"
           variant="caption"
           color="onPrimary"
-          label={CITIES[filterCity ?? city].name}
+          label={filterCity ? CITIES[filterCity].name : t('jobs.search.filters.allCities')}
         />
       }
       actions={
