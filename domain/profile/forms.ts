@@ -1,9 +1,15 @@
 import { z } from 'zod';
+import { getDay } from '../common/dates';
 import { createLineSchema, createTextSchema, daySchema } from '../common/fields';
 import { cityCodeSchema } from '../common/locations';
 import { phoneInputSchema } from '../users/phone';
 import { displayNameSchema, MAX_HEADLINE_LENGTH } from '../users/user';
-import { MAX_CV_DESCRIPTION_LENGTH, MAX_CV_TITLE_LENGTH, skillLevelSchema } from './cv';
+import {
+  MAX_CV_DESCRIPTION_LENGTH,
+  MAX_CV_TITLE_LENGTH,
+  skillLevelSchema,
+  type CvEntry,
+} from './cv';
 
 function toNullIfEmpty(text: string): string | null {
   return text === '' ? null : text;
@@ -38,6 +44,10 @@ const datedEntryFormSchema = z
     isOngoing: z.boolean(),
     description: createTextSchema(0, MAX_CV_DESCRIPTION_LENGTH).transform(toNullIfEmpty),
   })
+  .refine(({ isOngoing, startDate }) => !isOngoing || startDate <= getDay(Date.now()), {
+    path: ['startDate'],
+    message: 'cv_start_in_future',
+  })
   .refine(({ isOngoing, endDate }) => isOngoing || endDate !== null, {
     path: ['endDate'],
     message: 'cv_end_required',
@@ -52,8 +62,18 @@ const datedEntryFormSchema = z
     level: null,
   }));
 
-/** Parses the entry form into the stored fields of a CvEntry. */
-export const cvEntryFormSchema = z.discriminatedUnion('section', [
-  skillFormSchema,
-  datedEntryFormSchema,
-]);
+/** Parses the entry form into the stored fields of a CvEntry. `otherEntries` are of its section. */
+export function createCvEntryFormSchema(
+  otherEntries: readonly CvEntry[],
+): z.ZodType<Omit<CvEntry, 'id'>> {
+  const otherTitles = otherEntries.map(({ title }) => title.toLowerCase());
+  return z
+    .discriminatedUnion('section', [skillFormSchema, datedEntryFormSchema])
+    .refine(
+      ({ section, title }) => section !== 'skill' || !otherTitles.includes(title.toLowerCase()),
+      {
+        path: ['title'],
+        message: 'cv_skill_duplicate',
+      },
+    );
+}

@@ -2,7 +2,7 @@ import { buildCvEntry } from '../../test/helpers/buildCvEntry';
 import { calculateCompleteness } from './completeness';
 import { listSectionEntries } from './cv';
 import { getCvViewId } from './cvView';
-import { cvEntryFormSchema } from './forms';
+import { createCvEntryFormSchema } from './forms';
 
 describe('calculateCompleteness', () => {
   const student = { role: 'student', headline: 'Оюутан', avatarKey: null };
@@ -46,15 +46,33 @@ it.each([
   expect(getCvViewId('company', Date.parse(time))).toBe(expectedId);
 });
 
-describe('cvEntryFormSchema', () => {
+describe('createCvEntryFormSchema', () => {
   const values = { ...buildCvEntry(), description: '', isOngoing: false };
-  const parseForm = (changes) => cvEntryFormSchema.safeParse({ ...values, ...changes });
+  const parseForm = (changes, otherEntries = []) =>
+    createCvEntryFormSchema(otherEntries).safeParse({ ...values, ...changes });
 
   it.each([
     ['2026-05-31', 'cv_end_before_start'],
     [null, 'cv_end_required'],
   ])('refuses the end date %s with %s', (endDate, message) => {
     expect(parseForm({ endDate }).error.issues).toMatchObject([{ path: ['endDate'], message }]);
+  });
+
+  it('refuses an ongoing entry that has not started', () => {
+    expect(parseForm({ startDate: '2999-09-01', isOngoing: true }).error.issues).toMatchObject([
+      { path: ['startDate'], message: 'cv_start_in_future' },
+    ]);
+  });
+
+  it('refuses a listed skill in another letter case', () => {
+    const skill = buildCvEntry({ section: 'skill', title: 'Excel', level: 3 });
+    expect(parseForm({ ...skill, title: 'excel ' }, [skill]).error.issues).toMatchObject([
+      { path: ['title'], message: 'cv_skill_duplicate' },
+    ]);
+  });
+
+  it('accepts a second job with the same title', () => {
+    expect(parseForm({}, [buildCvEntry()]).success).toBe(true);
   });
 
   it('drops the hidden end date of an ongoing entry', () => {

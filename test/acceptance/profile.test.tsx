@@ -89,6 +89,24 @@ describe('CV editor', () => {
     expect(await screen.findByLabelText('<b>&" {{title}}: засах')).toBeOnTheScreen();
   });
 
+  it('links to the CV views from an empty section', async () => {
+    await renderApp({ user: await createTestUser(), link: 'cv' });
+    await pressButton('CV-г үзсэн');
+    expect(await screen.findByText('Одоогоор хэн ч үзээгүй')).toBeOnTheScreen();
+  });
+
+  it('changes the level of a skill without taking it for a duplicate', async () => {
+    const user = await createTestUser();
+    const skill = { section: 'skill', title: 'Excel', level: 3, organisation: null };
+    await saveCvEntry(user.firebase, buildCvEntry({ ...skill, startDate: null, endDate: null }));
+    await renderApp({ user, link: 'cv?section=skill' });
+    await pressButton('Excel: засах');
+    fireEvent.press(await screen.findByText('Ахисан'));
+    await pressButton('Хадгалах');
+    await screen.findByText('Хадгаллаа');
+    expect(await readCvEntries(user.id)).toMatchObject([{ title: 'Excel', level: 4 }]);
+  });
+
   it('deletes an edited entry without asking to discard the edit', async () => {
     const user = await createUserWithCv();
     await renderApp({ user, link: 'cv?section=experience' });

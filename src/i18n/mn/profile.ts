@@ -147,6 +147,8 @@ export const profile = {
 export const profileErrors = {
   cv_end_before_start: 'Дууссан огноо эхэлсэн огнооноос өмнө байж болохгүй.',
   cv_end_required: 'Дууссан огноогоо сонгох эсвэл үргэлжилж байгаа гэж тэмдэглэнэ үү.',
+  cv_start_in_future: 'Энэ өдөр хараахан болоогүй байна. Эхэлсэн огноогоо шалгана уу.',
+  cv_skill_duplicate: 'Энэ ур чадвар таны CV-д аль хэдийн байна.',
   connection_unavailable: 'Энэ хүнд холбогдох хүсэлт илгээх боломжгүй.',
   connection_declined: 'Өмнөх хүсэлтийн хариунаас 30 хоногийн дараа дахин илгээж болно.',
   connection_request_missing: 'Энэ хүсэлт цуцлагдсан байна.',

@@ -65,7 +65,7 @@ export function CvEditorScreen({ navigation, route }: RouteProps<'CvEditor'>): R
         items={entries}
         header={isFull && <Banner tone="amber" message={fullNotice} />}
         footer={
-          entries.length > 0 && (
+          query.data && (
             <Section title={t('profile.cv.views.sectionTitle')}>
               <ListGroup>
                 <CvViewsRow />

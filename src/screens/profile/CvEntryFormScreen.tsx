@@ -33,9 +33,14 @@ export function CvEntryFormScreen({ route }: RouteProps<'CvEntryForm'>): ReactEl
     const entries = listSectionEntries(cvEntries, section);
     if (entryId) {
       const entry = entries.find(({ id }) => id === entryId);
-      return entry ? <CvEntryForm section={section} entry={entry} /> : notFoundScreen;
+      return entry ? (
+        <CvEntryForm section={section} entry={entry} sectionEntries={entries} />
+      ) : (
+        notFoundScreen
+      );
     }
-    if (entries.length < MAX_SECTION_ENTRY_COUNT) return <CvEntryForm section={section} />;
+    if (entries.length < MAX_SECTION_ENTRY_COUNT)
+      return <CvEntryForm section={section} sectionEntries={entries} />;
     return (
       <Screen title={title}>
         <EmptyState

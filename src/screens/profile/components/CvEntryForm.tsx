@@ -1,5 +1,5 @@
 import { MAX_CV_TITLE_LENGTH, type CvEntry, type CvSection } from '@garaa/domain/profile/cv';
-import { cvEntryFormSchema } from '@garaa/domain/profile/forms';
+import { createCvEntryFormSchema } from '@garaa/domain/profile/forms';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,9 +18,10 @@ interface CvEntryFormProps {
   section: CvSection;
   /** Absent for a new entry. */
   entry?: CvEntry;
+  sectionEntries: CvEntry[];
 }
 
-export function CvEntryForm({ section, entry }: CvEntryFormProps): ReactElement {
+export function CvEntryForm({ section, entry, sectionEntries }: CvEntryFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const saveEntry = useSaveCvEntryMutation(entry?.id);
@@ -32,7 +33,7 @@ export function CvEntryForm({ section, entry }: CvEntryFormProps): ReactElement 
   }, [isDeleted, navigation]);
 
   const form = useZodForm({
-    schema: cvEntryFormSchema,
+    schema: createCvEntryFormSchema(sectionEntries.filter(({ id }) => id !== entry?.id)),
     initialValues: {
       section,
       title: entry?.title ?? '',
