@@ -34,7 +34,7 @@ export function Timeline({ steps }: { steps: readonly TimelineStep[] }): ReactEl
             </Column>
             <Column flex gap="xxs" style={!isLast && styles.spaced}>
               <Row align="baseline">
-                <AppText variant="label" flex>
+                <AppText variant="label" color={status === 'upcoming' ? 'secondary' : 'text'} flex>
                   {title}
                 </AppText>
                 {!!date && (

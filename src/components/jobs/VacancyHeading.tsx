@@ -1,14 +1,12 @@
 import type { VacancySummary } from '@garaa/domain/jobs/vacancy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatSalary } from '../../i18n/vacancyText';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
 import { Row } from '../Row';
-import { Tag } from '../Tag';
 import { Touchable } from '../Touchable';
 import { VerifiedMark } from '../VerifiedMark';
-import { VacancyTypeTag } from './VacancyTypeTag';
+import { VacancyTags } from './VacancyTags';
 
 interface VacancyHeadingProps {
   vacancy: VacancySummary;
@@ -45,10 +43,7 @@ export function VacancyHeading({ vacancy, onCompanyPress }: VacancyHeadingProps)
           companyRow
         )}
       </Column>
-      <Row wrap>
-        <Tag tone="green" icon="cash" label={formatSalary(vacancy)} />
-        <VacancyTypeTag type={vacancy.type} />
-      </Row>
+      <VacancyTags vacancy={vacancy} />
     </Column>
   );
 }

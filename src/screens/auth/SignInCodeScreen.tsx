@@ -41,7 +41,10 @@ export function SignInCodeScreen({ route }: RouteProps<'SignInCode'>): ReactElem
         <AppText variant="display" role="heading">
           {t('auth.code.title')}
         </AppText>
-        <AppText color="secondary">{t('auth.code.description', { email })}</AppText>
+        <Column gap="none">
+          <AppText color="secondary">{t('auth.code.description')}</AppText>
+          <AppText variant="bodyStrong">{email}</AppText>
+        </Column>
       </Column>
       <CodeField />
       <ResendCodeButton onResend={resendCode} />

@@ -15,6 +15,7 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useZodForm } from '../../../components/form/useZodForm';
 import { Icon } from '../../../components/Icon';
+import { VacancyTags } from '../../../components/jobs/VacancyTags';
 import { Row } from '../../../components/Row';
 import { useApplyMutation } from '../../../queries/applications/mutations';
 import { useAccountQuery } from '../../../queries/users/account';
@@ -48,8 +49,9 @@ export function ApplyForm({ vacancy, attemptNumber }: ApplyFormProps): ReactElem
       submitIcon="send-outline"
       isSubmitDisabled={!isOpen}
     >
-      <Card>
+      <Card gap="md">
         <VacancyIdentity vacancy={vacancy} />
+        <VacancyTags vacancy={vacancy} />
       </Card>
       {!isOpen && <Banner tone="amber" message={t('errors.application_vacancy_closed')} />}
       {attemptNumber > 1 && (

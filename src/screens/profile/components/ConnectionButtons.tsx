@@ -34,10 +34,16 @@ const BUTTONS_BY_STATE: Record<ConnectionState, ActionButton[]> = {
 interface ConnectionButtonsProps {
   userId: string;
   state: ConnectionState;
+  /** Tells the buttons of a list's rows apart for a screen reader. */
+  personName?: string;
 }
 
 /** The buttons that move a connection on from `state`, for a Row. */
-export function ConnectionButtons({ userId, state }: ConnectionButtonsProps): ReactElement[] {
+export function ConnectionButtons({
+  userId,
+  state,
+  personName,
+}: ConnectionButtonsProps): ReactElement[] {
   const { t } = useTranslation();
   const { runAction, pendingAction } = useConnectionActions(userId);
   return BUTTONS_BY_STATE[state].map(({ action, ...buttonProps }) => (
@@ -47,6 +53,9 @@ export function ConnectionButtons({ userId, state }: ConnectionButtonsProps): Re
       flex
       size="small"
       label={t(`profile.connections.actions.${action}`)}
+      accessibilityLabel={
+        personName && `${personName}: ${t(`profile.connections.actions.${action}`)}`
+      }
       isLoading={pendingAction === action}
       onPress={() => runAction(action)}
     />

@@ -32,7 +32,11 @@ export function ConnectionRequests({
             <Column key={request.id} gap="none" style={{ paddingBottom: spacing.md }}>
               <PersonRow person={person} subtitle={formatRelativeTime(request.updatedAt)} />
               <Row>
-                <ConnectionButtons userId={person.id} state={direction} />
+                <ConnectionButtons
+                  userId={person.id}
+                  state={direction}
+                  personName={person.displayName}
+                />
               </Row>
             </Column>
           );
