@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -46,8 +47,9 @@ export function HeartButton({
       accessibilityLabel={accessibilityLabel}
       aria-selected={isActive}
       onPress={handlePress}
-      style={[styles.target, isOnGradient && styles.onGradient]}
+      style={styles.target}
     >
+      {isOnGradient && <View style={styles.surface} />}
       {pulseCount === 0 ? icon : <Pulse key={pulseCount}>{icon}</Pulse>}
       {count !== undefined && (
         <AppText variant="label" color={isActive ? 'text' : 'secondary'}>
@@ -77,5 +79,11 @@ const useStyles = createStyles(({ onGradient, radii, sizes, spacing }) => ({
     justifyContent: 'center',
     gap: spacing.xs,
   },
-  onGradient: { borderRadius: radii.control, backgroundColor: onGradient.fill },
+  // Inset as an IconButton's surface is, so that the two match side by side.
+  surface: {
+    position: 'absolute',
+    inset: spacing.xxs,
+    borderRadius: radii.control,
+    backgroundColor: onGradient.fill,
+  },
 }));

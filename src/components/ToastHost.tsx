@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { createStyles } from '../theme/createStyles';
-import { spacing } from '../theme/metrics';
+import { sizes, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { Row } from './Row';
+
+/** Under the header's row, so that a toast never covers the back button. */
+const TOP_OFFSET = sizes.touchTarget + spacing.lg;
 
 function ToastCard({ message, isError }: { message?: string; isError?: boolean }): ReactElement {
   const styles = useStyles();
@@ -32,10 +35,10 @@ const toastConfig: ToastConfig = {
 /** Render once, after the navigator and the sheets. */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={top + spacing.sm} />;
+  return <Toast config={toastConfig} topOffset={top + TOP_OFFSET} />;
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, sizes }) => ({
+const useStyles = createStyles(({ colors, radii, shadows }) => ({
   card: {
     alignSelf: 'stretch',
     marginHorizontal: sizes.gutter,

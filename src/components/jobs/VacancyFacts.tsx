@@ -4,6 +4,7 @@ import { DISTRICTS, getLocationName } from '@garaa/domain/common/locations';
 import type { VacancySummary } from '@garaa/domain/jobs/vacancy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { formatDistance, formatShifts, formatWeekdays } from '../../i18n/vacancyText';
 import { joinFacts } from '../../i18n/joinFacts';
 import { AppText } from '../AppText';
@@ -12,6 +13,10 @@ import { Column } from '../Column';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 import { Row } from '../Row';
+
+/** A longer name would break inside the word in its half of the card. */
+const MAX_DISTRICT_NAME_LENGTH = 12;
+const MIN_WIDTH_WITH_ICONS = 340;
 
 interface VacancyFactsProps {
   vacancy: VacancySummary;
@@ -22,8 +27,9 @@ export function VacancyFacts({ vacancy, origin }: VacancyFactsProps): ReactEleme
   const { t } = useTranslation();
   const { city, district, deadlineEndsAt } = vacancy;
   const distance = formatDistance(vacancy, origin);
-  const locationName =
-    distance && district ? DISTRICTS[district].abbreviation : getLocationName(city, district);
+  const fullName = getLocationName(city, district);
+  const isAbbreviated = !!distance || fullName.length > MAX_DISTRICT_NAME_LENGTH;
+  const locationName = district && isAbbreviated ? DISTRICTS[district].abbreviation : fullName;
   // `deadlineEndsAt` is the first instant of the following day.
   const deadline =
     deadlineEndsAt === null ? t('jobs.detail.noDeadline') : formatDate(deadlineEndsAt - 1);
@@ -63,9 +69,10 @@ function Fact({
   label: string;
   value: string;
 }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Row flex align="flex-start">
-      <IconTile icon={icon} size={36} isRound />
+      {width / fontScale >= MIN_WIDTH_WITH_ICONS && <IconTile icon={icon} size={36} isRound />}
       <Column flex gap="none">
         <AppText variant="caption" color="secondary">
           {label}

@@ -17,7 +17,7 @@ import { spacing } from '../../../theme/metrics';
 import { CompletenessCard } from './CompletenessCard';
 import { VISIBILITY_ICONS } from './visibilityIcons';
 
-const MAX_DETAILS_HEIGHT = 320;
+const MAX_DETAILS_HEIGHT = 380;
 const COLLAPSE_TIMING = { duration: 220 };
 
 /** Collapsed, it keeps the buttons and the name. */
@@ -57,7 +57,7 @@ export function ProfileHeader({ isCollapsed }: { isCollapsed: boolean }): ReactE
             <Avatar name={user.displayName} mediaKey={user.avatarKey} size={64} />
           </View>
           <Column flex gap="xs">
-            <AppText role="heading" variant="title" color="onPrimary" numberOfLines={1}>
+            <AppText role="heading" variant="title" color="onPrimary" numberOfLines={2}>
               {user.displayName}
             </AppText>
             <AppText variant="footnote" color="onPrimary" numberOfLines={2}>
