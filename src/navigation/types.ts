@@ -17,8 +17,8 @@ import type { SettingsParamList } from '../screens/settings/routes';
 
 export type TabParamList = {
   Feed: undefined;
-  /** `action` is carried out once: focus the search field, or sort by distance. */
-  Jobs: { action?: 'search' | 'nearest' } | undefined;
+  /** Applied once: `action` focuses the search field or sorts by distance; `filters` is JSON. */
+  Jobs: { action?: 'search' | 'nearest'; filters?: string } | undefined;
   Learn: undefined;
   Console: undefined;
   Network: { section?: 'people' | 'clubs' | 'events' | 'companies' } | undefined;

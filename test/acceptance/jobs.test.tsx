@@ -58,6 +58,19 @@ it('counts the results of a filter in the sheet', async () => {
   expect(screen.getByText('1 ажил харах')).toBeOnTheScreen();
 });
 
+it("reopens an alert's search from its card", async () => {
+  await renderJobs();
+  typeQuery('Зөөгч');
+  await pressLabel('Ажлын мэдэгдэл');
+  await pressLabel('Ажлын мэдэгдэл үүсгэх');
+  await screen.findByText('Шинэ зар хүлээж байна');
+  await pressLabel('Буцах');
+  await pressLabel('Хайлтыг цэвэрлэх');
+  await pressLabel('Ажлын мэдэгдэл');
+  await pressLabel('Зөөгч: зар харах');
+  await waitFor(() => expect(listCardIds()).toEqual(['waiter']));
+});
+
 it('offers to remove the filter that hides every match', async () => {
   await renderJobs();
   typeQuery('бариста');

@@ -1,4 +1,4 @@
-import { vacancyFiltersSchema, type VacancyFilters } from '@garaa/domain/jobs/filters';
+import type { VacancyFilters } from '@garaa/domain/jobs/filters';
 import { haveSameFilters, MAX_ALERT_COUNT } from '@garaa/domain/jobs/jobAlert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,15 +15,7 @@ import { useOpenTab } from '../../navigation/useOpenTab';
 import { useJobAlertsQuery } from '../../queries/jobs/jobAlerts';
 import { CreateAlertButton } from './components/CreateAlertButton';
 import { JobAlertCard } from './components/JobAlertCard';
-
-/** Null for an absent parameter, and for a malformed one from a link. */
-function parseFilters(json = ''): VacancyFilters | null {
-  try {
-    return vacancyFiltersSchema.parse(JSON.parse(json));
-  } catch {
-    return null;
-  }
-}
+import { parseFiltersParam } from './parseFiltersParam';
 
 export function JobAlertsScreen({ route }: RouteProps<'JobAlerts'>): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +23,7 @@ export function JobAlertsScreen({ route }: RouteProps<'JobAlerts'>): ReactElemen
   const query = useJobAlertsQuery();
   const alerts = query.data ?? [];
   const isAtLimit = alerts.length >= MAX_ALERT_COUNT;
-  const filters = parseFilters(route.params?.filters);
+  const filters = parseFiltersParam(route.params?.filters);
   const canAddSearch =
     !!filters && !isAtLimit && query.data?.every((alert) => !haveSameFilters(alert, filters));
 

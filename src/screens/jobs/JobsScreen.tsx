@@ -18,6 +18,7 @@ import { RecentSearches } from './components/RecentSearches';
 import { ResultList } from './components/ResultList';
 import { ResultMap } from './components/ResultMap';
 import { ResultToolbar } from './components/ResultToolbar';
+import { parseFiltersParam } from './parseFiltersParam';
 
 export function JobsScreen({ navigation, route }: TabRouteProps<'Jobs'>): ReactElement {
   const { city } = useCurrentUser();
@@ -56,6 +57,17 @@ export function JobsScreen({ navigation, route }: TabRouteProps<'Jobs'>): ReactE
     if (action === 'nearest') changeSort('nearest');
     navigation.setParams({ action: undefined });
   }, [action, changeSort, navigation]);
+
+  const showSearch = useStableCallback((json: string) => {
+    setFilters(parseFiltersParam(json) ?? filters);
+    setIsMapVisible(false);
+  });
+  const filtersJson = route.params?.filters;
+  useEffect(() => {
+    if (filtersJson === undefined) return;
+    showSearch(filtersJson);
+    navigation.setParams({ filters: undefined });
+  }, [filtersJson, navigation, showSearch]);
 
   const controls = (
     <>

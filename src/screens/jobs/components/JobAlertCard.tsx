@@ -2,6 +2,7 @@ import type { JobAlert } from '@garaa/domain/jobs/jobAlert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { IconButton } from '../../../components/IconButton';
 import { ListGroup } from '../../../components/ListGroup';
@@ -9,11 +10,13 @@ import { Row } from '../../../components/Row';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { describeSearch } from '../../../i18n/filterText';
 import { formatRelativeDay } from '../../../i18n/relativeTime';
+import { useOpenTab } from '../../../navigation/useOpenTab';
 import { useDeleteJobAlertMutation, useJobAlertToggle } from '../../../queries/jobs/jobAlerts';
 
 export function JobAlertCard({ alert }: { alert: JobAlert }): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const openTab = useOpenTab();
   const setActive = useJobAlertToggle();
   const deletion = useDeleteJobAlertMutation();
   const { id, active, lastNotifiedAt } = alert;
@@ -49,6 +52,13 @@ export function JobAlertCard({ alert }: { alert: JobAlert }): ReactElement {
         <AppText flex variant="caption" color="secondary">
           {getStatusText()}
         </AppText>
+        <Button
+          variant="text"
+          size="small"
+          label={t('jobs.alerts.showResults')}
+          accessibilityLabel={t('jobs.alerts.showResultsLabel', { name: title })}
+          onPress={() => openTab('Jobs', { filters: JSON.stringify(alert) })}
+        />
         <IconButton
           icon="trash-can-outline"
           accessibilityLabel={t('jobs.alerts.delete', { name: title })}
