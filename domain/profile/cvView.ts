@@ -23,3 +23,7 @@ export const recordProfileCvViewContract = {
   input: z.object({ userId: idSchema }),
   output: z.null(),
 } satisfies CallableContract;
+
+export function countViewingCompanies(views: readonly CvView[]): number {
+  return new Set(views.map(({ companyId }) => companyId)).size;
+}

@@ -1,7 +1,7 @@
 import { buildCvEntry } from '../../test/helpers/buildCvEntry';
 import { calculateCompleteness } from './completeness';
 import { listSectionEntries } from './cv';
-import { getCvViewId } from './cvView';
+import { countViewingCompanies, getCvViewId } from './cvView';
 import { createCvEntryFormSchema } from './forms';
 
 describe('calculateCompleteness', () => {
@@ -102,4 +102,9 @@ describe('createCvEntryFormSchema', () => {
       description: null,
     });
   });
+});
+
+it('counts a company that viewed a CV on several days once', () => {
+  const views = ['cafe', 'bank', 'cafe'].map((companyId) => ({ companyId }));
+  expect(countViewingCompanies(views)).toBe(2);
 });

@@ -34,7 +34,7 @@ export const CVS: Partial<Record<PersonId, SeedCvEntry[]>> = {
       'Программ хангамж',
       TECHNOLOGY_SCHOOL,
       3,
-      'Голч дүн 3.8. Програмчлалын олимпиадын хүрэл медальт.',
+      'Голч дүн 3.8. Программчлалын олимпиадын хүрэл медальт.',
     ),
     buildDatedEntry(
       'experience',

@@ -1,4 +1,5 @@
 import { formatDate } from '@garaa/domain/common/dates';
+import { countViewingCompanies } from '@garaa/domain/profile/cvView';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CompanyLogo } from '../../components/CompanyLogo';
@@ -9,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import type { RouteProps } from '../../navigation/types';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useCvViewsQuery } from '../../queries/profile/cvViews';
+import { CvViewsSummary } from './components/CvViewsSummary';
 import { Footnote } from './components/Footnote';
 
 export function CvViewsScreen({ navigation }: RouteProps<'CvViews'>): ReactElement {
@@ -31,6 +33,14 @@ export function CvViewsScreen({ navigation }: RouteProps<'CvViews'>): ReactEleme
             onPress={() => navigation.navigate('CompanyProfile', { companyId })}
           />
         )}
+        header={
+          views.length > 0 && (
+            <CvViewsSummary
+              companyCount={countViewingCompanies(views)}
+              isPartial={query.hasNextPage}
+            />
+          )
+        }
         footer={views.length > 0 && <Footnote text={t('profile.cv.views.notice')} />}
         empty={
           <EmptyState

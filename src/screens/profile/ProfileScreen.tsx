@@ -16,6 +16,7 @@ import { CvViewsRow } from './components/CvViewsRow';
 import { PhoneRow } from './components/PhoneRow';
 import { ProfileHeader } from './components/ProfileHeader';
 import { RoleLinks } from './components/RoleLinks';
+import { UserCompanyRow } from './components/UserCompanyRow';
 
 // Collapsing enlarges the scroll view. Without this, a short page would scroll back and expand.
 const COLLAPSED_SPACER_HEIGHT = 120;
@@ -31,6 +32,7 @@ export function ProfileScreen(): ReactElement {
   return (
     <Screen header={<ProfileHeader isCollapsed={isCollapsed} />}>
       <ScrollContent onRefresh={refreshProfile} onScroll={onScroll}>
+        {user.companyId !== null && <UserCompanyRow companyId={user.companyId} />}
         {isStudent ? <CvOverview /> : <RoleLinks />}
         <ListGroup>
           <CvViewsRow />

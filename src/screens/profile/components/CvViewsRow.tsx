@@ -1,4 +1,5 @@
 import { formatDate } from '@garaa/domain/common/dates';
+import { countViewingCompanies } from '@garaa/domain/profile/cvView';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +18,7 @@ export function CvViewsRow(): ReactElement {
     const date = formatDate(latestView.viewedAt);
     // The companies cannot be counted while some views are not loaded.
     if (hasNextPage) return t('profile.cv.views.latest', { date });
-    const count = new Set(views.map(({ companyId }) => companyId)).size;
-    return t('profile.cv.views.summary', { count, date });
+    return t('profile.cv.views.summary', { count: countViewingCompanies(views), date });
   }
 
   return (

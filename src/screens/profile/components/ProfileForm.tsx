@@ -20,6 +20,7 @@ export function ProfileForm({ savedPhone }: { savedPhone: string | null }): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const audience = user.role === 'student' ? 'student' : 'staff';
   const updateUser = useUpdateUserMutation();
   const updateAccount = useUpdateAccountMutation();
   const { uploadFile, progress } = useMediaUpload('avatar');
@@ -77,7 +78,7 @@ export function ProfileForm({ savedPhone }: { savedPhone: string | null }): Reac
         name="headline"
         isOptional
         label={t('profile.form.headline')}
-        placeholder={t('profile.form.headlinePlaceholder')}
+        placeholder={t(`profile.form.headlinePlaceholders.${audience}`)}
         maxLength={MAX_HEADLINE_LENGTH}
       />
       <FormSelectField
@@ -92,7 +93,7 @@ export function ProfileForm({ savedPhone }: { savedPhone: string | null }): Reac
         icon="phone-outline"
         label={t('profile.form.phone')}
         placeholder={t('profile.form.phonePlaceholder')}
-        hint={t('profile.form.phoneHint')}
+        hint={t(`profile.form.phoneHints.${audience}`)}
         inputMode="tel"
         autoComplete="tel"
       />
