@@ -26,7 +26,7 @@ interface ButtonProps {
   color?: ForegroundColor;
   isLoading?: boolean;
   isDisabled?: boolean;
-  /** Takes the remaining width of a Row. */
+  /** Takes the remaining width of a Row, which should `wrap` if it has other children. */
   flex?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -94,7 +94,8 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   },
   regular: { minHeight: sizes.control, paddingHorizontal: spacing.lg },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
-  flex: { flexGrow: 1, flexShrink: 1 },
+  // With `flexShrink` too, Yoga would squeeze the label instead of wrapping the row.
+  flex: { flexGrow: 1 },
   primary: { backgroundColor: colors.primaryFill },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
   tonal: { backgroundColor: colors.tint },

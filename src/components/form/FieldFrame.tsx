@@ -54,7 +54,7 @@ export function FieldFrame({
             variant="footnote"
             color={noteColor}
             role={error ? 'alert' : undefined}
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             flex
           >
             {note}

@@ -26,7 +26,11 @@ export function SessionStatusScreen({
       <StatusPage>
         <Column align="center" gap="xl" testID="skeleton">
           <BrandMark size={72} />
-          <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
+          <ActivityIndicator
+            color={colors.primary}
+            accessible
+            accessibilityLabel={t('common.loading')}
+          />
         </Column>
       </StatusPage>
     );

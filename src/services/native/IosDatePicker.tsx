@@ -40,7 +40,7 @@ export function IosDatePicker(props: DatePickerProps): ReactElement {
             onValueChange={(_event, nextDate) => setDate(nextDate)}
             style={styles.picker}
           />
-          <Row>
+          <Row wrap>
             <Button flex variant="secondary" label={t('common.cancel')} onPress={onCancel} />
             <Button
               flex

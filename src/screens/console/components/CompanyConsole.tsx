@@ -50,7 +50,7 @@ export function CompanyConsole({ companyId }: { companyId: string }): ReactEleme
 
   const listHeader = (
     <>
-      <Row>
+      <Row wrap>
         <Button
           flex
           icon="plus"

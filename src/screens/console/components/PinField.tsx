@@ -24,7 +24,7 @@ export function PinField({ name, defaultCenter }: PinFieldProps): ReactElement {
   return (
     <FieldFrame isOptional label={label} hint={t('companies.location.pinHint')} error={error}>
       <PinMap pin={pin} accessibilityLabel={label} />
-      <Row gap="xs">
+      <Row wrap gap="xs">
         <Button
           flex
           size="small"

@@ -83,7 +83,7 @@ export function AccessRequestCard({ request }: { request: AccessRequest }): Reac
       </Row>
       <Tag tone="blue" icon="school-outline" label={course} />
       {!!request.note && <AppText variant="small">{request.note}</AppText>}
-      <Row>
+      <Row wrap>
         {renderButton('declined')}
         {renderButton('granted')}
       </Row>

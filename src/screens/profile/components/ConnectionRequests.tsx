@@ -31,7 +31,7 @@ export function ConnectionRequests({
           return (
             <Column key={request.id} gap="none" style={{ paddingBottom: spacing.md }}>
               <PersonRow person={person} subtitle={formatRelativeTime(request.updatedAt)} />
-              <Row>
+              <Row wrap>
                 <ConnectionButtons
                   userId={person.id}
                   state={direction}
