@@ -195,3 +195,19 @@ it('delivers every message once and in order under disconnects, restarts and los
     { seed: 20_270_110, numRuns: 200 },
   );
 }, 30_000);
+
+it('keeps the cause on a message that is still sending after an interruption', async () => {
+  await phone.enqueue('a');
+  await phone.answer(INTERRUPTED);
+  expect(phone.outbox.getEntries()).toMatchObject([
+    { status: 'sending', errorCode: 'unavailable' },
+  ]);
+});
+
+it('clears the cause of an interruption once the message is sent', async () => {
+  await phone.enqueue('a');
+  await phone.answer(INTERRUPTED);
+  await jest.runOnlyPendingTimersAsync();
+  await phone.answer(SENT);
+  expect(phone.outbox.getEntries()).toMatchObject([{ status: 'sent', errorCode: null }]);
+});

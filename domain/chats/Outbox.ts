@@ -141,10 +141,13 @@ export class Outbox {
       this.updateEntry(entry.id, { uploadProgress }),
     );
     if (!this.isRunning) return;
-    if (result.status === 'interrupted') return this.scheduleBackoff(entry.peer.id);
+    if (result.status === 'interrupted') {
+      this.updateEntry(entry.id, { errorCode: 'unavailable', uploadProgress: 0 });
+      return this.scheduleBackoff(entry.peer.id);
+    }
 
     this.failureCountsByPeerId.delete(entry.peer.id);
-    this.updateEntry(entry.id, result);
+    this.updateEntry(entry.id, { errorCode: null, ...result });
     if (result.status === 'failed') return storage.save({ ...entry, ...result });
     this.scheduleExpiry(entry.id);
     await storage.remove(entry);

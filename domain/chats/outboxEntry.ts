@@ -16,6 +16,7 @@ export const outboxEntrySchema = z.object({
   text: z.string().nullable(),
   photo: localPhotoSchema.nullable(),
   status: z.enum(['sending', 'sent', 'failed']),
+  /** Why the message failed or, while it is `sending`, why the last attempt was interrupted. */
   errorCode: errorCodeSchema.nullable(),
   /** From 0 to 1. */
   uploadProgress: z.number(),

@@ -75,7 +75,12 @@ export const MessageRow = memo(function MessageRow({
           {status && <Icon name={STATUS_ICONS[status]} size={14} color={metaColor} />}
         </Row>
       </Touchable>
-      {errorCode && <SendFailure messageId={item.id} errorCode={errorCode} />}
+      {errorCode && isFailed && <SendFailure messageId={item.id} errorCode={errorCode} />}
+      {errorCode && !isFailed && (
+        <AppText role="alert" variant="caption" color="amber" align="right">
+          {t('chats.message.interrupted')}
+        </AppText>
+      )}
     </Column>
   );
 });
