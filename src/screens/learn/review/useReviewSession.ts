@@ -1,6 +1,6 @@
 import { scheduleReview, type ReviewCard, type ReviewGrade } from '@garaa/domain/learning/review';
 import { useState } from 'react';
-import { useIsOnline } from '../../../queries/core/useIsOnline';
+import { showErrorToast } from '../../../components/toast';
 import { useSaveReviewMutation } from '../../../queries/learning/review';
 
 interface ReviewSession {
@@ -16,7 +16,6 @@ interface ReviewSession {
 
 /** Shows the due cards, and then each forgotten one again until it is remembered. */
 export function useReviewSession(dueCards: ReviewCard[]): ReviewSession {
-  const isOnline = useIsOnline();
   const saveReview = useSaveReviewMutation();
   const [forgottenCards, setForgottenCards] = useState<ReviewCard[]>([]);
   const [reviewedIds, setReviewedIds] = useState<string[]>([]);
@@ -25,12 +24,19 @@ export function useReviewSession(dueCards: ReviewCard[]): ReviewSession {
   const isRepeat = pendingCards.length === 0;
   const card = pendingCards[0] ?? forgottenCards[0];
 
+  /** A card whose grade was not saved is still due, so it is asked again. */
+  function revertAnswer(cardId: string, error: unknown): void {
+    showErrorToast(error);
+    setReviewedIds((ids) => ids.filter((id) => id !== cardId));
+    setForgottenCards((cards) => cards.filter(({ id }) => id !== cardId));
+    setAnsweredCount((count) => count - 1);
+  }
+
   function gradeCard(grade: ReviewGrade): void {
     if (!card) return;
     if (!isRepeat) {
-      saveReview.mutate({ ...card, schedule: scheduleReview(card.schedule, grade, Date.now()) });
-      // The mutation has refused the write with its toast, so the card stays.
-      if (!isOnline) return;
+      const schedule = scheduleReview(card.schedule, grade, Date.now());
+      saveReview.mutateAsync({ ...card, schedule }).catch((error) => revertAnswer(card.id, error));
       setReviewedIds([...reviewedIds, card.id]);
     }
     const otherCards = forgottenCards.filter(({ id }) => id !== card.id);
