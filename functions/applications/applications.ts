@@ -7,7 +7,7 @@ import { vacancySchema, type Vacancy } from '@garaa/domain/jobs/vacancy';
 import type { CollectionReference, DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { getVacancyReference } from '../companies/references';
 import { firestore } from '../core/admin';
-import { findDocuments, requireDocument } from '../core/documents';
+import { findDocument, findDocuments, requireDocument } from '../core/documents';
 
 const MAX_CHECKED_APPLICATION_COUNT = 50;
 
@@ -28,6 +28,10 @@ export function requireApplication(
   transaction?: Transaction,
 ): Promise<Application> {
   return requireDocument(getApplicationReference(applicationId), applicationSchema, transaction);
+}
+
+export function findVacancy(vacancyId: string, transaction?: Transaction): Promise<Vacancy | null> {
+  return findDocument(getVacancyReference(vacancyId), vacancySchema, transaction);
 }
 
 export function requireVacancy(vacancyId: string, transaction?: Transaction): Promise<Vacancy> {

@@ -1,6 +1,6 @@
 import type { Application } from '@garaa/domain/applications/application';
 import { pushService } from '../notifications/pushService';
-import { requireVacancy } from './applications';
+import { findVacancy } from './applications';
 
 /** Tells the applicant or the vacancy's contact about the current stage, once for each change. */
 export async function notifyOtherParty(application: Application): Promise<void> {
@@ -13,10 +13,11 @@ export async function notifyOtherParty(application: Application): Promise<void> 
 
   if (stage === 'submitted' || stage === 'withdrawn') {
     // The application's copy may still name a member who has just been removed.
-    const { contactUserId } = await requireVacancy(vacancyId);
+    const currentVacancy = await findVacancy(vacancyId);
+    if (!currentVacancy) return;
     await pushService.send({
       ...notification,
-      recipientId: contactUserId,
+      recipientId: currentVacancy.contactUserId,
       actorId: userId,
       actorName: applicant.displayName,
       link: `console/applications/${id}`,

@@ -11,18 +11,19 @@ import { isDeepStrictEqual } from 'node:util';
 import { firestore, TRIGGER_OPTIONS } from '../core/admin';
 import { forEachPage } from '../core/documents';
 import { findUser } from '../users/users';
-import { getApplicationCollection, requireVacancy } from './applications';
+import { findVacancy, getApplicationCollection } from './applications';
 
 const headlineSourceSchema = userSchema.pick({ headline: true, visibility: true });
 
 /** The source is read in each transaction, so that a late event cannot restore an older copy. */
 function updateApplications(
   query: Query,
-  readFields: (transaction: Transaction) => Promise<Partial<Application>>,
+  readFields: (transaction: Transaction) => Promise<Partial<Application> | null>,
 ): Promise<void> {
   return forEachPage(query.select(), (snapshots) =>
     firestore.runTransaction(async (transaction) => {
       const fields = await readFields(transaction);
+      if (!fields) return;
       for (const { ref } of snapshots) transaction.update(ref, fields);
     }),
   );
@@ -36,9 +37,10 @@ export const onAppliedVacancyUpdated = onDocumentUpdated(
     if (isDeepStrictEqual(before, after)) return;
     await updateApplications(
       getApplicationCollection().where('vacancyId', '==', vacancyId),
-      async (transaction) => ({
-        vacancy: toVacancyCopy(await requireVacancy(vacancyId, transaction)),
-      }),
+      async (transaction) => {
+        const vacancy = await findVacancy(vacancyId, transaction);
+        return vacancy && { vacancy: toVacancyCopy(vacancy) };
+      },
     );
   },
 );

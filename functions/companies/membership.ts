@@ -3,9 +3,13 @@ import { companySchema, type Company } from '@garaa/domain/companies/company';
 import { MAX_MEMBER_COUNT } from '@garaa/domain/companies/team';
 import { userSchema, type User } from '@garaa/domain/users/user';
 import type { Transaction } from 'firebase-admin/firestore';
-import { findDocuments, requireDocument } from '../core/documents';
+import { findDocument, findDocuments, requireDocument } from '../core/documents';
 import { findUser, getUserReference, requireCompanyMember } from '../users/users';
 import { getCompanyReference, queryByCompany } from './references';
+
+export function findCompany(companyId: string, transaction?: Transaction): Promise<Company | null> {
+  return findDocument(getCompanyReference(companyId), companySchema, transaction);
+}
 
 export function requireCompany(companyId: string, transaction?: Transaction): Promise<Company> {
   return requireDocument(getCompanyReference(companyId), companySchema, transaction);

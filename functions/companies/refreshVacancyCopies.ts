@@ -5,7 +5,7 @@ import { DELETED_USER_SUMMARY, type User } from '@garaa/domain/users/user';
 import { FieldValue } from 'firebase-admin/firestore';
 import { firestore } from '../core/admin';
 import { forEachPage, parseDocument } from '../core/documents';
-import { listMembers, requireCompany } from './membership';
+import { findCompany, listMembers } from './membership';
 import { queryByCompany } from './references';
 
 type CopiedFields = Pick<Vacancy, 'company' | 'contactUserId' | 'contactName' | 'status'>;
@@ -32,7 +32,8 @@ export function refreshVacancyCopies(companyId: string): Promise<void> {
   return forEachPage(queryByCompany('vacancies', companyId).select(), (page) =>
     // Reading everything in the transaction keeps a slow refresh from restoring older values.
     firestore.runTransaction(async (transaction) => {
-      const company = await requireCompany(companyId, transaction);
+      const company = await findCompany(companyId, transaction);
+      if (!company) return;
       const members = await listMembers(companyId, transaction);
       for (const snapshot of await transaction.getAll(...page.map(({ ref }) => ref))) {
         const vacancy = parseDocument(snapshot, vacancySchema);

@@ -1,6 +1,7 @@
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
+import { firestore } from '../core/admin';
 import type { Area } from '../core/area';
-import { writeInBatches } from '../core/documents';
+import { forEachPage } from '../core/documents';
 import { cancelEvent } from './cancelEvent';
 import { deleteClub } from './deleteClub';
 import { events, getRegistrationsReference } from './references';
@@ -8,13 +9,22 @@ import { saveClub } from './saveClub';
 import { saveEvent } from './saveEvent';
 import { setEventRegistration } from './setEventRegistration';
 
+/** The transaction keeps a concurrent repeat from freeing the seat twice. */
+function releaseSeat(reference: DocumentReference): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    const [registration, event] = await transaction.getAll(reference, events.doc(reference.id));
+    if (!registration?.exists) return;
+    transaction.delete(reference);
+    if (event?.exists)
+      transaction.update(event.ref, { registrationCount: FieldValue.increment(-1) });
+  });
+}
+
 export const networkArea: Area = {
   callables: [saveClub, deleteClub, saveEvent, cancelEvent, setEventRegistration],
 
   deleteUserData: ({ userId }) =>
-    writeInBatches(getRegistrationsReference(userId), (batch, registration) => {
-      // The precondition fails a concurrent repeat, which would free the seat twice.
-      batch.delete(registration.ref, { exists: true });
-      batch.update(events.doc(registration.id), { registrationCount: FieldValue.increment(-1) });
-    }),
+    forEachPage(getRegistrationsReference(userId), (registrations) =>
+      Promise.all(registrations.map(({ ref }) => releaseSeat(ref))),
+    ),
 };
