@@ -1,2 +1,3 @@
 export { onApplicationCreated } from './onApplicationCreated';
+export { onStageChanged } from './onStageChanged';
 export { onApplicantUpdated, onAppliedVacancyUpdated } from './refreshCopies';

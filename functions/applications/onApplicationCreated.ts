@@ -5,8 +5,6 @@ import { findDocument } from '../core/documents';
 import { getApplicationReference } from './applications';
 import { publishStageChange } from './stageChanges';
 
-// Later changes are published by their callables, so that rejecting a thousand applications does
-// not start a thousand recounts.
 export const onApplicationCreated = onDocumentCreated(
   { ...TRIGGER_OPTIONS, document: 'applications/{applicationId}' },
   async ({ params }) => {

@@ -22,7 +22,7 @@ import {
   requireCompanyMember,
 } from '../users/users';
 import { getCoverNoteReference, requireApplication } from './applications';
-import { publishStageChange, writeStageChange } from './stageChanges';
+import { writeStageChange } from './stageChanges';
 
 function assertApplicantAccess(application: Application, isViewerBlocked: boolean): void {
   if (isViewerBlocked || !hasApplicantAccess(application, Date.now())) {
@@ -33,14 +33,11 @@ function assertApplicantAccess(application: Application, isViewerBlocked: boolea
 /** Of several concurrent opens, only the first finds the application still `submitted`. */
 async function markViewed(application: Application): Promise<Application> {
   if (!canChangeStage(application.stage, 'viewed', 'opening')) return application;
-  const { current, hasChanged } = await firestore.runTransaction(async (transaction) => {
+  return firestore.runTransaction(async (transaction) => {
     const stored = await requireApplication(application.id, transaction);
-    if (stored.stage !== application.stage) return { current: stored, hasChanged: false };
-    const viewed = writeStageChange(transaction, stored, { stage: 'viewed', cause: 'opening' });
-    return { current: viewed, hasChanged: true };
+    if (stored.stage !== application.stage) return stored;
+    return writeStageChange(transaction, stored, { stage: 'viewed', cause: 'opening' });
   });
-  if (hasChanged) await publishStageChange(current);
-  return current;
 }
 
 /** The only way for a company to read an applicant's CV, cover note and contact details. */

@@ -37,12 +37,10 @@ export async function publishStageChange(application: Application): Promise<void
   ]);
 }
 
-/** Repeating a change writes no second entry, and completes what an interruption left undone. */
-export async function commitStageChange(applicationId: string, change: StageChange): Promise<void> {
-  const changed = await firestore.runTransaction(async (transaction) => {
+/** Repeating a change writes no second entry. `onStageChanged` notifies and recounts. */
+export function commitStageChange(applicationId: string, change: StageChange): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
     const application = await requireApplication(applicationId, transaction);
-    if (isChangeApplied(application, change)) return application;
-    return writeStageChange(transaction, application, change);
+    if (!isChangeApplied(application, change)) writeStageChange(transaction, application, change);
   });
-  await publishStageChange(changed);
 }

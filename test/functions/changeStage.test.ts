@@ -2,6 +2,8 @@ import type { ChangeStageInput } from '@garaa/domain/applications/contracts';
 import type { Stage } from '@garaa/domain/applications/stages';
 import { DAY_MS } from '@garaa/domain/common/dates';
 import { requireApplication } from '../../functions/applications/applications';
+import { writeStageChange } from '../../functions/applications/stageChanges';
+import { firestore } from '../../functions/core/admin';
 import { watchInterviews } from '../../src/api/applications/applicants';
 import { changeStage, withdrawApplication } from '../../src/api/applications/callables';
 import { createHiringEmployer, createTestApplication } from '../helpers/applicationFactories';
@@ -51,7 +53,9 @@ describe('changeStage', () => {
     async (stage) => {
       const { moveApplication, student } = await setUp('viewed');
       await moveApplication(stage);
-      expect(await readNotificationKinds(student.id)).toEqual([`application_${stage}`]);
+      await waitUntil(async () =>
+        expect(await readNotificationKinds(student.id)).toEqual([`application_${stage}`]),
+      );
     },
   );
 
@@ -77,7 +81,9 @@ describe('changeStage', () => {
   it('recounts both stages', async () => {
     const { moveApplication, vacancy } = await setUp('viewed');
     await moveApplication('shortlisted');
-    expect(await readApplicantCounts(vacancy)).toMatchObject({ viewed: 0, shortlisted: 1 });
+    await waitUntil(async () =>
+      expect(await readApplicantCounts(vacancy)).toMatchObject({ viewed: 0, shortlisted: 1 }),
+    );
   });
 
   it('adds no entry when a request is repeated', async () => {
@@ -121,7 +127,20 @@ describe('withdrawApplication', () => {
   it("tells the vacancy's contact", async () => {
     const { withdraw, employer } = await setUp('interview');
     await withdraw();
-    expect(await readNotificationKinds(employer.id)).toEqual(['application_withdrawn']);
+    await waitUntil(async () =>
+      expect(await readNotificationKinds(employer.id)).toEqual(['application_withdrawn']),
+    );
+  });
+
+  it('recounts when the function stops right after its commit', async () => {
+    const { id, vacancy } = await setUp('viewed');
+    await firestore.runTransaction(async (transaction) => {
+      const application = await requireApplication(id, transaction);
+      writeStageChange(transaction, application, { stage: 'withdrawn', cause: 'applicant' });
+    });
+    await waitUntil(async () =>
+      expect(await readApplicantCounts(vacancy)).toMatchObject({ viewed: 0, withdrawn: 1 }),
+    );
   });
 
   it('refuses a final stage', async () => {

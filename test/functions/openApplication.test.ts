@@ -8,6 +8,7 @@ import { createHiringEmployer, createTestApplication } from '../helpers/applicat
 import { countCvViews, readNotificationKinds, readStages } from '../helpers/applicationReads';
 import { createTestUser } from '../helpers/createTestUser';
 import { expectErrorCode } from '../helpers/expectErrorCode';
+import { waitUntil } from '../helpers/waitUntil';
 
 let hiring: Awaited<ReturnType<typeof createHiringEmployer>>;
 
@@ -115,6 +116,8 @@ describe('twenty concurrent opens', () => {
   });
 
   it('give one notification', async () => {
-    expect(await readNotificationKinds(applicant.student.id)).toEqual(['application_viewed']);
+    await waitUntil(async () =>
+      expect(await readNotificationKinds(applicant.student.id)).toEqual(['application_viewed']),
+    );
   });
 });
