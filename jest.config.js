@@ -4,6 +4,12 @@ const commonConfig = {
   modulePathIgnorePatterns: ['<rootDir>/functions/dist/', '<rootDir>/.cache/'],
 };
 
+// Test clients use Firestore's phone build, an ES module that speaks WebChannel. The Node build
+// speaks gRPC, over which the emulator loses and corrupts updates (firebase/firebase-tools#8654).
+const FIRESTORE_TRANSFORM = {
+  '/@firebase/firestore/.+\\.js$': '<rootDir>/test/setup/esbuildTransformer.js',
+};
+
 const nodeConfig = {
   ...commonConfig,
   testEnvironment: 'node',
@@ -17,6 +23,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   'expo',
   '@expo/(?!react-native-action-sheet)',
+  '@firebase/firestore/',
   '@gorhom',
   '@rnmapbox',
   '@sentry/react-native',
@@ -30,14 +37,18 @@ const phoneConfig = {
   haste: iosPreset.haste,
   moduleFileExtensions: [...iosPreset.moduleFileExtensions, 'cjs', 'node'],
   moduleNameMapper: iosPreset.moduleNameMapper,
-  transform: { ...iosPreset.transform, '\\.[jt]sx?$': '<rootDir>/test/setup/phoneTransformer.js' },
+  transform: {
+    ...FIRESTORE_TRANSFORM,
+    ...iosPreset.transform,
+    '\\.[jt]sx?$': '<rootDir>/test/setup/phoneTransformer.js',
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
     ...iosPreset.transformIgnorePatterns.slice(1),
   ],
   resolver: '<rootDir>/test/setup/phoneResolver.js',
   testEnvironment: 'node',
-  // `node` selects the Firebase builds that can reach the emulators from Jest.
+  // `node` selects the other Firebase builds that can reach the emulators from Jest.
   testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
   setupFiles: [
     ...iosPreset.setupFiles,
@@ -80,6 +91,9 @@ module.exports = {
       ...emulatedConfig,
       displayName: 'functions',
       testMatch: ['<rootDir>/test/functions/**/*.test.ts'],
+      resolver: '<rootDir>/test/setup/backendResolver.js',
+      transform: { ...FIRESTORE_TRANSFORM, ...nodeConfig.transform },
+      transformIgnorePatterns: ['/node_modules/(?!@firebase/firestore/)'],
       setupFilesAfterEnv: ['<rootDir>/test/setup/backend.ts'],
     },
     {

@@ -1,9 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-/**
- * The Firestore emulator occasionally corrupts a listener's gRPC stream during concurrent writes.
- * The SDK reads that as RESOURCE_EXHAUSTED and reconnects after up to 90 s.
- */
+/** Long enough for a function's cold start on a busy two-core machine. */
 export const WAIT_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 100;
 

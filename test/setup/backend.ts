@@ -4,7 +4,9 @@ import { FUNCTION_PARAMETERS, FUNCTION_SECRETS } from '../../dev/emulators/envir
 import { initializeEmulatorAdmin } from '../../dev/emulators/initializeEmulatorAdmin';
 import { clearFirestore } from '../helpers/clearFirestore';
 import { deleteTestClients } from '../helpers/createTestClient';
+import { NodeXMLHttpRequest } from './NodeXMLHttpRequest';
 
+Object.assign(globalThis, { XMLHttpRequest: NodeXMLHttpRequest });
 Object.assign(process.env, FUNCTION_SECRETS, FUNCTION_PARAMETERS);
 const adminApp = initializeEmulatorAdmin();
 

@@ -1,12 +1,5 @@
 const { resolver } = require('jest-expo/ios/jest-preset');
+const { withPhoneBuilds } = require('./withPhoneBuilds');
 
-const resolveModule = require(resolver);
-
-/** Auth keeps its React Native build, the only one with the phone's session persistence. */
-module.exports = (request, options) =>
-  resolveModule(
-    request,
-    request === '@firebase/auth'
-      ? { ...options, conditions: ['react-native', 'require'] }
-      : options,
-  );
+// Auth's React Native build is the only one with the phone's session persistence.
+module.exports = withPhoneBuilds(['@firebase/auth', '@firebase/firestore'], require(resolver));
