@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { CallableContract } from '../common/callable';
-import { normalizeText } from '../common/fields';
+import { idSchema, normalizeText } from '../common/fields';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
@@ -32,6 +32,11 @@ export const requestSignInCodeContract = {
 
 export const verifySignInCodeContract = {
   name: 'verifySignInCode',
-  input: z.object({ email: emailSchema, code: signInCodeSchema }),
+  input: z.object({
+    email: emailSchema,
+    code: signInCodeSchema,
+    /** The same in each retry, so that a code whose reply was lost is accepted again. */
+    requestId: idSchema.nullable().default(null),
+  }),
   output: z.object({ token: z.string() }),
 } satisfies CallableContract;

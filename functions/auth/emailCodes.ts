@@ -22,6 +22,8 @@ const emailCodeSchema = z.object({
   attemptCount: z.number(),
   /** The times of recent wrong attempts, kept across codes. */
   failureTimes: z.array(z.number()).default([]),
+  /** The request that used the code. Only its retries are accepted. */
+  usedByRequestId: z.string().nullable().default(null),
 });
 
 function getCodeReference(email: string): DocumentReference {
@@ -42,6 +44,7 @@ export async function issueEmailCode(purpose: CodePurpose, email: string): Promi
       codeHash: hashCode(purpose, email, code),
       codeExpiresAt: Timestamp.fromMillis(codeExpiresAtMs),
       attemptCount: 0,
+      usedByRequestId: null,
       expiresAt: Timestamp.fromMillis(codeExpiresAtMs + HOUR_MS),
     },
     { merge: true },
@@ -49,17 +52,23 @@ export async function issueEmailCode(purpose: CodePurpose, email: string): Promi
   await sendCodeMail(purpose, email, code);
 }
 
-/** Uses up the code if it is right; otherwise records the failure and throws its cause. */
+/**
+ * Uses up the code if it is right; otherwise records the failure and throws its cause. With a
+ * `requestId`, that request can be repeated until the code expires.
+ */
 export async function consumeEmailCode(
   purpose: CodePurpose,
   email: string,
   code: string,
+  requestId: string | null = null,
 ): Promise<void> {
   const reference = getCodeReference(email);
   // The refusal is returned and not thrown, because throwing would roll the attempt count back.
   const refusal = await firestore.runTransaction<ErrorCode | null>(async (transaction) => {
     const stored = await findDocument(reference, emailCodeSchema, transaction);
     if (!stored) return 'code_expired';
+    if (stored.usedByRequestId !== null && stored.usedByRequestId !== requestId)
+      return 'code_expired';
     const nowMs = Date.now();
     const failureTimes = stored.failureTimes.filter((timeMs) => timeMs > nowMs - HOUR_MS);
     if (failureTimes.length >= MAX_FAILURES_PER_HOUR) return 'sign_in_locked';
@@ -68,7 +77,8 @@ export async function consumeEmailCode(
     if (
       timingSafeEqual(Buffer.from(stored.codeHash), Buffer.from(hashCode(purpose, email, code)))
     ) {
-      transaction.delete(reference);
+      if (requestId === null) transaction.delete(reference);
+      else transaction.update(reference, { usedByRequestId: requestId, failureTimes: [] });
       return null;
     }
     transaction.update(reference, {

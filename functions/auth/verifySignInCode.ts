@@ -8,8 +8,8 @@ import { assignUserId } from './identities';
 /** A suspended user is signed in too, so that they can delete the account; all else is denied. */
 export const verifySignInCode = definePublicCallable(
   verifySignInCodeContract,
-  async ({ email, code }) => {
-    await consumeEmailCode('signIn', email, code);
+  async ({ email, code, requestId }) => {
+    await consumeEmailCode('signIn', email, code, requestId);
     const userId = await assignUserId(email);
     await syncAuthUser(userId);
     // A claim inside the token would override every later change of role.

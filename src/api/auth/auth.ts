@@ -24,8 +24,10 @@ export async function signInWithCode(
   firebase: FirebaseHandles,
   email: string,
   code: string,
+  requestId?: string,
 ): Promise<void> {
-  const { token } = await invokeCallable(firebase, verifySignInCodeContract, { email, code });
+  const input = { email, code, requestId };
+  const { token } = await invokeCallable(firebase, verifySignInCodeContract, input);
   await signInWithCustomToken(firebase.auth, token);
 }
 

@@ -8,6 +8,7 @@ import {
 } from '../../api/auth/auth';
 import { useServices } from '../../context/ServicesContext';
 import { useAppMutation, type AppMutation } from '../core/useAppMutation';
+import { useNewId } from '../core/useNewId';
 
 export function useRequestSignInCodeMutation(): AppMutation<string, null> {
   const { firebase } = useServices();
@@ -16,7 +17,10 @@ export function useRequestSignInCodeMutation(): AppMutation<string, null> {
 
 export function useSignInMutation(email: string): AppMutation<string, void> {
   const { firebase } = useServices();
-  return useAppMutation({ mutationFn: (code: string) => signInWithCode(firebase, email, code) });
+  const requestId = useNewId();
+  return useAppMutation({
+    mutationFn: (code: string) => signInWithCode(firebase, email, code, requestId),
+  });
 }
 
 export function useCompleteOnboardingMutation(): AppMutation<Onboarding, void> {
