@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { spacing } from '../theme/metrics';
 
 interface ListCellProps extends ViewProps {
   ref?: Ref<View>;
@@ -27,3 +28,16 @@ export function ListCell({ index, onLayout, ...viewProps }: ListCellProps): Reac
     />
   );
 }
+
+/** A row of a list of separate cards. It holds the gap itself, which saves a view for each row. */
+export function SpacedListCell({ style, ...cellProps }: ListCellProps): ReactElement {
+  return (
+    <ListCell
+      {...cellProps}
+      testID="list-row"
+      style={[style, styles.cell, cellProps.index > 0 && styles.spaced]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ cell: { gap: spacing.sm }, spaced: { paddingTop: spacing.md } });

@@ -6,7 +6,7 @@ import { Column } from './Column';
 import { Deferred } from './Deferred';
 import { FLOATING_BUTTON_SIZE } from './FloatingActionButton';
 import { GroupedRow } from './GroupedRow';
-import { ListCell } from './ListCell';
+import { ListCell, SpacedListCell } from './ListCell';
 import { NextPageStatus } from './NextPageStatus';
 import { QueryFallback } from './QueryFallback';
 import { getVisibleData, type PaginatedQueryState } from './queryState';
@@ -68,9 +68,7 @@ export function PaginatedList<Item>({
             {renderItem(item, index)}
           </GroupedRow>
         ) : (
-          <Column testID="list-row" style={index > 0 && { paddingTop: spacing.md }}>
-            {renderItem(item, index)}
-          </Column>
+          renderItem(item, index)
         )
       }
       ListHeaderComponent={
@@ -89,7 +87,7 @@ export function PaginatedList<Item>({
           <Deferred>{footer}</Deferred>
         </Column>
       }
-      CellRendererComponent={ListCell}
+      CellRendererComponent={isGrouped ? ListCell : SpacedListCell}
       drawDistance={DRAW_DISTANCE}
       overrideProps={INITIAL_DRAW}
       onEndReached={requestNextPage}

@@ -20,19 +20,36 @@ interface ContentMenuProps {
 }
 
 /** The menu of a post or comment: its author deletes it, and others report it or block the author. */
-export function ContentMenu({
+export function ContentMenu(props: ContentMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        accessibilityLabel={t('common.more')}
+        isDisabled={props.deleteMutation.isPending}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <ContentActions {...props} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+/** Mounted by a press, so that the rows of a list do not each prepare these actions. */
+function ContentActions({
   target,
   authorId,
   deleteMutation,
   onDeleted,
   firstAction = false,
-}: ContentMenuProps): ReactElement {
+  onClose,
+}: ContentMenuProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { blockUser } = useBlockActions();
   const isOwn = useCurrentUser().id === authorId;
-  const [isOpen, setIsOpen] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
@@ -49,37 +66,29 @@ export function ContentMenu({
   }
 
   return (
-    <>
-      <IconButton
-        icon="dots-horizontal"
-        accessibilityLabel={t('common.more')}
-        isDisabled={deleteMutation.isPending}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        isVisible={isOpen}
-        onClose={() => setIsOpen(false)}
-        actions={[
-          firstAction,
-          isOwn && {
-            label: t('common.delete'),
-            icon: 'trash-can-outline',
-            isDestructive: true,
-            onPress: confirmDeletion,
-          },
-          !isOwn && {
-            label: t('moderation.report'),
-            icon: 'flag-outline',
-            onPress: () => navigation.navigate('ReportForm', target),
-          },
-          !isOwn && {
-            label: t('profile.blocks.block.label'),
-            icon: 'account-cancel-outline',
-            isDestructive: true,
-            onPress: () => blockUser(authorId),
-          },
-        ]}
-      />
-    </>
+    <ActionSheet
+      isVisible
+      onClose={onClose}
+      actions={[
+        firstAction,
+        isOwn && {
+          label: t('common.delete'),
+          icon: 'trash-can-outline',
+          isDestructive: true,
+          onPress: confirmDeletion,
+        },
+        !isOwn && {
+          label: t('moderation.report'),
+          icon: 'flag-outline',
+          onPress: () => navigation.navigate('ReportForm', target),
+        },
+        !isOwn && {
+          label: t('profile.blocks.block.label'),
+          icon: 'account-cancel-outline',
+          isDestructive: true,
+          onPress: () => blockUser(authorId),
+        },
+      ]}
+    />
   );
 }

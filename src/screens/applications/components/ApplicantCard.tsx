@@ -23,7 +23,6 @@ export const ApplicantCard = memo(function ApplicantCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const phoneMutation = useApplicantPhoneMutation();
   const [nowMs] = useState(Date.now);
   const { id, userId, vacancyId, stage, applicantHeadline, createdAt } = application;
   const name = getDisplayName(application.applicant);
@@ -43,14 +42,7 @@ export const ApplicantCard = memo(function ApplicantCard({
         />
       )}
       {/* Calling opens the application, so it is not offered before the CV has been seen. */}
-      {hasAccess && stage !== 'submitted' && (
-        <IconButton
-          icon="phone-outline"
-          accessibilityLabel={t('applications.applicants.callName', { name })}
-          isDisabled={phoneMutation.isPending}
-          onPress={() => phoneMutation.mutate(id, dialPhone)}
-        />
-      )}
+      {hasAccess && stage !== 'submitted' && <CallButton applicationId={id} name={name} />}
       <Button
         variant="text"
         size="small"
@@ -68,6 +60,25 @@ export const ApplicantCard = memo(function ApplicantCard({
     </Card>
   );
 });
+
+function CallButton({
+  applicationId,
+  name,
+}: {
+  applicationId: string;
+  name: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const phoneMutation = useApplicantPhoneMutation();
+  return (
+    <IconButton
+      icon="phone-outline"
+      accessibilityLabel={t('applications.applicants.callName', { name })}
+      isDisabled={phoneMutation.isPending}
+      onPress={() => phoneMutation.mutate(applicationId, dialPhone)}
+    />
+  );
+}
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   footer: {
