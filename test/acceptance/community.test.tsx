@@ -67,6 +67,15 @@ it('removes a deleted post from the feed', async () => {
   await waitFor(() => expect(screen.queryByText('Устгах нийтлэл')).toBeNull());
 });
 
+it("blocks an author from their post's menu", async () => {
+  const post = await createTestPost(author.user);
+  await renderApp({ user, link: `posts/${post.id}` });
+  await pressButton('Бусад үйлдэл');
+  await pressButton('Блоклох');
+  await answerDialog('Блоклох');
+  expect(await screen.findByText('Блоклолоо')).toBeOnTheScreen();
+});
+
 it("hides a blocked user's posts", async () => {
   await createTestPost(user.user, { text: 'Харагдах нийтлэл' });
   await createTestPost(author.user, { text: 'Нуух нийтлэл' });
