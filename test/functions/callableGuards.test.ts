@@ -44,6 +44,42 @@ const NOTIFYING_OR_UPLOADING_NAMES = [
   'withdrawApplication',
 ];
 
+const RESTRICTED_NAMES_BY_ROLE = {
+  editor: [
+    'cancelEvent',
+    'decideCourseAccess',
+    'deleteClub',
+    'getEditableTest',
+    'liftSuspension',
+    'moveOutlineItem',
+    'publishOutlineItem',
+    'resolveReport',
+    'saveChapter',
+    'saveClub',
+    'saveCourse',
+    'saveEvent',
+    'saveLesson',
+    'saveTest',
+    'setCompanyVerified',
+  ],
+  employer: [
+    'acceptInvitation',
+    'changeStage',
+    'closeVacancy',
+    'createInvitation',
+    'getTeam',
+    'leaveCompany',
+    'openApplication',
+    'recordProfileCvView',
+    'removeMember',
+    'reopenVacancy',
+    'revokeInvitations',
+    'saveCompany',
+    'saveVacancy',
+    'transferOwnership',
+  ],
+};
+
 const usersByRole = {};
 let signedOutClient;
 let suspendedUser;
@@ -92,6 +128,14 @@ it('opens only account deletion to a suspended user', () => {
 it.each(activeOnlyCallables)('$name refuses a suspended user', async ({ contract }) => {
   await expectErrorCode(invokeCallable(suspendedUser.firebase, contract, {}), 'suspended');
 });
+
+it.each(Object.entries(RESTRICTED_NAMES_BY_ROLE))(
+  'keeps the callables of role=%s from other roles',
+  (role, expectedNames) => {
+    const names = callables.filter(({ roles }) => roles?.join() === role).map(({ name }) => name);
+    expect(names).toEqual(expect.arrayContaining(expectedNames));
+  },
+);
 
 it.each(refusedRoles)('$name refuses the role $role', async ({ contract, role }) => {
   await expectErrorCode(invokeCallable(usersByRole[role].firebase, contract, {}), 'forbidden');
