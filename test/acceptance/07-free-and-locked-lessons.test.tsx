@@ -53,6 +53,14 @@ test('plays lesson 1 of chapter 2 and shows the unlock prompt for lesson 2', asy
   expect(screen.queryByText('Дүрэм 2-2')).toBeNull();
 });
 
+test('leads from a locked lesson to a free one', async () => {
+  await renderApp({ user, link: `lessons/${await createTestCourse()}_1-2` });
+
+  await pressButton('Үнэгүй хичээл үзэх');
+
+  expect(await screen.findByText('Дүрэм 1-1')).toBeOnTheScreen();
+});
+
 test('records the score of the check when the lesson is marked complete', async () => {
   const lessonId = `${await createTestCourse()}_1-1`;
   await renderApp({ user, link: `lessons/${lessonId}` });

@@ -1,9 +1,12 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { Formik } from 'formik';
-import { answerDialog } from '../../../test/helpers/answerDialog';
 import { renderWithProviders } from '../../../test/helpers/renderWithProviders';
 import { FormListField } from './FormListField';
 import { FormTextField } from './FormTextField';
+
+async function pressButton(name: string) {
+  await fireEventAsync.press(screen.getByRole('button', { name }));
+}
 
 async function removeWord(text: string) {
   renderWithProviders(
@@ -18,7 +21,7 @@ async function removeWord(text: string) {
       />
     </Formik>,
   );
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Үг 1: хасах' }));
+  await pressButton('Үг 1: хасах');
 }
 
 test('removes a blank card without a question', async () => {
@@ -28,12 +31,12 @@ test('removes a blank card without a question', async () => {
 
 test('keeps a filled card when the user declines to remove it', async () => {
   await removeWord('Hallo');
-  await answerDialog('Болих');
+  await pressButton('Болих');
   expect(screen.getByDisplayValue('Hallo')).toBeOnTheScreen();
 });
 
 test('removes a filled card after a confirmation', async () => {
   await removeWord('Hallo');
-  await answerDialog('Устгах');
-  await waitFor(() => expect(screen.queryByText('Үг 1')).toBeNull());
+  await pressButton('Устгах');
+  expect(screen.queryByText('Үг 1')).toBeNull();
 });

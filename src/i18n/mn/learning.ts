@@ -22,7 +22,8 @@ export const learning = {
   },
   home: {
     continue: 'Үргэлжлүүлэх · {{course}}',
-    start: 'Үнэгүй эхлэх · {{course}}',
+    start: 'Эхлэх · {{course}}',
+    startFree: 'Үнэгүй эхлэх · {{course}}',
     notStarted: 'Эхлээгүй',
     emptyTitle: 'Сургалт хараахан алга',
     emptyMessage: 'Шинэ сургалт нийтлэгдмэгц энд харагдана.',
@@ -45,6 +46,7 @@ export const learning = {
     title: 'Сургалтыг нээх',
     lockedTitle: 'Энэ хичээл түгжээтэй',
     lockedMessage: 'Бүлэг бүрийн эхний хичээл үнэгүй. Бусдыг нь үзэхийн тулд сургалтаа нээгээрэй.',
+    openFreeLesson: 'Үнэгүй хичээл үзэх',
     benefitLessons: 'Түгжээтэй {{count}} хичээл бүгд нээгдэнэ',
     benefitOffline: 'Нэг удаа нээсэн хичээлээ интернэтгүй үед ч уншина',
     benefitNotice: 'Редактор хүсэлтийг хянаад хариуг мэдэгдэнэ',
@@ -90,7 +92,7 @@ export const learning = {
     showWord: 'Дарж буцаана уу',
   },
   reading: {
-    hint: 'Тодруулсан үг дээр дарж утгыг нь харна уу.',
+    hint: 'Доогуур нь зурсан үг дээр дарж утгыг нь харна уу.',
     showTranslation: 'Орчуулга харах',
     hideTranslation: 'Орчуулга нуух',
   },

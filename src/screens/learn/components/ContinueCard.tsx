@@ -23,7 +23,8 @@ export function ContinueCard({ course, lessonId }: ContinueCardProps): ReactElem
   const lessonTitle = useLessonQuery(lessonId).data?.title ?? t('learning.lesson.next');
   const { completedCount, lessonCount, fraction } = course.progress;
   const isStarted = course.studiedAt !== null;
-  const label = t(`learning.home.${isStarted ? 'continue' : 'start'}`, { course: course.title });
+  const startKey = course.isUnlocked ? 'start' : 'startFree';
+  const label = t(`learning.home.${isStarted ? 'continue' : startKey}`, { course: course.title });
   return (
     <Touchable
       accessibilityLabel={`${label}: ${lessonTitle}`}
