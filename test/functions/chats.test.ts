@@ -210,10 +210,11 @@ describe('the trigger', () => {
   it("deletes a removed message's photo, push and preview", async () => {
     const { user, peer, conversationId } = await createTestChat();
     const id = randomUUID();
-    const photoKey = `${user.id}_chat_${id}`;
+    const mediaStore = new FakeMediaStore();
+    await sendTestMessage(user, peer, { id, text: null, photo: SAMPLE_PHOTO }, mediaStore);
+    const [photoKey] = mediaStore.files.keys();
     const variants = { full: Buffer.from('photo') };
     await storeMedia(photoKey, user.id, { contentType: 'image/jpeg', variants });
-    await sendTestMessage(user, peer, { id, text: null, photo: SAMPLE_PHOTO });
     await waitUntil(async () => (await readPushes(peer.id)).length === 1);
     await removeMessage(conversationId, id);
     await waitUntil(async () => (await readPushes(peer.id)).length === 0);
