@@ -10,6 +10,7 @@ import { GradientHeader } from '../../../components/GradientHeader';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { getDisplayName } from '../../../i18n/displayName';
+import { spacing } from '../../../theme/metrics';
 
 interface ApplicantHeaderProps {
   application: Application;
@@ -41,7 +42,7 @@ export function ApplicantHeader({ application, canMessage }: ApplicantHeaderProp
         )
       }
     >
-      <Row gap="md">
+      <Row gap="md" style={{ paddingTop: spacing.sm }}>
         <Avatar name={name} mediaKey={applicant.avatarKey} size={56} />
         <Column flex gap="xs">
           <AppText role="heading" variant="title" color="onPrimary" numberOfLines={2}>
