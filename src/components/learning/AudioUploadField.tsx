@@ -82,7 +82,7 @@ export function AudioUploadField({ name, ...frameProps }: AudioUploadFieldProps)
           onPress={() => uploadClip(retryFile)}
         />
       )}
-      <Row>
+      <Row wrap>
         <Button
           flex
           variant="tonal"
