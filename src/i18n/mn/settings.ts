@@ -25,7 +25,6 @@ export const settings = {
     suspensionTitle: 'Түдгэлзүүлэлт хэвээр үлдэнэ',
     suspensionDescription: 'Энэ и-мэйл хаягаар дахин бүртгүүлэх боломжгүй.',
     requestCode: 'Баталгаажуулах код авах',
-    codeDescription: 'И-мэйлээр ирсэн 6 оронтой кодыг оруулна уу.',
     submit: 'Бүрмөсөн устгах',
     done: 'Таны бүртгэлийг устгалаа.',
   },

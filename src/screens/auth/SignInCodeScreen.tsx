@@ -1,16 +1,12 @@
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@garaa/domain/auth/signIn';
+import { SIGN_IN_CODE_LENGTH } from '@garaa/domain/auth/signIn';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
-import { Column } from '../../components/Column';
+import { CodePrompt } from '../../components/auth/CodePrompt';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useCodeForm } from '../../components/auth/useCodeForm';
 import { IconTile } from '../../components/IconTile';
 import type { RouteProps } from '../../navigation/types';
 import { useRequestSignInCodeMutation, useSignInMutation } from '../../queries/auth/mutations';
-import { CodeField } from '../../components/auth/CodeField';
-import { ResendCodeButton } from '../../components/auth/ResendCodeButton';
 
 export function SignInCodeScreen({ route }: RouteProps<'SignInCode'>): ReactElement {
   const { t } = useTranslation();
@@ -37,22 +33,7 @@ export function SignInCodeScreen({ route }: RouteProps<'SignInCode'>): ReactElem
       notice={null}
     >
       <IconTile icon="email-fast-outline" size={64} />
-      <Column>
-        <AppText variant="display" role="heading">
-          {t('auth.code.title')}
-        </AppText>
-        <Column gap="none">
-          <AppText color="secondary">{t('auth.code.description')}</AppText>
-          <AppText variant="bodyStrong">{email}</AppText>
-        </Column>
-      </Column>
-      <CodeField />
-      <ResendCodeButton onResend={resendCode} />
-      <Banner
-        tone="blue"
-        icon="clock-outline"
-        message={t('auth.code.hint', { minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
-      />
+      <CodePrompt email={email} onResend={resendCode} />
     </FormScreen>
   );
 }

@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useCurrentUser } from '../../context/CurrentUserContext';
+import type { RouteProps } from '../../navigation/types';
 import { useRequestDeletionCodeMutation } from '../../queries/auth/mutations';
 import { DeletionCodeForm } from './components/DeletionCodeForm';
 
@@ -16,7 +17,7 @@ const CONSEQUENCES = [
   { name: 'chat', icon: 'chat-remove-outline' },
 ] as const;
 
-export function DeleteAccountScreen(): ReactElement {
+export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>): ReactElement {
   const { t } = useTranslation();
   const { companyId, isSuspended } = useCurrentUser();
   const requestCode = useRequestDeletionCodeMutation();
@@ -64,6 +65,7 @@ export function DeleteAccountScreen(): ReactElement {
               title={t('settings.deletion.companyTitle')}
               subtitle={t('settings.deletion.companyDescription')}
               numberOfLines={4}
+              onPress={() => navigation.navigate('CompanyTeam')}
             />
           )}
         </ListGroup>

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import type { RouteProps } from '../../navigation/types';
@@ -21,11 +23,19 @@ export function LegalScreen({ route }: RouteProps<'Legal'>): ReactElement {
       subtitle={t('legal.version', { date: formatDay(POLICY_VERSION) })}
     >
       <ScrollContent>
-        {t(`legal.${page}.sections`, { returnObjects: true }).map(({ heading, body }) => (
-          <Card key={heading} title={heading}>
-            <AppText color="secondary" selectable>
-              {body}
-            </AppText>
+        {t(`legal.${page}.sections`, { returnObjects: true }).map(({ heading, body }, index) => (
+          <Card key={heading} gap="md">
+            <Row gap="md">
+              <IconTile text={String(index + 1)} size={32} />
+              <AppText flex role="heading" variant="subheading">
+                {heading}
+              </AppText>
+            </Row>
+            {body.split('\n').map((paragraph) => (
+              <AppText key={paragraph} color="secondary" selectable>
+                {paragraph}
+              </AppText>
+            ))}
           </Card>
         ))}
       </ScrollContent>

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
-import { CodeField } from '../../../components/auth/CodeField';
-import { ResendCodeButton } from '../../../components/auth/ResendCodeButton';
+import { CodePrompt } from '../../../components/auth/CodePrompt';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useCodeForm } from '../../../components/auth/useCodeForm';
 import { showToast } from '../../../components/toast';
@@ -27,9 +25,7 @@ export function DeletionCodeForm({ onResend }: { onResend: () => Promise<unknown
       notice={null}
     >
       <Banner tone="red" icon="alert-outline" message={t('settings.deletion.warning')} />
-      <AppText color="secondary">{t('settings.deletion.codeDescription')}</AppText>
-      <CodeField />
-      <ResendCodeButton onResend={onResend} />
+      <CodePrompt onResend={onResend} />
     </FormScreen>
   );
 }
