@@ -48,7 +48,7 @@ export function JobAlertCard({ alert }: { alert: JobAlert }): ReactElement {
         value={active}
         onChange={(isActive) => setActive(id, isActive)}
       />
-      <Row>
+      <Row paddingY="xs">
         <AppText flex variant="caption" color="secondary">
           {getStatusText()}
         </AppText>
