@@ -2,7 +2,7 @@ import { HOUR_MS } from '@garaa/domain/common/dates';
 import { isVacancyOpen, type VacancySummary } from '@garaa/domain/jobs/vacancy';
 import type { VacancyIndex } from '@garaa/domain/jobs/vacancyIndex';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { watchChangePage } from '../../api/jobs/vacancyIndex';
 import { useAccountStorage } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
@@ -46,9 +46,13 @@ function selectIndex({ index }: LocalIndex): VacancyIndex {
   return index;
 }
 
-function selectOpenVacancies({ index }: LocalIndex): VacancySummary[] {
+function filterOpen(vacancies: readonly VacancySummary[]): VacancySummary[] {
   const nowMs = Date.now();
-  return index.vacancies.filter((vacancy) => isVacancyOpen(vacancy, nowMs));
+  return vacancies.filter((vacancy) => isVacancyOpen(vacancy, nowMs));
+}
+
+function selectOpenVacancies({ index }: LocalIndex): VacancySummary[] {
+  return filterOpen(index.vacancies);
 }
 
 export function useVacancyIndexQuery(): UseQueryResult<VacancyIndex> {
@@ -58,6 +62,16 @@ export function useVacancyIndexQuery(): UseQueryResult<VacancyIndex> {
 /** Every open vacancy, newest first, from the index on the phone. */
 export function useOpenVacanciesQuery(): UseQueryResult<VacancySummary[]> {
   return useLocalIndexQuery(selectOpenVacancies);
+}
+
+/** One company's open vacancies, newest first. */
+export function useCompanyOpenVacanciesQuery(companyId: string): UseQueryResult<VacancySummary[]> {
+  const selectCompanyVacancies = useCallback(
+    ({ index }: LocalIndex) =>
+      filterOpen(index.vacancies.filter((vacancy) => vacancy.companyId === companyId)),
+    [companyId],
+  );
+  return useLocalIndexQuery(selectCompanyVacancies);
 }
 
 /** Loads the index and applies each change as it happens. Call it once, above the screens. */

@@ -13,7 +13,7 @@ import { joinFacts } from '../../i18n/joinFacts';
 import type { RouteProps } from '../../navigation/types';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useCompanyQuery } from '../../queries/companies/companies';
-import { useOpenVacanciesQuery } from '../../queries/jobs/vacancyIndex';
+import { useCompanyOpenVacanciesQuery } from '../../queries/jobs/vacancyIndex';
 import { CompanyHeader } from './components/CompanyHeader';
 import { CompanyLocation } from './components/CompanyLocation';
 import { CompanyOverview } from './components/CompanyOverview';
@@ -27,8 +27,8 @@ function CompanyPage({
 }): ReactElement {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const vacanciesQuery = useOpenVacanciesQuery();
-  const vacancies = (vacanciesQuery.data ?? []).filter(({ companyId }) => companyId === company.id);
+  const vacanciesQuery = useCompanyOpenVacanciesQuery(company.id);
+  const vacancies = vacanciesQuery.data ?? [];
   const vacancyTitle = joinFacts(
     t('companies.profile.vacancies'),
     vacancies.length > 0 ? `${vacancies.length}` : null,

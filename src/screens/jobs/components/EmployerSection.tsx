@@ -6,7 +6,7 @@ import { CompanyLogo } from '../../../components/CompanyLogo';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
-import { useOpenVacanciesQuery } from '../../../queries/jobs/vacancyIndex';
+import { useCompanyOpenVacanciesQuery } from '../../../queries/jobs/vacancyIndex';
 
 interface EmployerSectionProps {
   vacancy: VacancySummary;
@@ -18,9 +18,7 @@ export function EmployerSection({
   onPress,
 }: EmployerSectionProps): ReactElement {
   const { t } = useTranslation();
-  const count = useOpenVacanciesQuery().data?.filter(
-    (other) => other.companyId === companyId,
-  ).length;
+  const count = useCompanyOpenVacanciesQuery(companyId).data?.length;
   return (
     <Section title={t('jobs.detail.company')}>
       <ListGroup>
