@@ -190,8 +190,8 @@ describe('an editor', () => {
   test('deletes a clip by replacing it', async () => {
     await publishLessons([buildClipLesson()]);
     const { audioKey } = await fetchContent('clip');
-    const uploadedKey = buildMediaKey(editor.id, 'audio', randomUUID());
-    await uploadMedia(editor.user, uploadedKey, Buffer.from('ID3 recording'));
+    const requestedKey = buildMediaKey(editor.id, 'audio', randomUUID());
+    const uploadedKey = await uploadMedia(editor.user, requestedKey, Buffer.from('ID3 recording'));
 
     await saveLesson('clip', buildListening(uploadedKey));
 
