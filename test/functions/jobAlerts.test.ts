@@ -3,6 +3,7 @@ import { ALERT_IDS, buildNewAlert } from '@garaa/domain/jobs/jobAlert';
 import { EMPTY_AVAILABILITY } from '@garaa/domain/jobs/schedule';
 import { randomInt } from 'node:crypto';
 import { findCandidateAlerts } from '../../functions/jobs/findMatchingAlerts';
+import { rebuildAlertLookupKeys } from '../../functions/jobs/rebuildAlertLookupKeys';
 import { sendJobAlerts } from '../../functions/jobs/sendJobAlerts';
 import { getAccountReference, getUserReference } from '../../functions/users/users';
 import { createJobAlert, fetchJobAlerts } from '../../src/api/jobs/jobAlerts';
@@ -156,4 +157,11 @@ describe('createJobAlert', () => {
     const { firebase } = await createSubscriber(...ALERT_IDS.map(() => ({ active: false })));
     await expectErrorCode(createJobAlert(firebase, filters, 'exact'), 'alert_limit_reached');
   });
+});
+
+it('notifies an alert that predates a synonym once its lookup keys are rebuilt', async () => {
+  const user = await createSubscriber({ query: 'программист', lookupKeys: ['part_time:*:pro'] });
+  await rebuildAlertLookupKeys();
+  await postVacancy({ title: 'Хөгжүүлэгч', type: 'part_time' });
+  expect(await countDeliveries(user)).toEqual(ONE_PUSH);
 });
