@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -15,6 +15,7 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** Scrolls when the labels do not fit, because a shrunken segment breaks its label mid-word. */
 export function SegmentedControl<Value extends string | number>({
   options,
   value,
@@ -22,7 +23,15 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.track}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      alwaysBounceHorizontal={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.track}
+      contentContainerStyle={styles.content}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -32,8 +41,7 @@ export function SegmentedControl<Value extends string | number>({
             accessibilityLabel={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            // Only a label of several words may wrap: a single word would break in the middle.
-            style={[styles.target, option.label.includes(' ') && styles.shrink]}
+            style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -48,19 +56,19 @@ export function SegmentedControl<Value extends string | number>({
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyles(({ colors, isDark, radii, shadows, sizes }) => ({
   track: {
-    flexDirection: 'row',
-    paddingHorizontal: 3,
+    flexGrow: 0,
+    flexShrink: 0,
     borderRadius: radii.control + 2,
     backgroundColor: isDark ? colors.card : colors.tint,
   },
+  content: { flexGrow: 1, paddingHorizontal: 3 },
   target: { flexGrow: 1, minHeight: sizes.touchTarget, paddingVertical: 3 },
-  shrink: { flexShrink: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
