@@ -23,6 +23,7 @@ interface CreateAlertButtonProps {
   filters: VacancyFilters;
   label: string;
   variant: 'primary' | 'secondary';
+  flex?: boolean;
 }
 
 export function CreateAlertButton({

@@ -66,6 +66,7 @@ export function FilterSheet({
       footer={
         <>
           <CreateAlertButton
+            flex
             filters={filters}
             label={t('jobs.search.filters.createAlert')}
             variant="secondary"
