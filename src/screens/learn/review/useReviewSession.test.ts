@@ -9,9 +9,7 @@ jest.mock('firebase/firestore', () => ({}));
 jest.mock('../../../api/learning/reviewCards');
 jest.mock('../../../components/toast');
 
-const CARDS = ['library', 'campus'].map((word) =>
-  createReviewCard('lesson', { word }, 0),
-);
+const CARDS = ['library', 'campus'].map((word) => createReviewCard('lesson', { word }, 0));
 
 async function gradeFirstCard(grade) {
   const { wrapper } = createProviders();
