@@ -6,8 +6,8 @@ import { areEmulatorsDisposable, markEmulatorsDisposable } from '../emulators/di
 import { prepareBackend } from '../emulators/prepareBackend';
 import { startEmulators } from '../emulators/startEmulators';
 import { TEST_PREVIEW_PORT } from '../preview/address';
-import { findChromium } from './findChromium';
 import { EXPORT_DIRECTORY, exportPreview } from './exportPreview';
+import { findChromium } from './findChromium';
 import { runSeed } from './processes';
 
 interface SeededPreviewOptions {

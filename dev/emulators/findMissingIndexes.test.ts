@@ -1,7 +1,7 @@
 import { findMissingIndexes } from './findMissingIndexes';
 
-const ascending = (fieldPath) => ({ fieldPath, order: 'ASCENDING' });
-const descending = (fieldPath) => ({ fieldPath, order: 'DESCENDING' });
+const buildAscendingField = (fieldPath) => ({ fieldPath, order: 'ASCENDING' });
+const buildDescendingField = (fieldPath) => ({ fieldPath, order: 'DESCENDING' });
 const buildIndex = (fields, queryScope = 'COLLECTION') => ({
   collectionGroup: 'posts',
   queryScope,
@@ -9,7 +9,13 @@ const buildIndex = (fields, queryScope = 'COLLECTION') => ({
 });
 
 const indexFile = {
-  indexes: [buildIndex([ascending('clubId'), ascending('authorId'), descending('createdAt')])],
+  indexes: [
+    buildIndex([
+      buildAscendingField('clubId'),
+      buildAscendingField('authorId'),
+      buildDescendingField('createdAt'),
+    ]),
+  ],
   fieldOverrides: [
     {
       collectionGroup: 'posts',
@@ -20,26 +26,34 @@ const indexFile = {
 };
 
 test('accepts filtered fields in another order', () => {
-  const index = buildIndex([ascending('authorId'), ascending('clubId'), descending('createdAt')]);
+  const index = buildIndex([
+    buildAscendingField('authorId'),
+    buildAscendingField('clubId'),
+    buildDescendingField('createdAt'),
+  ]);
   expect(findMissingIndexes([index], indexFile)).toEqual([]);
 });
 
 test('accepts a collection group query that a field override covers', () => {
-  const index = buildIndex([ascending('authorId')], 'COLLECTION_GROUP');
+  const index = buildIndex([buildAscendingField('authorId')], 'COLLECTION_GROUP');
   expect(findMissingIndexes([index], indexFile)).toEqual([]);
 });
 
 test('reports a sort in the other direction', () => {
-  const index = buildIndex([ascending('clubId'), ascending('authorId'), ascending('createdAt')]);
+  const index = buildIndex([
+    buildAscendingField('clubId'),
+    buildAscendingField('authorId'),
+    buildAscendingField('createdAt'),
+  ]);
   expect(findMissingIndexes([index], indexFile)).toEqual([index]);
 });
 
 test('reports a query with fewer filters than the declared index', () => {
-  const index = buildIndex([ascending('clubId'), descending('createdAt')]);
+  const index = buildIndex([buildAscendingField('clubId'), buildDescendingField('createdAt')]);
   expect(findMissingIndexes([index], indexFile)).toEqual([index]);
 });
 
 test('reports a collection group query on a field without an override', () => {
-  const index = buildIndex([ascending('clubId')], 'COLLECTION_GROUP');
+  const index = buildIndex([buildAscendingField('clubId')], 'COLLECTION_GROUP');
   expect(findMissingIndexes([index], indexFile)).toEqual([index]);
 });

@@ -10,10 +10,10 @@ export const MAX_ATTEMPT_COUNT = 3;
 export const MAX_COVER_NOTE_LENGTH = 1000;
 export const ACCESS_DAYS_AFTER_ANSWER = 30;
 
-export const interviewSchema = z.object({ startsAt: timestampSchema, address: z.string() });
+const interviewSchema = z.object({ startsAt: timestampSchema, address: z.string() });
 export type Interview = z.infer<typeof interviewSchema>;
 
-export const historyEntrySchema = z.object({
+const historyEntrySchema = z.object({
   stage: stageSchema,
   at: timestampSchema,
   /** The employer's note to the applicant. */

@@ -20,7 +20,7 @@ export const interviewInputSchema = z.object({
 });
 
 /** What a company sees of an applicant while `hasApplicantAccess` holds. */
-export const applicantDetailsSchema = z.object({
+const applicantDetailsSchema = z.object({
   ...userSchema.pick({ role: true, headline: true, city: true }).shape,
   ...accountSchema.pick({ email: true, phone: true }).shape,
   coverNote: z.string().nullable(),

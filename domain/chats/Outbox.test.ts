@@ -8,7 +8,7 @@ const SENT: SendResult = { status: 'sent' };
 const INTERRUPTED: SendResult = { status: 'interrupted' };
 const FAILED: SendResult = { status: 'failed', errorCode: 'chat_unavailable' };
 
-const flush = () => jest.advanceTimersByTimeAsync(0);
+const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 /** An outbox whose sends wait in `requests` until the test answers them. */
 class TestPhone {
@@ -40,7 +40,7 @@ class TestPhone {
     this.outbox.stop();
     this.requests = [];
     this.outbox = this.launch();
-    await flush();
+    await flushPromises();
   }
 
   enqueue(id: string, peerId = 'peer', photo: typeof SAMPLE_PHOTO | null = null) {
@@ -49,7 +49,7 @@ class TestPhone {
 
   async answer(result: SendResult, index = 0) {
     this.requests.splice(index, 1)[0]?.resolve(result);
-    await flush();
+    await flushPromises();
   }
 
   listRequestIds() {
@@ -163,7 +163,7 @@ it('delivers every message once and in order under disconnects, restarts and los
       const expectedIds = { first: [] as string[], second: [] as string[] };
       // Like Firestore under create-only rules, the server keeps the first write of an id.
       const storedIds = { first: new Set<string>(), second: new Set<string>() };
-      const commit = (index: number) => {
+      const commitEntry = (index: number) => {
         const entry = phone.requests[index]?.entry;
         if (entry) storedIds[entry.peer.id].add(entry.id);
       };
@@ -175,7 +175,7 @@ it('delivers every message once and in order under disconnects, restarts and los
           await phone.enqueue(`m${step}`, peerId);
           expectedIds[peerId].push(`m${step}`);
         }
-        if (['acknowledge', 'loseAck', 'commitThenRestart'].includes(name)) commit(index);
+        if (['acknowledge', 'loseAck', 'commitThenRestart'].includes(name)) commitEntry(index);
         if (name === 'acknowledge' && index >= 0) await phone.answer(SENT, index);
         if (name.startsWith('lose') && index >= 0) await phone.answer(INTERRUPTED, index);
         if (name === 'restart' || name === 'commitThenRestart') await phone.restart();
@@ -184,9 +184,9 @@ it('delivers every message once and in order under disconnects, restarts and los
       }
 
       phone.outbox.setOnline(true);
-      await flush();
+      await flushPromises();
       while (phone.requests.length > 0) {
-        commit(phone.requests.length - 1);
+        commitEntry(phone.requests.length - 1);
         await phone.answer(SENT, phone.requests.length - 1);
       }
       expect({ first: [...storedIds.first], second: [...storedIds.second] }).toEqual(expectedIds);

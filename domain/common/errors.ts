@@ -1,16 +1,16 @@
 import { z } from 'zod';
-import { AUTH_ERROR_CODES } from '../auth/errorCodes';
-import { MEDIA_ERROR_CODES } from '../media/errorCodes';
-import { JOBS_ERROR_CODES } from '../jobs/errorCodes';
-import { COMPANIES_ERROR_CODES } from '../companies/errorCodes';
 import { APPLICATIONS_ERROR_CODES } from '../applications/errorCodes';
-import { PROFILE_ERROR_CODES } from '../profile/errorCodes';
+import { AUTH_ERROR_CODES } from '../auth/errorCodes';
 import { CHATS_ERROR_CODES } from '../chats/errorCodes';
-import { FEED_ERROR_CODES } from '../feed/errorCodes';
-import { NETWORK_ERROR_CODES } from '../network/errorCodes';
-import { MODERATION_ERROR_CODES } from '../moderation/errorCodes';
-import { LEARNING_ERROR_CODES } from '../learning/errorCodes';
+import { COMPANIES_ERROR_CODES } from '../companies/errorCodes';
 import { EXAMS_ERROR_CODES } from '../exams/errorCodes';
+import { FEED_ERROR_CODES } from '../feed/errorCodes';
+import { JOBS_ERROR_CODES } from '../jobs/errorCodes';
+import { LEARNING_ERROR_CODES } from '../learning/errorCodes';
+import { MEDIA_ERROR_CODES } from '../media/errorCodes';
+import { MODERATION_ERROR_CODES } from '../moderation/errorCodes';
+import { NETWORK_ERROR_CODES } from '../network/errorCodes';
+import { PROFILE_ERROR_CODES } from '../profile/errorCodes';
 
 const COMMON_ERROR_CODES = [
   'offline',

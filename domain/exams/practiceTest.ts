@@ -49,7 +49,7 @@ export const groupMaterialSchema = z.object({
   matchingOptions: createOptionsSchema(MAX_MATCHING_OPTION_COUNT).optional(),
 });
 
-export const questionGroupSchema = groupMaterialSchema
+const questionGroupSchema = groupMaterialSchema
   .extend({
     /** Part of the key: shown only in the review. */
     transcript: createTextSchema(1, 10_000).optional(),

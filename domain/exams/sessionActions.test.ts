@@ -17,20 +17,23 @@ const SAT = buildPracticeTest(
 );
 
 const START: SessionAction = { type: 'startSection' };
-const tick = (elapsedMs: number): SessionAction => ({ type: 'tick', elapsedMs });
-const end = (sectionIndex: number): SessionAction => ({ type: 'endSection', sectionIndex });
-const BOTH_MODULES = [START, end(0), START, end(1)];
+const buildTick = (elapsedMs: number): SessionAction => ({ type: 'tick', elapsedMs });
+const buildSectionEnd = (sectionIndex: number): SessionAction => ({
+  type: 'endSection',
+  sectionIndex,
+});
+const BOTH_MODULES = [START, buildSectionEnd(0), START, buildSectionEnd(1)];
 
 function runActions(actions: SessionAction[], session = buildSession(SAT)) {
   return actions.reduce(reduceSession, session);
 }
 
 it('does not run the clock on the instructions', () => {
-  expect(runActions([tick(5000)]).clock.remainingMs).toBe(1_920_000);
+  expect(runActions([buildTick(5000)]).clock.remainingMs).toBe(1_920_000);
 });
 
 it('ends a section at zero and gives the next its full time', () => {
-  expect(runActions([START, tick(1_925_000)])).toMatchObject({
+  expect(runActions([START, buildTick(1_925_000)])).toMatchObject({
     progress: { phase: 'instructions', sectionIndex: 1 },
     clock: { remainingMs: 1_920_000, elapsedMs: 1_920_000 },
   });
@@ -38,11 +41,13 @@ it('ends a section at zero and gives the next its full time', () => {
 
 it('ignores an answer that arrives after its section ended', () => {
   const lateAnswer: SessionAction = { type: 'setAnswer', itemId: '0-0', answer: 'north' };
-  expect(runActions([START, end(0), lateAnswer]).progress.answers).toEqual({});
+  expect(runActions([START, buildSectionEnd(0), lateAnswer]).progress.answers).toEqual({});
 });
 
 it('ignores a confirmation for a section that has already ended', () => {
-  expect(runActions([START, tick(1_920_000), START, end(0)]).progress).toMatchObject({
+  expect(
+    runActions([START, buildTick(1_920_000), START, buildSectionEnd(0)]).progress,
+  ).toMatchObject({
     phase: 'questions',
     sectionIndex: 1,
   });
@@ -56,7 +61,7 @@ it('starts the break after the second module', () => {
 });
 
 it.each([
-  ['runs out', tick(600_000)],
+  ['runs out', buildTick(600_000)],
   ['is skipped', { type: 'endBreak' } as const],
 ])('opens the next section when the break %s', (_name, action) => {
   expect(runActions([...BOTH_MODULES, action])).toMatchObject({
@@ -81,9 +86,9 @@ it('times only the writing task that is open', () => {
   );
   const actions: SessionAction[] = [
     START,
-    tick(3000),
+    buildTick(3000),
     { type: 'openQuestion', questionIndex: 1 },
-    tick(1000),
+    buildTick(1000),
   ];
   expect(runActions(actions, session).clock.taskElapsedMs).toEqual({ '0-0': 3000, '0-1': 1000 });
 });

@@ -4,7 +4,7 @@ import type { Question } from './question';
 
 const OPTION_INDEXES = [0, 1, 2, 3];
 
-export function listQuestions(test: PracticeTest): Question[] {
+function listQuestions(test: PracticeTest): Question[] {
   return test.sections.flatMap(({ groups }) => groups.flatMap(({ questions }) => questions));
 }
 

@@ -10,7 +10,7 @@ import { findSynonymKey } from './synonyms';
 import { VACANCY_TYPES, type VacancySummary } from './vacancy';
 
 export const MAX_ALERT_COUNT = 20;
-export const MIN_PUSH_INTERVAL_MS = HOUR_MS;
+const MIN_PUSH_INTERVAL_MS = HOUR_MS;
 
 /** The only ids that the security rules accept, since they cannot count documents. */
 export const ALERT_IDS = Array.from({ length: MAX_ALERT_COUNT }, (_, index) => String(index));

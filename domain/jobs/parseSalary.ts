@@ -3,7 +3,7 @@ import type { SALARY_ERROR_CODES } from './errorCodes';
 export const MIN_SALARY = 1000;
 export const MAX_SALARY = 100_000_000;
 
-export type SalaryErrorCode = (typeof SALARY_ERROR_CODES)[number];
+type SalaryErrorCode = (typeof SALARY_ERROR_CODES)[number];
 
 /** `amount` is null for an empty field, which means that no salary is stated. */
 export type ParsedSalary =

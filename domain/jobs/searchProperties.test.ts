@@ -18,7 +18,7 @@ const coordinates = fc.record({
   lng: fc.constantFrom(106.8, 106.95),
 });
 const amount = fc.constantFrom(null, 9000, 72_000, 1_512_000, 3_000_000);
-const orOff = (offValue, arbitrary) =>
+const buildOptionalArbitrary = (offValue, arbitrary) =>
   fc.oneof({ arbitrary: fc.constant(offValue), weight: 2 }, arbitrary);
 
 const vacancy = fc
@@ -44,12 +44,12 @@ const vacancies = fc.uniqueArray(vacancy, { selector: ({ id }) => id, maxLength:
 
 const filters = fc.record({
   query: fc.shuffledSubarray(WORDS, { maxLength: 2 }).map((words) => words.join(' ')),
-  types: orOff([], fc.subarray(VACANCY_TYPES)),
-  city: orOff(null, fc.constantFrom('MN11', 'MN45')),
-  districts: orOff([], fc.subarray(DISTRICT_CODES)),
-  minSalary: orOff(null, amount),
-  shifts: orOff([], fc.subarray(SHIFTS)),
-  fitsFreeTime: orOff(false, fc.constant(true)),
+  types: buildOptionalArbitrary([], fc.subarray(VACANCY_TYPES)),
+  city: buildOptionalArbitrary(null, fc.constantFrom('MN11', 'MN45')),
+  districts: buildOptionalArbitrary([], fc.subarray(DISTRICT_CODES)),
+  minSalary: buildOptionalArbitrary(null, amount),
+  shifts: buildOptionalArbitrary([], fc.subarray(SHIFTS)),
+  fitsFreeTime: buildOptionalArbitrary(false, fc.constant(true)),
 });
 const context = fc.record({
   nowMs: fc.constant(NOW_MS),
@@ -67,17 +67,17 @@ function getReferenceSalary({ salaryMin, salaryMax, salaryPeriod }) {
 }
 
 function matchesReference(row, selected, { availability }) {
-  const allows = (options, value) => options.length === 0 || options.includes(value);
+  const isAllowed = (options, value) => options.length === 0 || options.includes(value);
   const isFree = (shift) => row.weekdays.every((day) => availability?.[shift].includes(day));
   return (
     row.status === 'open' &&
     (row.deadlineEndsAt ?? Infinity) > NOW_MS &&
     selected.query.split(' ').every((word) => row.title.includes(word)) &&
-    allows(selected.types, row.type) &&
+    isAllowed(selected.types, row.type) &&
     (selected.city ?? row.city) === row.city &&
-    allows(selected.districts, row.district) &&
+    isAllowed(selected.districts, row.district) &&
     getReferenceSalary(row) >= (selected.minSalary ?? 0) &&
-    row.shifts.some((shift) => allows(selected.shifts, shift)) &&
+    row.shifts.some((shift) => isAllowed(selected.shifts, shift)) &&
     (!selected.fitsFreeTime || row.shifts.some(isFree))
   );
 }

@@ -2,7 +2,7 @@ import { foldQuery } from '../search/fold';
 import { isVacancyOpen, type VacancySummary } from './vacancy';
 import { compareNewest, type VacancyIndex } from './vacancyIndex';
 
-export const SIMILAR_VACANCY_COUNT = 5;
+const SIMILAR_VACANCY_COUNT = 5;
 
 const MIN_TITLE_WORD_LENGTH = 3;
 const SAME_TYPE_SCORE = 2;

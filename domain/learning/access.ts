@@ -8,7 +8,7 @@ export const MAX_REQUEST_NOTE_LENGTH = 300;
 /** `users/{userId}/entitlements/{courseId}`. */
 export const entitlementSchema = z.object({ courseId: idSchema, grantedAt: timestampSchema });
 
-export const accessDecisionSchema = z.enum(['granted', 'declined', 'revoked']);
+const accessDecisionSchema = z.enum(['granted', 'declined', 'revoked']);
 export type AccessDecision = z.infer<typeof accessDecisionSchema>;
 
 /** `accessRequests/{userId}_{courseId}`. A new request replaces a declined or revoked one. */

@@ -7,7 +7,7 @@ export const MAX_CHOICE_COUNT = 4;
 const choiceSchema = createLineSchema(1, 300);
 
 /** A practice question with immediate feedback. `answer` is the text of the correct choice. */
-export const checkQuestionSchema = z
+const checkQuestionSchema = z
   .object({
     prompt: createTextSchema(1, 600),
     choices: z

@@ -3,7 +3,7 @@ import { createLineSchema, createTextSchema } from '../common/fields';
 import { checkQuestionsSchema } from './checkQuestion';
 import { createUniquenessCheck } from './uniqueItems';
 
-export const grammarExampleSchema = z.object({
+const grammarExampleSchema = z.object({
   text: createTextSchema(1, 800),
   reading: createLineSchema(0, 300).default(''),
   /** The translation of `text`, or a remark on it when it is already in Mongolian. */
@@ -11,7 +11,7 @@ export const grammarExampleSchema = z.object({
 });
 export type GrammarExample = z.infer<typeof grammarExampleSchema>;
 
-export const grammarSectionSchema = z.object({
+const grammarSectionSchema = z.object({
   heading: createLineSchema(1, 100),
   /** Plain text without markup; line breaks are displayed. */
   body: createTextSchema(1, 2000),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createLineSchema, createTextSchema } from '../common/fields';
 import { checkQuestionsSchema } from './checkQuestion';
 
-export const transcriptLineSchema = z.object({
+const transcriptLineSchema = z.object({
   speaker: createLineSchema(0, 40).default(''),
   text: createLineSchema(1, 600),
   translation: createLineSchema(1, 800),

@@ -4,7 +4,7 @@ import { splitByGlossary } from './glossary';
 import { createUniquenessCheck } from './uniqueItems';
 import { wordDefinitionSchema } from './vocabulary';
 
-export const readingPageSchema = z
+const readingPageSchema = z
   .object({
     text: createTextSchema(1, 1500),
     translation: createTextSchema(1, 2000),

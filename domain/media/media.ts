@@ -9,11 +9,10 @@ export const THUMBNAIL_EDGE_PX = 480;
 /** The deployed HTTP function that stores and serves media. */
 export const MEDIA_FUNCTION_NAME = 'media';
 
-export const mediaPurposeSchema = z.enum(['avatar', 'logo', 'post', 'chat', 'audio']);
+const mediaPurposeSchema = z.enum(['avatar', 'logo', 'post', 'chat', 'audio']);
 export type MediaPurpose = z.infer<typeof mediaPurposeSchema>;
 
-export const mediaSizeSchema = z.enum(['full', 'thumbnail']);
-export type MediaSize = z.infer<typeof mediaSizeSchema>;
+export type MediaSize = 'full' | 'thumbnail';
 
 /** The length of a key's last part, which is that of a uuid. */
 export const MEDIA_TOKEN_LENGTH = 36;
@@ -39,7 +38,7 @@ export function isOwnMediaKey(key: string, uploaderId: string, purpose: MediaPur
 }
 
 /** A file on the phone. Drafts and the chat outbox persist this reference. */
-export const localFileSchema = z.object({ uri: z.string(), mimeType: z.string() });
+const localFileSchema = z.object({ uri: z.string(), mimeType: z.string() });
 export type LocalFile = z.infer<typeof localFileSchema>;
 
 export const localPhotoSchema = localFileSchema.extend({ width: z.number(), height: z.number() });

@@ -56,7 +56,7 @@ export const createReportContract = {
 } satisfies CallableContract;
 
 /** `remove` closes a vacancy and deletes other content. `suspend` removes the content as well. */
-export const resolutionSchema = z.enum(['dismiss', 'remove', 'suspend']);
+const resolutionSchema = z.enum(['dismiss', 'remove', 'suspend']);
 export type Resolution = z.infer<typeof resolutionSchema>;
 
 export const resolveReportContract = {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { timestampSchema } from '../common/fields';
 
-export const notificationKindSchema = z.enum([
+const notificationKindSchema = z.enum([
   'job_alert',
   'application_submitted',
   'application_viewed',

@@ -1,7 +1,7 @@
 import { foldQuery, foldText, mergeRoundedVowels } from './fold';
 
-export const MAX_NAME_KEY_LENGTH = 12;
-export const MAX_NAME_KEY_COUNT = 150;
+const MAX_NAME_KEY_LENGTH = 12;
+const MAX_NAME_KEY_COUNT = 150;
 
 /** Every folded word prefix of `name`, stored for a Firestore `array-contains` query. */
 export function buildNameSearchKeys(name: string): string[] {

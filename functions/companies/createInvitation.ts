@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { DAY_MS } from '@garaa/domain/common/dates';
 import {
   createInvitationContract,
@@ -6,6 +5,7 @@ import {
   INVITATION_LIFETIME_DAYS,
 } from '@garaa/domain/companies/invitation';
 import { Timestamp } from 'firebase-admin/firestore';
+import { randomInt } from 'node:crypto';
 import { firestore } from '../core/admin';
 import { defineCallable } from '../core/callable';
 import { getInvitationReference } from './invitations';

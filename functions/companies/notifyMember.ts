@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@garaa/domain/common/dates';
 import type { Company } from '@garaa/domain/companies/company';
 import type { NotificationKind } from '@garaa/domain/notifications/notification';
 import type { User } from '@garaa/domain/users/user';
+import { randomUUID } from 'node:crypto';
 import type { RateLimit } from '../core/rateLimit';
 import { pushService } from '../notifications/pushService';
 

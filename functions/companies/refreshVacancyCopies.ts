@@ -1,8 +1,8 @@
-import { isDeepStrictEqual } from 'node:util';
 import { toCompanySummary, type Company } from '@garaa/domain/companies/company';
 import { vacancySchema, type Vacancy } from '@garaa/domain/jobs/vacancy';
 import { DELETED_USER_SUMMARY, type User } from '@garaa/domain/users/user';
 import { FieldValue } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
 import { firestore } from '../core/admin';
 import { forEachPage, parseDocument } from '../core/documents';
 import { findCompany, listMembers } from './membership';

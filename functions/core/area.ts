@@ -2,7 +2,7 @@ import type { Query } from 'firebase-admin/firestore';
 import type { Callable } from './callable';
 
 /** The documents that hold a copy of one user's summary, and the field path of that copy. */
-export interface SummaryCopy {
+interface SummaryCopy {
   query: Query;
   field: string;
 }

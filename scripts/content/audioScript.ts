@@ -1,10 +1,10 @@
-import { z } from 'zod';
 import { createLineSchema } from '@garaa/domain/common/fields';
+import { z } from 'zod';
 
-export const voiceSchema = z.enum(['en-female', 'en-male', 'ja', 'ko']);
+const voiceSchema = z.enum(['en-female', 'en-male', 'ja', 'ko']);
 export type Voice = z.infer<typeof voiceSchema>;
 
-export const audioLineSchema = z.strictObject({
+const audioLineSchema = z.strictObject({
   voice: voiceSchema,
   speaker: createLineSchema(1, 40).optional(),
   text: createLineSchema(1, 3000),

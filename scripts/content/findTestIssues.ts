@@ -1,5 +1,5 @@
-import type { PracticeTest } from '@garaa/domain/exams/practiceTest';
 import { paperQuestionSchema } from '@garaa/domain/exams/paperQuestion';
+import type { PracticeTest } from '@garaa/domain/exams/practiceTest';
 import { getLargestCorrectOptionShare } from '@garaa/domain/exams/testStatistics';
 import { findDuplicateIndexes } from '@garaa/domain/learning/uniqueItems';
 import type { ContentIssue } from './parseSource';

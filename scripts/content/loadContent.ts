@@ -1,11 +1,11 @@
-import { join } from 'node:path';
-import { z } from 'zod';
 import {
   chapterTitleSchema,
   courseDetailsSchema,
   type CourseDetails,
 } from '@garaa/domain/learning/course';
 import { createUniquenessCheck } from '@garaa/domain/learning/uniqueItems';
+import { join } from 'node:path';
+import { z } from 'zod';
 import {
   CONTENT_DIRECTORY,
   COURSE_FILE_NAME,
@@ -17,7 +17,7 @@ import { findCourseIssues } from './findCourseIssues';
 import { loadLesson, type LoadedLesson } from './loadLesson';
 import { ContentError, formatIssue, parseSource, throwIfIssues } from './parseSource';
 
-export interface LoadedChapter {
+interface LoadedChapter {
   title: string;
   lessons: LoadedLesson[];
 }

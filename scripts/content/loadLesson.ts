@@ -7,7 +7,7 @@ import { findTestIssues } from './findTestIssues';
 import { parseLesson, type ParsedLesson } from './parseLesson';
 import { throwIfIssues } from './parseSource';
 
-export interface AudioClip {
+interface AudioClip {
   /** `script.file` equals the `audioKey` that refers to this clip. */
   script: AudioScript;
   filePath: string;

@@ -1,10 +1,10 @@
-import { z } from 'zod';
 import { practiceTestSchema } from '@garaa/domain/exams/practiceTest';
 import { lessonDetailsSchema, lessonKindSchema } from '@garaa/domain/learning/course';
 import { grammarContentSchema } from '@garaa/domain/learning/grammar';
 import { listeningContentSchema } from '@garaa/domain/learning/listening';
 import { readingContentSchema } from '@garaa/domain/learning/reading';
 import { vocabularyContentSchema } from '@garaa/domain/learning/vocabulary';
+import { z } from 'zod';
 import { audioScriptSchema, type AudioScript } from './audioScript';
 import { isObject, parseSource } from './parseSource';
 

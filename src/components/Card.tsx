@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { gapStyles } from './Column';
 import { Touchable } from './Touchable';
 
-export type OptionalPressProps =
+type OptionalPressProps =
   | { onPress: () => void; accessibilityLabel: string }
   | { onPress?: undefined; accessibilityLabel?: string };
 

@@ -16,7 +16,7 @@ import { useServices } from './ServicesContext';
 const STORAGE_KEY = 'themePreference';
 
 const themePreferenceSchema = z.enum(['system', 'light', 'dark']).catch('system');
-export type ThemePreference = z.infer<typeof themePreferenceSchema>;
+type ThemePreference = z.infer<typeof themePreferenceSchema>;
 
 interface ThemePreferenceState {
   preference: ThemePreference;

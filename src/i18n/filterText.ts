@@ -6,8 +6,8 @@ import {
 } from '@garaa/domain/jobs/filters';
 import { formatAmount } from '@garaa/domain/jobs/salary';
 import { i18n } from '.';
-import { formatShifts } from './vacancyText';
 import { joinFacts } from './joinFacts';
+import { formatShifts } from './vacancyText';
 
 export function formatMinSalary(minSalary: number): string {
   return i18n.t('jobs.search.filters.minSalary', { amount: formatAmount(minSalary) });

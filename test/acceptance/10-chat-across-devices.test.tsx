@@ -1,6 +1,6 @@
+import { getPairId } from '@garaa/domain/users/user';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getPairId } from '@garaa/domain/users/user';
 import { setStringAsync } from 'expo-clipboard';
 import { setLogLevel } from 'firebase/firestore';
 import { Linking } from 'react-native';

@@ -7,7 +7,7 @@ import { createTestLesson } from '../helpers/examFactories';
 import { renderApp } from '../helpers/renderApp';
 import { waitUntil } from '../helpers/waitUntil';
 
-const press = async (label: string) => fireEvent.press(await screen.findByLabelText(label));
+const pressLabel = async (label: string) => fireEvent.press(await screen.findByLabelText(label));
 const typeText = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
@@ -26,13 +26,13 @@ async function answerHalf() {
   const link = `tests/${(await createTestLesson()).lessonId}`;
   const app = await renderApp({ user, link });
   for (const label of ['Шалгалт эхлүүлэх', 'Эхлэх', 'north', 'Дараах', 'south', 'Дараах'])
-    await press(label);
+    await pressLabel(label);
   return { app, link, user };
 }
 
 async function finishTest() {
-  await press('Дараах');
-  await press('Дуусгах');
+  await pressLabel('Дараах');
+  await pressLabel('Дуусгах');
   await answerDialog('Дуусгах');
 }
 
@@ -45,7 +45,7 @@ test('resumes a half-done test at the same question with the time left', async (
   monotonicMs += 3_600_000;
   fireEvent.press(await screen.findByRole('tab', { name: 'Сургалт' }));
   fireEvent.press(await screen.findByText('Дуусгаагүй шалгалт · 6:40 үлдсэн'));
-  await press('Үргэлжлүүлэх');
+  await pressLabel('Үргэлжлүүлэх');
 
   expect(await screen.findByText('Question 3')).toBeOnTheScreen();
   expect(screen.getByText('6:40')).toBeOnTheScreen();
@@ -56,8 +56,8 @@ test('resumes offline with the answers given', async () => {
   act(() => app.connectivityMonitor.setOnline(false));
 
   await app.restartApp({ link });
-  await press('Үргэлжлүүлэх');
-  await press('Өмнөх асуулт');
+  await pressLabel('Үргэлжлүүлэх');
+  await pressLabel('Өмнөх асуулт');
 
   expect(screen.getByRole('radio', { name: 'south' })).toBeChecked();
 });
@@ -83,7 +83,7 @@ test('shows the score and then the first mistake', async () => {
   await finishTest();
   expect(await screen.findByText(/4 асуултаас 1 зөв/)).toBeOnTheScreen();
 
-  await press('Алдаагаа харах');
+  await pressLabel('Алдаагаа харах');
 
   expect(await screen.findByText('Question 2')).toBeOnTheScreen();
   expect(screen.getByText('Зөв хариулт')).toBeOnTheScreen();
@@ -104,18 +104,18 @@ test('lets an editor create a test through the forms', async () => {
   });
 
   await typeText('Нэр', 'Шинэ сорил');
-  await press('Хэсэг нэмэх');
+  await pressLabel('Хэсэг нэмэх');
   await typeText('Нэр', 'Сонсох');
   await typeText('Хугацаа', '12');
   await typeText('Заавар', 'Хариулна уу.');
-  await press('Даалгавар нэмэх');
-  await press('Асуулт нэмэх');
+  await pressLabel('Даалгавар нэмэх');
+  await pressLabel('Асуулт нэмэх');
   fireEvent.press(screen.getByLabelText(/^Асуултын төрөл/));
-  await press('True / False / Not Given');
+  await pressLabel('True / False / Not Given');
   await typeText('Асуулт', 'Ice floats.');
-  await press('True');
+  await pressLabel('True');
   await typeText('Тайлбар (монголоор)', 'Мөс хөвдөг.');
-  await press('Хадгалах');
+  await pressLabel('Хадгалах');
 
   await screen.findByText('Хадгаллаа');
   const { docs } = await firestore.collection('lessons').where('title', '==', 'Шинэ сорил').get();

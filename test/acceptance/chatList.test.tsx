@@ -1,8 +1,8 @@
 import { getPairId } from '@garaa/domain/users/user';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { Timestamp } from 'firebase-admin/firestore';
 import { getDocsFromServer } from 'firebase/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 import { writeMessages } from '../../dev/seed/chats/writeConversation';
 import { getConversationReference, getReceiptReference } from '../../functions/chats/conversations';
 import { refreshConversation } from '../../functions/chats/refreshConversation';

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@garaa/domain/common/dates';
 import { getFeedItemKey } from '@garaa/domain/feed/feedItem';
-import { Timestamp } from 'firebase-admin/firestore';
 import { getDocFromServer, getDocsFromServer } from 'firebase/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 import { firestore } from '../../functions/core/admin';
 import { fetchFeedPage } from '../../src/api/feed/feed';
 import { buildPost } from '../helpers/communityFactories';

@@ -1,12 +1,12 @@
 import { DAY_MS } from '@garaa/domain/common/dates';
 import { setLogLevel } from 'firebase/firestore';
-import { applicationsArea } from '../../functions/applications/area';
 import {
   getApplicationCollection,
   getCoverNoteReference,
   hasAppliedToCompany,
   requireApplication,
 } from '../../functions/applications/applications';
+import { applicationsArea } from '../../functions/applications/area';
 import { publishStageChange } from '../../functions/applications/stageChanges';
 import { firestore } from '../../functions/core/admin';
 import { fetchOwnApplications } from '../../src/api/applications/ownApplications';

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { conversationSchema } from '@garaa/domain/chats/conversation';
 import { DAY_MS } from '@garaa/domain/common/dates';
 import { getPairId } from '@garaa/domain/users/user';
-import { Timestamp } from 'firebase-admin/firestore';
 import { setLogLevel } from 'firebase/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
 import { FakeMediaStore } from '../../dev/fakes/FakeMediaStore';
 import { SAMPLE_PHOTO } from '../../dev/fakes/FakePhotoPicker';
 import { backfillChatBadges, getChatBadgeReference } from '../../functions/chats/chatBadges';
@@ -14,13 +14,13 @@ import { requireDocument } from '../../functions/core/documents';
 import { findMedia, storeMedia } from '../../functions/media/mediaStorage';
 import { eraseAccount } from '../../functions/users/eraseAccount';
 import { getBlockReference, getUserReference } from '../../functions/users/users';
-import { watchLatestApplication } from '../../src/api/chats/latestApplication';
 import {
   fetchPeer,
   saveReceipt,
   startConversation,
   watchConversations,
 } from '../../src/api/chats/conversations';
+import { watchLatestApplication } from '../../src/api/chats/latestApplication';
 import { fetchOlderMessages } from '../../src/api/chats/messages';
 import { createHiringEmployer, createTestApplication } from '../helpers/applicationFactories';
 import { createTestChat, readStoredTexts, sendTestMessage } from '../helpers/chatFactories';

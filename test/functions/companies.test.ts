@@ -1,17 +1,17 @@
-import { randomUUID } from 'node:crypto';
 import {
   saveCompanyContract,
   setCompanyVerifiedContract,
 } from '@garaa/domain/companies/companyInput';
 import { toLocationInput } from '@garaa/domain/companies/locationInput';
 import { buildMediaKey } from '@garaa/domain/media/media';
+import { randomUUID } from 'node:crypto';
+import { writeCompany } from '../../dev/seed/jobs/writeJobs';
 import { companiesArea } from '../../functions/companies/area';
 import { requireCompany } from '../../functions/companies/membership';
 import { findMedia, storeMedia } from '../../functions/media/mediaStorage';
 import { findUser, getUserReference } from '../../functions/users/users';
 import { searchCompanies } from '../../src/api/companies/companies';
 import { invokeCallable } from '../../src/api/core/callables';
-import { writeCompany } from '../../dev/seed/jobs/writeJobs';
 import {
   createTestEmployer,
   createTestMember,

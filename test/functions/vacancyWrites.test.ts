@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { toEditValues, vacancyFormSchema } from '@garaa/domain/companies/vacancyForm';
 import { reopenVacancyContract, saveVacancyContract } from '@garaa/domain/companies/vacancyInput';
+import { randomUUID } from 'node:crypto';
 import { queryByCompany } from '../../functions/companies/references';
 import { setVacancyStatus } from '../../functions/companies/setVacancyStatus';
 import { fetchVacancyCounts } from '../../src/api/companies/vacancies';

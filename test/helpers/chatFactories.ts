@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import type { OutboxEntry } from '@garaa/domain/chats/outboxEntry';
 import { messageSchema } from '@garaa/domain/chats/message';
+import type { OutboxEntry } from '@garaa/domain/chats/outboxEntry';
+import { randomUUID } from 'node:crypto';
 import { FakeCrashReporter } from '../../dev/fakes/FakeCrashReporter';
 import { FakeMediaStore } from '../../dev/fakes/FakeMediaStore';
 import { writeConversation } from '../../dev/seed/chats/writeConversation';

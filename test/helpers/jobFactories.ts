@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { toCompanySummary, type Company } from '@garaa/domain/companies/company';
 import type { Vacancy } from '@garaa/domain/jobs/vacancy';
+import { randomUUID } from 'node:crypto';
 import { writeCompany, writeVacancies } from '../../dev/seed/jobs/writeJobs';
 import { getUserReference } from '../../functions/users/users';
 import { buildCompany, buildVacancy } from './jobBuilders';

@@ -1,5 +1,5 @@
-import type { Role } from '@garaa/domain/users/user';
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import type { Role } from '@garaa/domain/users/user';
 import {
   doc,
   getDocs,

@@ -114,24 +114,27 @@ function rethrowUnlessDenied(error) {
 /** The names of the reads that return the owner's document. */
 async function listSuccessfulReads(viewerId, visibility) {
   const firestore = getFirestoreAs(viewerId);
-  const get = async (path) => (await getDoc(doc(firestore, path))).exists();
-  const list = async (source, path) =>
+  const getDocument = async (path) => (await getDoc(doc(firestore, path))).exists();
+  const listDocuments = async (source, path) =>
     (await getFirstPage(source)).docs.some(({ ref }) => ref.path === path);
   const hasVisibility = where('visibility', '==', visibility);
 
   const reads = {
-    'profile get': get(PROFILE_PATH),
-    'profile list': list(query(collection(firestore, 'users'), hasVisibility), PROFILE_PATH),
-    'profile unfiltered list': list(collection(firestore, 'users'), PROFILE_PATH),
-    'profile group': list(collectionGroup(firestore, 'users'), PROFILE_PATH),
-    'cv get': get('cvs/owner'),
-    'cv list': list(collection(firestore, 'cvs'), 'cvs/owner'),
-    'entries get': get(ENTRY_PATH),
-    'entries list': list(collection(firestore, 'cvs/owner/entries'), ENTRY_PATH),
-    'entries group': list(collectionGroup(firestore, 'entries'), ENTRY_PATH),
-    'contact get': get(CONTACT_PATH),
-    'contact list': list(collection(firestore, 'users/owner/private'), CONTACT_PATH),
-    'contact group': list(collectionGroup(firestore, 'private'), CONTACT_PATH),
+    'profile get': getDocument(PROFILE_PATH),
+    'profile list': listDocuments(
+      query(collection(firestore, 'users'), hasVisibility),
+      PROFILE_PATH,
+    ),
+    'profile unfiltered list': listDocuments(collection(firestore, 'users'), PROFILE_PATH),
+    'profile group': listDocuments(collectionGroup(firestore, 'users'), PROFILE_PATH),
+    'cv get': getDocument('cvs/owner'),
+    'cv list': listDocuments(collection(firestore, 'cvs'), 'cvs/owner'),
+    'entries get': getDocument(ENTRY_PATH),
+    'entries list': listDocuments(collection(firestore, 'cvs/owner/entries'), ENTRY_PATH),
+    'entries group': listDocuments(collectionGroup(firestore, 'entries'), ENTRY_PATH),
+    'contact get': getDocument(CONTACT_PATH),
+    'contact list': listDocuments(collection(firestore, 'users/owner/private'), CONTACT_PATH),
+    'contact group': listDocuments(collectionGroup(firestore, 'private'), CONTACT_PATH),
   };
   const results = await Promise.all(
     Object.values(reads).map((read) => read.catch(rethrowUnlessDenied)),

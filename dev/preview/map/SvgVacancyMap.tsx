@@ -1,8 +1,8 @@
 import type { Coordinates } from '@garaa/domain/common/geo';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { VacancyMapProps } from '../../../src/services/componentTypes';
 import { useTheme } from '../../../src/context/ThemeContext';
+import type { VacancyMapProps } from '../../../src/services/componentTypes';
 import { BaseLayer } from './BaseLayer';
 import { clusterPins, type Cluster } from './clusterPins';
 import { LabelLayer } from './LabelLayer';

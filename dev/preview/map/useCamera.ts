@@ -8,7 +8,7 @@ const WHEEL_PX_PER_ZOOM_LEVEL = 200;
 const MAX_CLICK_DISTANCE_PX = 4;
 
 /** The centre of the view, in map units. */
-export interface Camera extends Point {
+interface Camera extends Point {
   zoom: number;
 }
 

@@ -1,5 +1,5 @@
-import type { Company } from '@garaa/domain/companies/company';
 import type { Coordinates } from '@garaa/domain/common/geo';
+import type { Company } from '@garaa/domain/companies/company';
 import type { RoleId } from './roles';
 
 /** A fictional company, with its owner and the roles that it advertises. */

@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { createLineSchema } from '@garaa/domain/common/fields';
 import { parseSalary } from '@garaa/domain/jobs/parseSalary';
 import { parse } from 'csv-parse/sync';
+import { readFileSync } from 'node:fs';
 
 /** A vacancy title with its salary band in MNT a month. */
 export interface Listing {

@@ -19,7 +19,7 @@ import { buildPageQuery, getPageCursor, type PageCursor } from '../core/pages';
 import { watchSnapshots, type Watch } from '../core/watch';
 import { getVacanciesReference } from './vacancies';
 
-export const CHANGE_PAGE_SIZE = 200;
+const CHANGE_PAGE_SIZE = 200;
 
 /** How far the changes have been read: past the shards' watermark, then past `cursor`. */
 export interface ChangePosition {

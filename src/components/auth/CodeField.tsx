@@ -3,11 +3,11 @@ import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { createStyles } from '../../theme/createStyles';
 import { AppText } from '../AppText';
 import { FieldFrame } from '../form/FieldFrame';
 import { useFormField } from '../form/useFormField';
 import { Row } from '../Row';
-import { createStyles } from '../../theme/createStyles';
 
 const CELL_INDEXES = Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => index);
 

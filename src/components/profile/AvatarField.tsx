@@ -2,6 +2,7 @@ import type { LocalPhoto } from '@garaa/domain/media/media';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/ServicesContext';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
@@ -11,7 +12,6 @@ import { getTileRadius, IconTile } from '../IconTile';
 import { PhotoErrorBanner } from '../PhotoErrorBanner';
 import { ProgressBar } from '../ProgressBar';
 import { Row } from '../Row';
-import { useServices } from '../../context/ServicesContext';
 
 const AVATAR_SIZE = 96;
 

@@ -12,8 +12,8 @@ import {
   watchConversations,
   type ConversationList,
 } from '../../api/chats/conversations';
-import { PAGE_SIZE } from '../../api/core/pages';
 import { watchLatestApplication, type ApplicationStatus } from '../../api/chats/latestApplication';
+import { PAGE_SIZE } from '../../api/core/pages';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useServices } from '../../context/ServicesContext';
 import { useLiveQuery } from '../core/useLiveQuery';

@@ -7,10 +7,10 @@ import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tan
 import { fetchCompany, searchCompanies } from '../../api/companies/companies';
 import type { PageCursor } from '../../api/core/pages';
 import { useServices } from '../../context/ServicesContext';
+import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 import { usePagedQuery } from '../core/usePagedQuery';
 import { FEED_KEY } from '../feed/postCache';
 import { VACANCIES_KEY } from '../jobs/vacancies';
-import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 
 export const COMPANIES_KEY = ['companies'];
 

@@ -15,8 +15,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { invokeCallable } from '../../api/core/callables';
 import { REQUEST_TIMEOUT_MS } from '../../api/core/documents';
 import { useServices } from '../../context/ServicesContext';
-import { VACANCIES_KEY } from '../jobs/vacancies';
 import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
+import { VACANCIES_KEY } from '../jobs/vacancies';
 import { COMPANIES_KEY } from './companies';
 
 const TEAM_KEY = [...COMPANIES_KEY, 'team'];

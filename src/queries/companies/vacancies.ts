@@ -12,10 +12,10 @@ import {
 } from '../../api/companies/vacancies';
 import type { PageCursor } from '../../api/core/pages';
 import { useServices } from '../../context/ServicesContext';
+import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 import { usePagedQuery } from '../core/usePagedQuery';
 import { FEED_KEY } from '../feed/postCache';
 import { VACANCIES_KEY } from '../jobs/vacancies';
-import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 
 export function useCompanyVacanciesQuery(
   companyId: string,

@@ -25,7 +25,7 @@ export interface AppMutation<Input, Result> {
   variables: Input | undefined;
 }
 
-export function assertOnline(): void {
+function assertOnline(): void {
   if (!onlineManager.isOnline()) throw new AppError('offline', 'Writes are blocked while offline');
 }
 

@@ -8,8 +8,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { invokeCallable } from '../../api/core/callables';
 import { REQUEST_TIMEOUT_MS } from '../../api/core/documents';
 import { useServices } from '../../context/ServicesContext';
-import { LESSONS_KEY } from '../learning/courses';
 import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
+import { LESSONS_KEY } from '../learning/courses';
 
 /** Read once for each opening of the form and never stored, because it holds the keys. */
 export function useEditableTestQuery(lessonId: string): UseQueryResult<EditableTest> {

@@ -12,9 +12,9 @@ import {
   watchOwnAccessRequests,
 } from '../../api/learning/access';
 import { useServices } from '../../context/ServicesContext';
+import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 import { useLiveQuery } from '../core/useLiveQuery';
 import { usePagedQuery } from '../core/usePagedQuery';
-import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 
 const REQUEST_QUEUE_KEY = ['accessRequests', 'queue'];
 

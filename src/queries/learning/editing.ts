@@ -5,8 +5,8 @@ import {
   saveCourseContract,
   saveLessonContract,
 } from '@garaa/domain/learning/editing';
-import { LESSONS_KEY } from './courses';
 import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
+import { LESSONS_KEY } from './courses';
 
 export function useSaveCourseMutation(): CallableMutation<typeof saveCourseContract> {
   return useCallableMutation(saveCourseContract);

@@ -1,10 +1,10 @@
 import { AppError } from '@garaa/domain/common/errors';
 import { toStudiedCourse, type StudiedCourse } from '@garaa/domain/learning/studiedCourse';
 import type { QueryState } from '../../components/queryState';
+import { useIsEditor } from '../../context/CurrentUserContext';
 import { useEntitledCourseIdsQuery } from './access';
 import { combineQueries } from './combineQueries';
 import { useCoursesQuery } from './courses';
-import { useIsEditor } from '../../context/CurrentUserContext';
 import { useLastOpenedLesson, useLessonProgressQuery } from './progress';
 
 /** Every course with the user's access and progress. Listeners keep all three current. */

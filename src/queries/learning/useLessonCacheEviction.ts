@@ -1,9 +1,9 @@
 import { listOpenLessonIds } from '@garaa/domain/learning/progress';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useIsEditor } from '../../context/CurrentUserContext';
 import { useEntitledCourseIdsQuery } from './access';
 import { LESSON_CONTENT_KEY, useCoursesQuery } from './courses';
-import { useIsEditor } from '../../context/CurrentUserContext';
 
 /** Removes each cached lesson that is no longer open to the user: revoked, locked or unpublished. */
 export function useLessonCacheEviction(): void {

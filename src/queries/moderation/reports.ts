@@ -7,9 +7,9 @@ import { liftSuspensionContract, type Suspension } from '@garaa/domain/moderatio
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { fetchReportsPage, fetchSuspensionsPage } from '../../api/moderation/reports';
 import { useServices } from '../../context/ServicesContext';
+import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 import { usePagedQuery } from '../core/usePagedQuery';
 import { FEED_KEY } from '../feed/postCache';
-import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 
 const MODERATION_KEY = ['moderation'] as const;
 // Reports hold copies of private messages and profiles, which must not stay on the phone.

@@ -8,9 +8,9 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { fetchClubs, setClubJoined } from '../../api/network/clubs';
 import type { QueryState } from '../../components/queryState';
 import { useServices } from '../../context/ServicesContext';
+import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 import { useToggleMutation } from '../core/useToggleMutation';
 import { FEED_KEY } from '../feed/postCache';
-import { useCallableMutation, type CallableMutation } from '../core/useCallableMutation';
 
 const CLUBS_KEY = ['clubs'] as const;
 

@@ -1,12 +1,12 @@
 import type { Notification } from '@garaa/domain/notifications/notification';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { PageCursor } from '../../api/core/pages';
 import {
   fetchNotifications,
   markAllNotificationsRead,
   markNotificationRead,
   watchUnreadNotificationCount,
 } from '../../api/notifications/notifications';
-import type { PageCursor } from '../../api/core/pages';
 import { useServices } from '../../context/ServicesContext';
 import { useAppMutation, type AppMutation } from '../core/useAppMutation';
 import { useLiveQuery } from '../core/useLiveQuery';

@@ -2,6 +2,7 @@ import { getNextAttemptNumber, MAX_ATTEMPT_COUNT } from '@garaa/domain/applicati
 import { isFinalStage } from '@garaa/domain/applications/stages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QueryScreen } from '../../components/QueryScreen';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import type { RouteProps } from '../../navigation/types';
 import { useLatestApplication } from '../../queries/applications/ownApplications';
@@ -9,7 +10,6 @@ import { useVacancyQuery } from '../../queries/jobs/vacancies';
 import { ApplicationSent } from './components/ApplicationSent';
 import { ApplyForm } from './components/ApplyForm';
 import { NoticeScreen } from './components/NoticeScreen';
-import { QueryScreen } from '../../components/QueryScreen';
 
 export function ApplyScreen({ route }: RouteProps<'Apply'>): ReactElement {
   const { t } = useTranslation();

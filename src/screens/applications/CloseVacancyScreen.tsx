@@ -1,12 +1,12 @@
 import type { Vacancy } from '@garaa/domain/jobs/vacancy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QueryScreen } from '../../components/QueryScreen';
 import type { RouteProps } from '../../navigation/types';
 import { useApplicantCountsQuery } from '../../queries/applications/applicantCounts';
 import { useVacancyQuery } from '../../queries/jobs/vacancies';
 import { CloseVacancyForm } from './components/CloseVacancyForm';
 import { MemberScreen } from './components/MemberScreen';
-import { QueryScreen } from '../../components/QueryScreen';
 
 function CountedVacancy({ title, vacancy }: { title: string; vacancy: Vacancy }): ReactElement {
   const query = useApplicantCountsQuery(vacancy.companyId, vacancy.id);

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ForbiddenScreen } from '../../components/ForbiddenScreen';
 import { FormLoader } from '../../components/form/FormLoader';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import { useCompanyQuery } from '../../queries/companies/companies';
 import { CompanyForm } from './components/CompanyForm';
-import { ForbiddenScreen } from '../../components/ForbiddenScreen';
 
 function EditCompany({ companyId }: { companyId: string }): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { ForbiddenScreen } from '../../components/ForbiddenScreen';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { QueryContent } from '../../components/QueryContent';
@@ -12,7 +13,6 @@ import { useCurrentUser } from '../../context/CurrentUserContext';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useCompanyQuery } from '../../queries/companies/companies';
 import { useTeamQuery } from '../../queries/companies/team';
-import { ForbiddenScreen } from '../../components/ForbiddenScreen';
 import { InvitationCard } from './components/InvitationCard';
 import { MemberRow } from './components/MemberRow';
 import { useTeamActions } from './components/useTeamActions';

@@ -2,6 +2,7 @@ import { acceptInvitationContract } from '@garaa/domain/companies/invitation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
+import { ForbiddenScreen } from '../../components/ForbiddenScreen';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
 import { useZodForm } from '../../components/form/useZodForm';
@@ -10,7 +11,6 @@ import { useCurrentUser } from '../../context/CurrentUserContext';
 import type { RouteProps } from '../../navigation/types';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useAcceptInvitationMutation } from '../../queries/companies/team';
-import { ForbiddenScreen } from '../../components/ForbiddenScreen';
 
 export function JoinCompanyScreen({ route }: RouteProps<'JoinCompany'>): ReactElement {
   const { t } = useTranslation();

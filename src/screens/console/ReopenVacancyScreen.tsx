@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { ForbiddenScreen } from '../../components/ForbiddenScreen';
 import { FormLoader } from '../../components/form/FormLoader';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useZodForm } from '../../components/form/useZodForm';
@@ -16,7 +17,6 @@ import type { RouteProps } from '../../navigation/types';
 import { useReopenVacancyMutation } from '../../queries/companies/vacancies';
 import { useVacancyQuery } from '../../queries/jobs/vacancies';
 import { DeadlineField } from './components/DeadlineField';
-import { ForbiddenScreen } from '../../components/ForbiddenScreen';
 
 const SUGGESTED_EXTENSION_MS = 14 * DAY_MS;
 

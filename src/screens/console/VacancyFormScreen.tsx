@@ -7,13 +7,13 @@ import {
 import type { Vacancy } from '@garaa/domain/jobs/vacancy';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ForbiddenScreen } from '../../components/ForbiddenScreen';
 import { FormLoader } from '../../components/form/FormLoader';
 import { useCurrentUser } from '../../context/CurrentUserContext';
 import type { RouteProps } from '../../navigation/types';
 import { useCompanyQuery } from '../../queries/companies/companies';
 import { useNewId } from '../../queries/core/useNewId';
 import { useVacancyQuery } from '../../queries/jobs/vacancies';
-import { ForbiddenScreen } from '../../components/ForbiddenScreen';
 import { VacancyForm } from './components/VacancyForm';
 
 export function VacancyFormScreen({ route }: RouteProps<'VacancyForm'>): ReactElement {

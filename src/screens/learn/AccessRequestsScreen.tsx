@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EditorOnly } from '../../components/EditorOnly';
 import { EmptyState } from '../../components/EmptyState';
 import { PaginatedList } from '../../components/PaginatedList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAccessRequestsQuery } from '../../queries/learning/access';
 import { AccessRequestCard } from './editor/AccessRequestCard';
-import { EditorOnly } from '../../components/EditorOnly';
 
 const STATUSES = ['pending', 'granted'] as const;
 

@@ -4,16 +4,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { EditorOnly } from '../../components/EditorOnly';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
 import { useZodForm } from '../../components/form/useZodForm';
+import { PendingScreen } from '../../components/PendingScreen';
 import { showToast } from '../../components/toast';
 import type { RouteProps } from '../../navigation/types';
+import { useItemId } from '../../queries/core/useNewId';
 import { useChaptersQuery } from '../../queries/learning/courses';
 import { useSaveChapterMutation } from '../../queries/learning/editing';
-import { useItemId } from '../../queries/core/useNewId';
-import { PendingScreen } from '../../components/PendingScreen';
-import { EditorOnly } from '../../components/EditorOnly';
 
 const chapterFormSchema = saveChapterContract.input.pick({ title: true });
 

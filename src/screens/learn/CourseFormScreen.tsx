@@ -6,17 +6,17 @@ import {
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EditorOnly } from '../../components/EditorOnly';
 import { FormChipsField } from '../../components/form/FormChipsField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
 import { useZodForm } from '../../components/form/useZodForm';
+import { PendingScreen } from '../../components/PendingScreen';
 import { showToast } from '../../components/toast';
 import type { RouteProps } from '../../navigation/types';
-import { useSaveCourseMutation } from '../../queries/learning/editing';
 import { useItemId } from '../../queries/core/useNewId';
+import { useSaveCourseMutation } from '../../queries/learning/editing';
 import { useStudiedCourseQuery } from '../../queries/learning/studiedCourses';
-import { PendingScreen } from '../../components/PendingScreen';
-import { EditorOnly } from '../../components/EditorOnly';
 
 const BLANK_COURSE = { category: 'language', subject: '', title: '', level: '', description: '' };
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EditorOnly } from '../../components/EditorOnly';
+import { PendingScreen } from '../../components/PendingScreen';
 import type { RouteProps } from '../../navigation/types';
 import { combineQueries } from '../../queries/learning/combineQueries';
 import { useLessonContentQuery, useLessonQuery } from '../../queries/learning/courses';
-import { PendingScreen } from '../../components/PendingScreen';
-import { EditorOnly } from '../../components/EditorOnly';
 import { LessonForm } from './editor/LessonForm';
 
 export function EditLessonScreen({ route }: RouteProps<'EditLesson'>): ReactElement {

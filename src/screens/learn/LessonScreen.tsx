@@ -5,14 +5,14 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../../api/core/errors';
 import { EmptyState } from '../../components/EmptyState';
+import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { useIsEditor } from '../../context/CurrentUserContext';
 import type { RouteProps } from '../../navigation/types';
 import { combineQueries } from '../../queries/learning/combineQueries';
 import { useLessonQuery } from '../../queries/learning/courses';
-import { useIsEditor } from '../../context/CurrentUserContext';
 import { useStudiedCoursesQuery } from '../../queries/learning/studiedCourses';
-import { PendingScreen } from '../../components/PendingScreen';
 import { LockedLesson } from './components/LockedLesson';
 import { LessonSession } from './player/LessonSession';
 

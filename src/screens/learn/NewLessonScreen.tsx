@@ -1,11 +1,11 @@
 import { PLAYER_KINDS } from '@garaa/domain/learning/lessonContent';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EditorOnly } from '../../components/EditorOnly';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import type { RouteProps } from '../../navigation/types';
 import { BLANK_BODIES } from './editor/blankItems';
-import { EditorOnly } from '../../components/EditorOnly';
 import { LessonForm } from './editor/LessonForm';
 
 export function NewLessonScreen({ route }: RouteProps<'NewLesson'>): ReactElement {

@@ -13,13 +13,13 @@ import { FormTextField } from '../../components/form/FormTextField';
 import { useZodForm } from '../../components/form/useZodForm';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import type { RouteProps } from '../../navigation/types';
 import { useAccessStatusQuery, useRequestAccessMutation } from '../../queries/learning/access';
 import { combineQueries } from '../../queries/learning/combineQueries';
 import { useStudiedCourseQuery } from '../../queries/learning/studiedCourses';
-import { PendingScreen } from '../../components/PendingScreen';
 import { CourseCover } from './components/CourseCover';
 
 export function UnlockCourseScreen({

@@ -1,8 +1,8 @@
 import { defineRoute, type RouteDefinition } from '../../navigation/defineRoute';
 import { AccessRequestsScreen } from './AccessRequestsScreen';
 import { ChapterFormScreen } from './ChapterFormScreen';
-import { CourseScreen } from './CourseScreen';
 import { CourseFormScreen } from './CourseFormScreen';
+import { CourseScreen } from './CourseScreen';
 import { CoursesScreen } from './CoursesScreen';
 import { EditLessonScreen } from './EditLessonScreen';
 import { LessonScreen } from './LessonScreen';

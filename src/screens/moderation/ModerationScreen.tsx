@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EditorOnly } from '../../components/EditorOnly';
 import { EmptyState } from '../../components/EmptyState';
 import { PaginatedList } from '../../components/PaginatedList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useReportsQuery } from '../../queries/moderation/reports';
-import { EditorOnly } from '../../components/EditorOnly';
 import { ReportCard } from './components/ReportCard';
 import { SuspensionList } from './components/SuspensionList';
 

@@ -7,12 +7,12 @@ import { Card } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { EmptyState } from '../../components/EmptyState';
 import { FeedList } from '../../components/feed/FeedList';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import type { RouteProps } from '../../navigation/types';
 import { useClubPosts } from '../../queries/feed/feed';
 import { useClubQuery, useSetClubJoined } from '../../queries/network/clubs';
-import { QueryScreen } from '../../components/QueryScreen';
 import { ClubHeader } from './components/ClubHeader';
 
 function ClubPosts({ club }: { club: ViewedClub }): ReactElement {

@@ -8,6 +8,7 @@ import {
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EditorOnly } from '../../components/EditorOnly';
 import { ErrorState } from '../../components/ErrorState';
 import { FormChipsField } from '../../components/form/FormChipsField';
 import { FormLoader } from '../../components/form/FormLoader';
@@ -17,9 +18,8 @@ import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/toast';
 import type { RouteProps } from '../../navigation/types';
-import { useClubsQuery, useSaveClubMutation } from '../../queries/network/clubs';
 import { useItemId } from '../../queries/core/useNewId';
-import { EditorOnly } from '../../components/EditorOnly';
+import { useClubsQuery, useSaveClubMutation } from '../../queries/network/clubs';
 
 function ClubForm({ club }: { club?: Club }): ReactElement {
   const { t } = useTranslation();

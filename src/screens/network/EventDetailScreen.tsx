@@ -7,18 +7,18 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { useNowMs } from '../../components/useNowMs';
 import type { RouteProps } from '../../navigation/types';
 import { useEventQuery } from '../../queries/network/events';
-import { QueryScreen } from '../../components/QueryScreen';
 import { EventHeader } from './components/EventHeader';
 import type { EventStatusProps } from './components/EventTag';
 import { formatSeats, formatWeekday } from './components/eventText';
 import { RegistrationButton } from './components/RegistrationButton';
 import { SeatBar } from './components/SeatBar';
-import { useNowMs } from '../../components/useNowMs';
 
 const NOTICE_TONES = { full: 'amber', past: 'neutral', cancelled: 'red' } as const;
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EditorOnly } from '../../components/EditorOnly';
 import { FormLoader } from '../../components/form/FormLoader';
 import type { RouteProps } from '../../navigation/types';
 import { useEventQuery } from '../../queries/network/events';
-import { EditorOnly } from '../../components/EditorOnly';
 import { EventForm } from './components/EventForm';
 
 function ExistingEventForm({ eventId }: { eventId: string }): ReactElement {

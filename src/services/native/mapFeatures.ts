@@ -19,7 +19,7 @@ export type PressOutcome =
   | { kind: 'select'; pinIds: string[] }
   | { kind: 'zoom'; camera: { centerCoordinate: number[]; zoomLevel: number } };
 
-export function toPoint({ lat, lng }: Coordinates): GeoJSON.Point {
+function toPoint({ lat, lng }: Coordinates): GeoJSON.Point {
   return { type: 'Point', coordinates: [lng, lat] };
 }
 

@@ -1,8 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 import type {} from '../../../dev/preview/controls';
-import type { Switches } from '../../../dev/preview/switches';
 import { MEDIA_URL } from '../../../dev/emulators/addresses';
+import type { Switches } from '../../../dev/preview/switches';
 
 const PHOTO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900">
   <rect width="1200" height="900" fill="#7DB9F0"/>
@@ -11,7 +11,7 @@ const PHOTO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="
   <path d="M0 700q350-130 650-20t550-30v250H0z" fill="#5DA463"/>
 </svg>`;
 
-export function setSwitches(page: Page, changes: Partial<Switches>) {
+function setSwitches(page: Page, changes: Partial<Switches>) {
   return page.evaluate((switches) => window.preview.setSwitches(switches), changes);
 }
 

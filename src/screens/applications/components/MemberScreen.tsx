@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useCurrentUser } from '../../../context/CurrentUserContext';
 import { ForbiddenScreen } from '../../../components/ForbiddenScreen';
 import { QueryScreen, type QueryScreenProps } from '../../../components/QueryScreen';
+import { useCurrentUser } from '../../../context/CurrentUserContext';
 
 /** A `QueryScreen` for a vacancy or an application that only its company's members may manage. */
 export function MemberScreen<Data extends { companyId: string }>(

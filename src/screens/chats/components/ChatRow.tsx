@@ -11,8 +11,8 @@ import { Row } from '../../../components/Row';
 import { Touchable } from '../../../components/Touchable';
 import { i18n } from '../../../i18n';
 import { getDisplayName } from '../../../i18n/displayName';
-import { formatRelativeDay } from '../../../i18n/relativeTime';
 import { joinFacts } from '../../../i18n/joinFacts';
+import { formatRelativeDay } from '../../../i18n/relativeTime';
 import { STATUS_ICONS } from './statusIcons';
 
 const STATUS_COLORS = {

@@ -12,9 +12,9 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
+import { useNowMs } from '../../../components/useNowMs';
 import { joinFacts } from '../../../i18n/joinFacts';
 import { spacing } from '../../../theme/metrics';
-import { useNowMs } from '../../../components/useNowMs';
 
 interface ManagedVacancyCardProps {
   vacancy: ManagedVacancy;

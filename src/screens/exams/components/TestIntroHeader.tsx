@@ -8,9 +8,9 @@ import { GradientHeader } from '../../../components/GradientHeader';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Tag } from '../../../components/Tag';
+import { useIsEditor } from '../../../context/CurrentUserContext';
 import { getExamTitle } from '../../../i18n/examText';
 import { joinFacts } from '../../../i18n/joinFacts';
-import { useIsEditor } from '../../../context/CurrentUserContext';
 
 export function TestIntroHeader({
   lesson,

@@ -33,13 +33,13 @@ function startTest(test: PracticeTest = TWO_SECTIONS) {
       <SessionRunner store={store} onSubmitted={jest.fn()} />
     </NavigationContext>,
   );
-  press('Эхлэх');
+  pressLabel('Эхлэх');
   return store;
 }
 
 const startQuestion = (question: Question) =>
   startTest(buildPracticeTest([buildSection([question])]));
-const press = (label: string | RegExp) => fireEvent.press(screen.getByLabelText(label));
+const pressLabel = (label: string | RegExp) => fireEvent.press(screen.getByLabelText(label));
 const typeAnswer = (text: string) =>
   fireEvent.changeText(screen.getByLabelText('Таны хариулт'), text);
 const advanceSeconds = (seconds: number) => act(() => jest.advanceTimersByTime(seconds * 1000));
@@ -80,13 +80,13 @@ describe('the timer', () => {
 
   it('can be hidden', () => {
     startTest();
-    press(/^Цагийг нуух/);
+    pressLabel(/^Цагийг нуух/);
     expect(screen.queryByText('10:00')).toBeNull();
   });
 
   it('shows again for the last minute', () => {
     startTest();
-    press(/^Цагийг нуух/);
+    pressLabel(/^Цагийг нуух/);
     advanceSeconds(541);
     expect(screen.getByText('0:59')).toBeOnTheScreen();
   });
@@ -101,24 +101,24 @@ describe('the timer', () => {
 describe('the question grid', () => {
   it('shows which questions are answered and flagged', () => {
     startTest();
-    press('north');
-    press('Тэмдэглэх');
-    press('Асуултууд, 1 / 3');
+    pressLabel('north');
+    pressLabel('Тэмдэглэх');
+    pressLabel('Асуултууд, 1 / 3');
     expect(screen.getByLabelText('Асуулт 1 · Хариулсан · Тэмдэглэсэн')).toBeOnTheScreen();
   });
 
   it('opens the chosen question', () => {
     startTest();
-    press('Асуултууд, 1 / 3');
-    press('Асуулт 3 · Хариулаагүй');
+    pressLabel('Асуултууд, 1 / 3');
+    pressLabel('Асуулт 3 · Хариулаагүй');
     expect(screen.getByText('Question 3')).toBeOnTheScreen();
   });
 
   it('names the unanswered questions before ending the section', async () => {
     startTest();
-    press('north');
-    press('Асуултууд, 1 / 3');
-    press('Хэсгийг дуусгах');
+    pressLabel('north');
+    pressLabel('Асуултууд, 1 / 3');
+    pressLabel('Хэсгийг дуусгах');
     expect(screen.getByText(/^2 асуултад хариулаагүй байна/)).toBeOnTheScreen();
     await act(() => answerDialog('Дуусгах'));
     expect(await screen.findByText('Хэсэг 2 / 2')).toBeOnTheScreen();
@@ -129,8 +129,8 @@ describe('answering', () => {
   it("keeps a group's audio playing on the next question", () => {
     const groups = [{ audioKey: 'clip', questions: [QUESTIONS.choice, QUESTIONS.text] }];
     startTest(buildPracticeTest([buildSection([], { groups })]));
-    press('Тоглуулах');
-    press('Дараах');
+    pressLabel('Тоглуулах');
+    pressLabel('Дараах');
     expect(screen.getByTestId('audio-player')).toBeBusy();
   });
 
@@ -167,7 +167,7 @@ describe('answering', () => {
 
   it('counts down the response after the preparation', () => {
     startQuestion(QUESTIONS.speaking);
-    press('Бэлтгэж эхлэх (15 сек)');
+    pressLabel('Бэлтгэж эхлэх (15 сек)');
     advanceSeconds(20);
     expect(screen.getByLabelText('Яриарай: 0:40')).toBeOnTheScreen();
   });

@@ -3,6 +3,7 @@ import { findCourseToContinue, type StudiedCourse } from '@garaa/domain/learning
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Column } from '../../../components/Column';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
@@ -11,7 +12,6 @@ import { Row } from '../../../components/Row';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Skeleton } from '../../../components/Skeleton';
 import { SkeletonGroup } from '../../../components/SkeletonGroup';
-import { Column } from '../../../components/Column';
 import { useIsEditor } from '../../../context/CurrentUserContext';
 import { useDueCardsQuery } from '../../../queries/learning/review';
 import { useStudiedCoursesQuery } from '../../../queries/learning/studiedCourses';

@@ -10,8 +10,8 @@ import { FormSwitchField } from '../../../components/form/FormSwitchField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useZodForm } from '../../../components/form/useZodForm';
 import { showToast } from '../../../components/toast';
-import { useSaveLessonMutation } from '../../../queries/learning/editing';
 import { useItemId } from '../../../queries/core/useNewId';
+import { useSaveLessonMutation } from '../../../queries/learning/editing';
 import { FIELDS_BY_KIND } from './contentFields';
 
 const lessonFormSchema = saveLessonContract.input

@@ -8,8 +8,8 @@ import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { Screen, type ScreenProps } from '../../../components/Screen';
 import { useIsEditor } from '../../../context/CurrentUserContext';
-import { getKindLabel } from '../appearance';
 import { joinFacts } from '../../../i18n/joinFacts';
+import { getKindLabel } from '../appearance';
 
 /** What every player knows about the open lesson. */
 export interface PlayerSession {

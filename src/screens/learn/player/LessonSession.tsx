@@ -2,6 +2,7 @@ import type { Lesson } from '@garaa/domain/learning/course';
 import type { LessonContent } from '@garaa/domain/learning/lessonContent';
 import type { StudiedCourse } from '@garaa/domain/learning/studiedCourse';
 import { useEffect, useState, type ReactElement } from 'react';
+import { PendingScreen } from '../../../components/PendingScreen';
 import { showErrorToast } from '../../../components/toast';
 import { waitForNextTask } from '../../../queries/core/waitForNextTask';
 import { useLessonContentQuery } from '../../../queries/learning/courses';
@@ -10,7 +11,6 @@ import {
   useLastOpenedLesson,
   useStoredPageIndex,
 } from '../../../queries/learning/progress';
-import { PendingScreen } from '../../../components/PendingScreen';
 import { GrammarPlayer } from './GrammarPlayer';
 import { LessonCompleted } from './LessonCompleted';
 import type { PlayerSession } from './LessonFrame';

@@ -12,10 +12,10 @@ import { Divider } from '../../../components/Divider';
 import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
 import { ScrollContent } from '../../../components/ScrollContent';
+import { joinFacts } from '../../../i18n/joinFacts';
 import { createStyles } from '../../../theme/createStyles';
 import type { PlayerSession } from './LessonFrame';
 import { PagedLesson } from './PagedLesson';
-import { joinFacts } from '../../../i18n/joinFacts';
 
 interface ReadingPlayerProps {
   session: PlayerSession;

@@ -10,8 +10,8 @@ import { IconLabel } from '../../../components/IconLabel';
 import { MediaImage } from '../../../components/MediaImage';
 import { Tag } from '../../../components/Tag';
 import { Touchable } from '../../../components/Touchable';
-import { formatRelativeTime } from '../../../i18n/relativeTime';
 import { joinFacts } from '../../../i18n/joinFacts';
+import { formatRelativeTime } from '../../../i18n/relativeTime';
 import { createStyles } from '../../../theme/createStyles';
 import { ReportActions } from './ReportActions';
 

@@ -15,8 +15,8 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { useZodForm } from '../../../components/form/useZodForm';
 import { showToast } from '../../../components/toast';
-import { useSaveEventMutation } from '../../../queries/network/events';
 import { useItemId } from '../../../queries/core/useNewId';
+import { useSaveEventMutation } from '../../../queries/network/events';
 
 export function EventForm({ event }: { event?: CommunityEvent }): ReactElement {
   const { t } = useTranslation();

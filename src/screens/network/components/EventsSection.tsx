@@ -12,13 +12,13 @@ import { EmptyState } from '../../../components/EmptyState';
 import { FloatingActionButton } from '../../../components/FloatingActionButton';
 import { PaginatedList } from '../../../components/PaginatedList';
 import { Section } from '../../../components/Section';
-import { useOpenTab } from '../../../navigation/useOpenTab';
+import { useNowMs } from '../../../components/useNowMs';
 import { useIsEditor } from '../../../context/CurrentUserContext';
+import { useOpenTab } from '../../../navigation/useOpenTab';
 import { useEventsQuery } from '../../../queries/network/events';
 import { EventCard } from './EventCard';
 import { FeaturedEventCard } from './FeaturedEventCard';
 import { NoMatches } from './NoMatches';
-import { useNowMs } from '../../../components/useNowMs';
 
 export function EventsSection({ searchText }: { searchText: string }): ReactElement {
   const { t } = useTranslation();

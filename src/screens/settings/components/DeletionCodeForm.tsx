@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../components/Banner';
 import { CodePrompt } from '../../../components/auth/CodePrompt';
-import { FormScreen } from '../../../components/form/FormScreen';
 import { useCodeForm } from '../../../components/auth/useCodeForm';
+import { Banner } from '../../../components/Banner';
+import { FormScreen } from '../../../components/form/FormScreen';
 import { showToast } from '../../../components/toast';
 import { useDeleteAccountMutation } from '../../../queries/auth/mutations';
 
