@@ -161,7 +161,7 @@ describe('answering', () => {
 
   it('builds a sentence from the tiles that stay chosen', () => {
     const store = startQuestion(QUESTIONS.sentenceBuilding);
-    ['where', 'are', 'are: буцаах', 'is', 'it'].forEach(press);
+    ['where', 'are', 'are: буцаах', 'is', 'it'].forEach(pressLabel);
     expect(store.getSession().progress.answers).toEqual({ '0-0': '2 1 0' });
   });
 
