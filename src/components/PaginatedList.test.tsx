@@ -6,7 +6,10 @@ import type { PaginatedQueryState } from './queryState';
 
 const timeoutError = new AppError('timeout', 'Timed out');
 
-function renderList(overrides: Partial<PaginatedQueryState> & { data?: string[] }) {
+function renderList(
+  overrides: Partial<PaginatedQueryState> & { data?: string[] },
+  hasDeferredRows = false,
+) {
   return renderAsync(
     <PaginatedList
       query={{
@@ -19,6 +22,7 @@ function renderList(overrides: Partial<PaginatedQueryState> & { data?: string[] 
       items={overrides.data ?? []}
       keyExtractor={(item) => item}
       renderItem={(item) => <AppText>{item}</AppText>}
+      hasDeferredRows={hasDeferredRows}
       empty={<AppText>Хоосон</AppText>}
     />,
   );
@@ -67,4 +71,17 @@ test('retries a failed next page from the footer', async () => {
   });
   fireEvent.press(screen.getByRole('button', { name: 'Дахин оролдох' }));
   expect(fetchNextPage).toHaveBeenCalledTimes(1);
+});
+
+test('mounts the deferred rows after the first render', async () => {
+  await renderList({ data: ['Бариста', 'Зөөгч', 'Тогооч'] }, true);
+  expect(await screen.findByText('Тогооч')).toBeOnTheScreen();
+});
+
+test('does not take the rows of the first frame for the end of the list', async () => {
+  const fetchNextPage = jest.fn();
+  const data = Array.from({ length: 200 }, (_, index) => `Мөр ${index}`);
+  await renderList({ data, hasNextPage: true, fetchNextPage }, true);
+  await screen.findByText('Мөр 2');
+  expect(fetchNextPage).not.toHaveBeenCalled();
 });

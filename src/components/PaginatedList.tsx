@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { sizes, spacing } from '../theme/metrics';
 import { CardSkeleton } from './CardSkeleton';
 import { Column } from './Column';
-import { Deferred } from './Deferred';
+import { Deferred, useIsAfterFirstRender } from './Deferred';
 import { FLOATING_BUTTON_SIZE } from './FloatingActionButton';
 import { GroupedRow } from './GroupedRow';
 import { ListCell, SpacedListCell } from './ListCell';
@@ -20,6 +20,7 @@ import { useTabBarInset } from './useTabBarInset';
 const DRAW_DISTANCE = 250;
 /** The default of 2 rows costs a render and a layout pass for each pair in the first viewport. */
 const INITIAL_DRAW = { initialDrawBatchSize: 10 };
+const FIRST_FRAME_ROW_COUNT = 2;
 
 interface PaginatedListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
@@ -36,6 +37,8 @@ interface PaginatedListProps<Item> {
   /** Draws the rows as one card with dividers instead of separate cards. */
   isGrouped?: boolean;
   hasFloatingButton?: boolean;
+  /** For a pushed screen: two rows are in its first frame, and the rest mount as it slides in. */
+  hasDeferredRows?: boolean;
   onScroll?: ScrollHandler;
   testID?: string;
 }
@@ -50,6 +53,7 @@ export function PaginatedList<Item>({
   header,
   footer,
   hasFloatingButton,
+  hasDeferredRows,
   ...listProps
 }: PaginatedListProps<Item>): ReactElement {
   const refreshControl = useRefreshControl(() => query.refetch());
@@ -57,11 +61,13 @@ export function PaginatedList<Item>({
     useTabBarInset() + (hasFloatingButton ? FLOATING_BUTTON_SIZE + spacing.lg : 0);
   const hasData = getVisibleData(query) !== undefined;
   const requestNextPage = useNextPageRequest(query);
+  const isTruncated = !useIsAfterFirstRender() && hasDeferredRows;
+  const rows = isTruncated ? items.slice(0, FIRST_FRAME_ROW_COUNT) : items;
 
   return (
     <FlashList
       {...listProps}
-      data={hasData ? items : []}
+      data={hasData ? rows : []}
       renderItem={({ item, index }) =>
         isGrouped ? (
           <GroupedRow isFirst={index === 0} isLast={index === items.length - 1}>
@@ -90,7 +96,7 @@ export function PaginatedList<Item>({
       CellRendererComponent={isGrouped ? ListCell : SpacedListCell}
       drawDistance={DRAW_DISTANCE}
       overrideProps={INITIAL_DRAW}
-      onEndReached={requestNextPage}
+      onEndReached={isTruncated ? undefined : requestNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       // New items arrive at the top, where anchoring would scroll them out of sight.

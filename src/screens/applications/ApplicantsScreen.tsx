@@ -68,6 +68,7 @@ function ApplicantList({ vacancy }: { vacancy: Vacancy }): ReactElement {
         query={query}
         items={query.data ?? []}
         keyExtractor={({ id }) => id}
+        hasDeferredRows
         renderItem={(application) => <ApplicantCard application={application} />}
         header={unansweredBanner}
         empty={empty}

@@ -21,6 +21,7 @@ export function ApplicationsScreen(): ReactElement {
         query={query}
         items={groupByStage(applications)}
         keyExtractor={({ id }) => id}
+        hasDeferredRows
         getItemType={({ type }) => type}
         header={applications.length > 0 && <StageTotals applications={applications} />}
         renderItem={(item) =>

@@ -42,6 +42,7 @@ function CompanyPage({
       }}
       items={vacancies}
       keyExtractor={({ id }) => id}
+      hasDeferredRows
       renderItem={(vacancy) => <VacancyCard vacancy={vacancy} />}
       header={
         <>

@@ -52,6 +52,7 @@ export function PostThread({ post, refetchPost }: PostThreadProps): ReactElement
         query={{ data, error, fetchStatus, refetch }}
         items={[...items].reverse()}
         keyExtractor={({ id }) => id}
+        hasDeferredRows
         renderItem={(comment) => <CommentRow postId={post.id} comment={comment} />}
         header={
           <>
