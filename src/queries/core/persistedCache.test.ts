@@ -28,6 +28,12 @@ it('restores a result after a restart', async () => {
   expect(await readAfterRestart(['list'])).toEqual([1, 2]);
 });
 
+it('stores a first result without delay', async () => {
+  (await startClient()).setQueryData(['user'], 'Ану');
+  await jest.advanceTimersByTimeAsync(0);
+  expect((await startClient()).getQueryData(['user'])).toBe('Ану');
+});
+
 it("does not restore another account's result", async () => {
   (await startClient()).setQueryData(['list'], [1, 2]);
   expect(await readAfterRestart(['list'], 'bat')).toBeUndefined();

@@ -78,11 +78,13 @@ export function persistCache(queryClient: QueryClient, storage: AccountStorage):
       event.type === 'removed' ||
       (event.type === 'updated' && ['success', 'setState'].includes(event.action.type));
     if (!hasDataChanged || meta?.isPersisted === false || timersByHash.has(queryHash)) return;
+    // A first result is not held back: without the user's, an offline start could open nothing.
+    const delayMs = event.query.state.dataUpdateCount === 1 ? 0 : WRITE_DELAY_MS;
     const timer = setTimeout(() => {
       timersByHash.delete(queryHash);
       // With storage full the result stays in memory and is refetched after a restart.
       writeEntry(queryHash).catch(() => undefined);
-    }, WRITE_DELAY_MS);
+    }, delayMs);
     timersByHash.set(queryHash, timer);
   });
 
